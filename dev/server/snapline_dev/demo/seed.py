@@ -1,0 +1,79 @@
+"""Writes the demo data through the server's own services."""
+
+import hashlib
+from dataclasses import replace
+from datetime import timedelta
+from pathlib import Path
+from tempfile import TemporaryDirectory
+from uuid import UUID, uuid4
+
+import click
+from sqlalchemy import select
+
+from snapline.models.membership import Membership, MembershipStatus, Role
+from snapline.models.user import User
+from snapline.schemas.photos import PhotoCreate
+from snapline.schemas.projects import ProjectCreate
+from snapline.services.context import Context, Runtime, UserContext
+from snapline.services.passwords import hash_password
+from snapline.services.photos.upload import create_photo
+from snapline.services.projects import create_project
+from snapline_dev.demo.captures import DemoCapture, plan_captures, stamp_captures
+from snapline_dev.demo.data import DEMO_PASSWORD, DEMO_PROJECTS, DEMO_USERS, DemoProject, DemoUser
+
+UPLOAD_DELAY = timedelta(seconds=4)
+
+
+def seed_demo_data(runtime: Runtime) -> None:
+    """Does nothing when the database has an account. An interrupted run rolls back, so the next run starts over."""
+    with runtime.begin_transaction() as context, TemporaryDirectory() as output_directory:
+        if context.session.scalar(select(User.id).limit(1)):
+            return
+        captures = [capture for project in DEMO_PROJECTS for capture in plan_captures(project, context.now)]
+        click.echo(f"Stamping {len(captures)} demo photos...")
+        stamped_files = stamp_captures(captures, Path(output_directory))
+
+        contexts = {user: _create_user(context, user) for user in DEMO_USERS}
+        project_ids = {project.name: _create_project(contexts, project) for project in DEMO_PROJECTS}
+        for capture, (path, stamp_text) in zip(captures, stamped_files, strict=True):
+            _upload_photo(contexts[capture.author], project_ids[capture.project.name], capture, path, stamp_text)
+
+
+def _create_user(context: Context, demo_user: DemoUser) -> UserContext:
+    user = User(
+        email=demo_user.email,
+        display_name=demo_user.display_name,
+        password_hash=hash_password(context.settings, DEMO_PASSWORD),
+    )
+    context.session.add(user)
+    context.session.flush()
+    return UserContext(**vars(context), user=user, auth_session_id=uuid4())
+
+
+def _create_project(contexts: dict[DemoUser, UserContext], demo_project: DemoProject) -> UUID:
+    owner = next(user for user, role in demo_project.members.items() if role == Role.OWNER)
+    context = replace(contexts[owner], now=contexts[owner].now - timedelta(days=demo_project.start_days_ago + 1))
+    project, _ = create_project(context, ProjectCreate.model_validate(demo_project))
+    context.session.add_all(
+        Membership(project_id=project.id, user_id=contexts[user].user.id, role=role, status=MembershipStatus.ACTIVE)
+        for user, role in demo_project.members.items()
+        if user != owner
+    )
+    return project.id
+
+
+def _upload_photo(context: UserContext, project_id: UUID, capture: DemoCapture, path: Path, stamp_text: str) -> None:
+    content = path.read_bytes()
+    request = PhotoCreate.model_validate(
+        {
+            "id": uuid4(),
+            "projectId": project_id,
+            "sha256": hashlib.sha256(content).hexdigest(),
+            "capturedAt": capture.captured_at,
+            "stampText": stamp_text,
+            "caption": capture.sample.caption,
+            "tags": capture.sample.tags,
+            **capture.readings,
+        }
+    )
+    create_photo(replace(context, now=capture.captured_at + UPLOAD_DELAY), request, content)

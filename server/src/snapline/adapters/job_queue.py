@@ -1,0 +1,35 @@
+"""The Celery broker connection, which tells workers that a job row is ready."""
+
+import logging
+from concurrent.futures import ThreadPoolExecutor
+from uuid import UUID
+
+from celery import Celery
+from kombu.exceptions import OperationalError
+
+RUN_JOB_TASK_NAME = "snapline.run_job"
+
+logger = logging.getLogger(__name__)
+
+
+class JobQueue:
+    def __init__(self, redis_url: str, key_prefix: str) -> None:
+        self.celery_app = Celery("snapline", broker=redis_url, set_as_current=False)
+        self.celery_app.conf.update(
+            broker_transport_options={"global_keyprefix": key_prefix, "socket_connect_timeout": 2},
+            broker_connection_max_retries=None,
+            broker_connection_retry_on_startup=True,
+            task_ignore_result=True,
+            worker_prefetch_multiplier=1,
+        )
+        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="job-dispatch")
+
+    def dispatch_job(self, job_id: UUID) -> None:
+        """Publishes from a background thread, so that an unreachable broker does not delay the caller."""
+        self._executor.submit(self._publish_message, job_id)
+
+    def _publish_message(self, job_id: UUID) -> None:
+        try:
+            self.celery_app.send_task(RUN_JOB_TASK_NAME, args=[str(job_id)], retry=False)
+        except OperationalError as error:
+            logger.warning("broker unreachable, job left for the periodic dispatch: job_id=%s, error=%s", job_id, error)

@@ -1,0 +1,37 @@
+"""Encryption at rest, with Tink's streaming AEAD, on top of an object store."""
+
+import tink
+from tink import secret_key_access, streaming_aead
+
+from snapline.adapters.object_store import DirectoryObjectStore
+
+streaming_aead.register()
+
+
+def generate_keyset() -> str:
+    handle = tink.new_keyset_handle(streaming_aead.streaming_aead_key_templates.AES256_GCM_HKDF_1MB)
+    return str(tink.json_proto_keyset_format.serialize(handle, secret_key_access.TOKEN))
+
+
+class MediaStorage:
+    """An object's key is its associated data, so a ciphertext copied to another key fails to decrypt."""
+
+    def __init__(self, object_store: DirectoryObjectStore, keyset_json: str) -> None:
+        self._object_store = object_store
+        handle = tink.json_proto_keyset_format.parse(keyset_json, secret_key_access.TOKEN)
+        self._cipher = handle.primitive(streaming_aead.StreamingAead)
+
+    def write_bytes(self, key: str, content: bytes) -> None:
+        with (
+            self._object_store.open_writer(key) as ciphertext,
+            self._cipher.new_encrypting_stream(ciphertext, key.encode()) as plaintext,
+        ):
+            plaintext.write(content)
+
+    def read_bytes(self, key: str) -> bytes:
+        """Raises FileNotFoundError when no object has `key`."""
+        with (
+            self._object_store.open_reader(key) as ciphertext,
+            self._cipher.new_decrypting_stream(ciphertext, key.encode()) as plaintext,
+        ):
+            return bytes(plaintext.read())

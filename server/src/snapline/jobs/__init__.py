@@ -1,0 +1,34 @@
+"""The Celery tasks and their schedule."""
+
+from uuid import UUID
+
+from celery import Celery
+
+from snapline.adapters.job_queue import RUN_JOB_TASK_NAME
+from snapline.services import job_outbox
+from snapline.services.context import Runtime
+from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
+
+JOB_TYPES = {
+    job_type.name: job_type
+    for job_type in [
+        CREATE_RENDITIONS_JOB,
+    ]
+}
+DISPATCH_INTERVAL_SECONDS = 10
+
+
+def create_worker(runtime: Runtime) -> Celery:
+    celery_app = runtime.adapters.job_queue.celery_app
+
+    @celery_app.task(name=RUN_JOB_TASK_NAME, shared=False)
+    def run_job(job_id: str) -> None:
+        job_outbox.run_job(runtime, JOB_TYPES, UUID(job_id))
+
+    @celery_app.task(name="snapline.dispatch_overdue_jobs", shared=False)
+    def dispatch_overdue_jobs() -> None:
+        with runtime.begin_transaction() as context:
+            job_outbox.dispatch_overdue_jobs(context)
+
+    celery_app.add_periodic_task(DISPATCH_INTERVAL_SECONDS, dispatch_overdue_jobs.s())
+    return celery_app

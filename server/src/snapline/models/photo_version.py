@@ -1,0 +1,29 @@
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from snapline.models.base import Base
+
+
+class VersionKind(StrEnum):
+    ORIGINAL = "original"
+    MARKUP = "markup"
+    EDIT = "edit"
+
+
+class PhotoVersion(Base):
+    """An immutable image of a photo. The original version has the same `id` as its photo."""
+
+    __tablename__ = "photo_versions"
+
+    photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"), index=True)
+    kind: Mapped[VersionKind]
+    remote_key: Mapped[str]
+    sha256: Mapped[str]
+    size_bytes: Mapped[int]
+    # Pixel size after the EXIF orientation is applied.
+    width: Mapped[int]
+    height: Mapped[int]
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))

@@ -1,0 +1,13 @@
+from sqlalchemy import Index, text
+from sqlalchemy.orm import Mapped
+
+from snapline.models.base import Base
+
+
+class User(Base):
+    __tablename__ = "users"
+    __table_args__ = (Index("uq_users_email", text("lower(email)"), unique=True),)
+
+    email: Mapped[str]
+    display_name: Mapped[str]
+    password_hash: Mapped[str]

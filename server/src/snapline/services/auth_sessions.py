@@ -1,0 +1,52 @@
+"""The life cycle of a sign-in: start, authenticate a request, refresh, end."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager
+from dataclasses import replace
+
+from sqlalchemy import delete, select, update
+
+from snapline.models.auth_session import AuthSession
+from snapline.models.user import User
+from snapline.schemas.auth import AuthResponse, TokenPair
+from snapline.schemas.users import UserResponse
+from snapline.services.context import Context, Runtime, UserContext
+from snapline.services.errors import AuthenticationError
+from snapline.services.tokens import TokenAudience, TokenClaims, create_token_pair, decode_token
+
+
+def start_session(context: Context, user: User) -> AuthResponse:
+    auth_session = AuthSession(user_id=user.id)
+    context.session.add(auth_session)
+    context.session.flush()
+    tokens = create_token_pair(context.settings, TokenClaims(user.id, auth_session.id, generation=0))
+    return AuthResponse(**tokens.model_dump(), user=UserResponse.model_validate(user))
+
+
+@contextmanager
+def begin_user_transaction(runtime: Runtime, claims: TokenClaims) -> Iterator[UserContext]:
+    """Like Runtime.begin_transaction, for the user in `claims`. Raises AuthenticationError if the session has ended."""
+    with runtime.begin_transaction() as context:
+        user = context.session.scalar(select(User).join(AuthSession).where(AuthSession.id == claims.auth_session_id))
+        if user is None:
+            raise AuthenticationError("invalid_token", "invalid token: its session has ended")
+        yield UserContext(**vars(context), user=user, auth_session_id=claims.auth_session_id)
+
+
+def refresh_session(context: Context, refresh_token: str) -> TokenPair:
+    """Rotates the tokens. `refresh_token` stays valid until its successor is used, in case the response is lost."""
+    claims = decode_token(context.settings, refresh_token, TokenAudience.REFRESH)
+    updated_id = context.session.scalar(
+        update(AuthSession)
+        .where(AuthSession.id == claims.auth_session_id, AuthSession.refresh_generation <= claims.generation)
+        .values(refresh_generation=claims.generation)
+        .returning(AuthSession.id)
+    )
+    if updated_id is None:
+        raise AuthenticationError("invalid_token", "invalid token: it was superseded or its session has ended")
+    return create_token_pair(context.settings, replace(claims, generation=claims.generation + 1))
+
+
+def end_session(context: Context, refresh_token: str) -> None:
+    claims = decode_token(context.settings, refresh_token, TokenAudience.REFRESH)
+    context.session.execute(delete(AuthSession).where(AuthSession.id == claims.auth_session_id))

@@ -1,0 +1,34 @@
+"""Domain errors. `routes.error_handlers` maps each class to an HTTP status."""
+
+
+class DomainError(Exception):
+    """`code` is a stable identifier that clients branch on. `detail` is a message for developers."""
+
+    def __init__(self, code: str, detail: str) -> None:
+        super().__init__(code, detail)
+        self.code = code
+        self.detail = detail
+
+
+class AuthenticationError(DomainError):
+    pass
+
+
+class PermissionDeniedError(DomainError):
+    pass
+
+
+class NotFoundError(DomainError):
+    """The resource does not exist, or it is in a project that the caller is not a member of."""
+
+
+class ConflictError(DomainError):
+    pass
+
+
+class TooLargeError(DomainError):
+    pass
+
+
+class InvalidInputError(DomainError):
+    pass

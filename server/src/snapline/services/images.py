@@ -1,0 +1,81 @@
+"""JPEG validation and resizing."""
+
+from functools import lru_cache
+from io import BytesIO
+
+from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
+
+from snapline.config.limits import MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS
+from snapline.schemas.photos import Rendition
+from snapline.services.errors import InvalidInputError, TooLargeError
+
+PREVIEW_LONG_EDGE_PX = 1280
+THUMBNAIL_LONG_EDGE_PX = 480
+RENDITION_JPEG_QUALITY = 80
+TRANSPOSED_ORIENTATIONS = {5, 6, 7, 8}
+
+
+def validate_jpeg(content: bytes) -> tuple[int, int]:
+    """Returns the upright width and height of a complete JPEG that is within the limits; raises otherwise."""
+    if len(content) > MAX_PHOTO_BYTES:
+        raise TooLargeError("file_too_large", f"file too large: size_bytes={len(content)}, limit={MAX_PHOTO_BYTES}")
+    try:
+        with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+            width, height = image.size
+            if width * height > MAX_PHOTO_PIXELS:
+                raise Image.DecompressionBombError
+            # Decoding at one eighth of the size still reads all of the compressed data.
+            image.draft("L", (1, 1))
+            image.load()
+            orientation = image.getexif().get(ExifTags.Base.Orientation)
+    except Image.DecompressionBombError as error:
+        raise TooLargeError("image_too_large", f"image has too many pixels: limit={MAX_PHOTO_PIXELS}") from error
+    except UnidentifiedImageError as error:
+        raise InvalidInputError("unsupported_image", "file is not a JPEG image") from error
+    except OSError as error:
+        raise InvalidInputError("corrupt_image", f"JPEG is truncated or corrupt: {error}") from error
+    return (height, width) if orientation in TRANSPOSED_ORIENTATIONS else (width, height)
+
+
+def render_renditions(content: bytes) -> dict[Rendition, bytes]:
+    """Returns upright sRGB JPEGs without metadata. An image is never enlarged."""
+    with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+        preview_size = _fit_size(image.size, PREVIEW_LONG_EDGE_PX)
+        image.draft(None, preview_size)
+        preview = image.resize(preview_size, Image.Resampling.HAMMING)
+    ImageOps.exif_transpose(preview, in_place=True)
+    preview = _convert_to_srgb(preview)
+    thumbnail = preview.resize(_fit_size(preview.size, THUMBNAIL_LONG_EDGE_PX), Image.Resampling.HAMMING)
+    return {Rendition.PREVIEW: _encode_jpeg(preview), Rendition.THUMBNAIL: _encode_jpeg(thumbnail)}
+
+
+def _fit_size(size: tuple[int, int], long_edge_px: int) -> tuple[int, int]:
+    scale = min(1, long_edge_px / max(size))
+    return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
+
+
+def _convert_to_srgb(image: Image.Image) -> Image.Image:
+    icc_profile = image.info.get("icc_profile")
+    transform = _build_srgb_transform(icc_profile, image.mode) if icc_profile else None
+    return transform.apply(image) if transform else image.convert("RGB")
+
+
+@lru_cache(maxsize=8)
+def _build_srgb_transform(icc_profile: bytes, mode: str) -> ImageCms.ImageCmsTransform | None:
+    """Returns None for an sRGB profile, and for an invalid one, which image viewers also ignore."""
+    try:
+        profile = ImageCms.ImageCmsProfile(BytesIO(icc_profile))
+        if ImageCms.getProfileDescription(profile).strip() in {"sRGB", "sRGB IEC61966-2.1"}:
+            return None
+        # NOCACHE makes the transform safe to share between threads.
+        return ImageCms.buildTransform(
+            profile, ImageCms.createProfile("sRGB"), mode, "RGB", flags=ImageCms.Flags.NOCACHE
+        )
+    except (OSError, ImageCms.PyCMSError):
+        return None
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    output = BytesIO()
+    image.save(output, "JPEG", quality=RENDITION_JPEG_QUALITY, comment=b"")
+    return output.getvalue()
