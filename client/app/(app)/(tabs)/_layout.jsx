@@ -1,0 +1,21 @@
+import { Tabs } from "expo-router/js-tabs";
+
+import { TabBar } from "../../../components/app/TabBar";
+import { Avatar } from "../../../components/ui/Avatar";
+import { Icon } from "../../../components/ui/Icon";
+import { useCurrentUser } from "../../../hooks/useCurrentUser";
+
+function createTabOptions(title, icon) {
+  return { title, tabBarIcon: ({ focused }) => <Icon name={icon} size={24} color={focused ? "on-accent" : "muted"} /> };
+}
+
+export default function TabsLayout() {
+  const { displayName } = useCurrentUser();
+  const renderAvatar = ({ focused }) => <Avatar name={displayName} size={30} tone={focused ? "solid" : undefined} />;
+  return (
+    <Tabs tabBar={(tabBarProps) => <TabBar {...tabBarProps} />} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="projects" options={createTabOptions("Projects", "business-outline")} />
+      <Tabs.Screen name="account" options={{ title: "Account", tabBarIcon: renderAvatar }} />
+    </Tabs>
+  );
+}

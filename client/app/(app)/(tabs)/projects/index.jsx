@@ -1,0 +1,57 @@
+import { FlashList } from "@shopify/flash-list";
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+
+import { OfflineBanner } from "../../../../components/app/OfflineBanner";
+import { Screen } from "../../../../components/app/Screen";
+import { ProjectCard } from "../../../../components/projects/ProjectCard";
+import { Button } from "../../../../components/ui/Button";
+import { EmptyState } from "../../../../components/ui/EmptyState";
+import { ListSkeleton } from "../../../../components/ui/ListSkeleton";
+import { PageHeader } from "../../../../components/ui/PageHeader";
+import { QueryFallback } from "../../../../components/ui/QueryFallback";
+import { useProjects } from "../../../../hooks/useProjects";
+import { usePullToRefresh } from "../../../../hooks/usePullToRefresh";
+
+const renderProject = ({ item }) => (
+  <View className="w-full max-w-content self-center px-4 pb-3">
+    <ProjectCard project={item} />
+  </View>
+);
+
+export default function ProjectsScreen() {
+  const router = useRouter();
+  const query = useProjects();
+  const refreshProps = usePullToRefresh(query.refetch);
+  const projects = query.data;
+  const isEmpty = projects?.length === 0;
+  const newProjectAction = { label: "New project", icon: "add", onPress: () => router.navigate("/new-project") };
+
+  return (
+    <Screen hasTabBar>
+      <OfflineBanner />
+      <PageHeader title="Projects">{!isEmpty && <Button isCompact {...newProjectAction} />}</PageHeader>
+      {!projects && (
+        <QueryFallback query={query} subject="your projects" skeleton={<ListSkeleton label="Loading projects" />} />
+      )}
+      {isEmpty && (
+        <EmptyState
+          icon="business-outline"
+          title="Create your first project"
+          message="A project holds the photos of one job, for the whole crew."
+          action={newProjectAction}
+        />
+      )}
+      {projects?.length > 0 && (
+        <FlashList
+          data={projects}
+          renderItem={renderProject}
+          keyExtractor={(project) => project.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingVertical: 8 }}
+          {...refreshProps}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useRouter } from "expo-router";
+import { FormikProvider, useFormik } from "formik";
+import { useEffect } from "react";
+
+import { OfflineBanner } from "../../components/app/OfflineBanner";
+import { Screen } from "../../components/app/Screen";
+import { ScreenHeader } from "../../components/app/ScreenHeader";
+import { UnsavedChangesGuard } from "../../components/app/UnsavedChangesGuard";
+import { ProjectFields } from "../../components/projects/ProjectFields";
+import { Banner } from "../../components/ui/Banner";
+import { BottomBar } from "../../components/ui/BottomBar";
+import { Button } from "../../components/ui/Button";
+import { ScrollContent } from "../../components/ui/ScrollContent";
+import { useCreateProject } from "../../hooks/useProjects";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { EMPTY_PROJECT_FORM, projectFormSchema, toProjectFields } from "../../utils/projectForm";
+
+export default function NewProjectScreen() {
+  const router = useRouter();
+  const { mutate: createProject, data: project, error, isPending } = useCreateProject();
+  const form = useFormik({
+    initialValues: EMPTY_PROJECT_FORM,
+    validationSchema: projectFormSchema,
+    onSubmit: (values) => createProject(toProjectFields(values)),
+  });
+
+  // An effect runs after the render that disables the guard.
+  useEffect(() => {
+    if (project) router.dismissTo(`/projects/${project.id}`, { withAnchor: true });
+  }, [project, router]);
+
+  return (
+    <Screen>
+      <ScreenHeader title="New project" />
+      <OfflineBanner message="You’re offline. A new project needs a connection." />
+      <ScrollContent>
+        <FormikProvider value={form}>
+          <ProjectFields />
+        </FormikProvider>
+      </ScrollContent>
+      <BottomBar>
+        {error && <Banner message={getErrorMessage(error)} />}
+        <Button label="Create project" isLoading={isPending} onPress={form.submitForm} />
+      </BottomBar>
+      <UnsavedChangesGuard isEnabled={form.dirty && !project} subject="this project" />
+    </Screen>
+  );
+}

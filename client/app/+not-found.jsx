@@ -1,0 +1,18 @@
+import { useRouter } from "expo-router";
+
+import { Screen } from "../components/app/Screen";
+import { EmptyState } from "../components/ui/EmptyState";
+
+export default function NotFoundScreen() {
+  const router = useRouter();
+  return (
+    <Screen>
+      <EmptyState
+        icon="trail-sign-outline"
+        title="That link doesn’t lead anywhere"
+        message="Part of it may be missing. Ask the sender for a new one."
+        action={{ label: "Open Snapline", onPress: () => router.replace("/") }}
+      />
+    </Screen>
+  );
+}

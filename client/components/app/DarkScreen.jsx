@@ -1,0 +1,16 @@
+import { useIsFocused } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+
+import { ThemeScope } from "../ui/ThemeScope";
+import { Screen } from "./Screen";
+
+/** A Screen that is dark in both themes. */
+export function DarkScreen({ children }) {
+  const isFocused = useIsFocused();
+  return (
+    <ThemeScope scheme="dark" className="flex-1">
+      {isFocused && <StatusBar style="light" />}
+      <Screen className="bg-media">{children}</Screen>
+    </ThemeScope>
+  );
+}

@@ -1,0 +1,28 @@
+import { Image } from "expo-image";
+import { View } from "react-native";
+
+import logo from "../../assets/logo.png";
+import { Screen } from "../app/Screen";
+import { ScrollContent } from "../ui/ScrollContent";
+import { Text } from "../ui/Text";
+
+export function AuthScreen({ title, subtitle, children }) {
+  return (
+    <Screen>
+      <ScrollContent className="justify-center">
+        <View className="w-full max-w-md gap-4 self-center px-2">
+          <View className="mb-3 items-center">
+            <Image source={logo} accessibilityLabel="Snapline logo" style={{ width: 66, height: 66 }} />
+            <Text role="heading" variant="pageTitle" className="mt-3 text-center">
+              {title}
+            </Text>
+            <Text color="muted" className="mt-2 text-center">
+              {subtitle}
+            </Text>
+          </View>
+          {children}
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,39 @@
+import { View } from "react-native";
+
+import { useUserServices } from "../../hooks/useSession";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { Badge } from "../ui/Badge";
+import { Banner } from "../ui/Banner";
+import { ScrollContent } from "../ui/ScrollContent";
+import { PhotoCaption } from "./PhotoCaption";
+import { PhotoHashCard } from "./PhotoHashCard";
+import { PhotoMetadata } from "./PhotoMetadata";
+import { UploadBadge } from "./UploadBadge";
+
+/** The part of Photo Detail below the image. */
+export function PhotoDetails({ photo }) {
+  const { uploadWorker } = useUserServices();
+  return (
+    <ScrollContent>
+      <View className="gap-3 pt-1">
+        <View className="flex-row items-start gap-3">
+          <View className="flex-1 flex-row flex-wrap gap-1.5">
+            {photo.tags.map((tag) => (
+              <Badge key={tag} label={tag} tone="accent" />
+            ))}
+          </View>
+          <UploadBadge state={photo.state} />
+        </View>
+        {photo.state === "failed" && (
+          <Banner
+            message={`This photo is safe on your phone, but didn’t upload. ${getErrorMessage({ code: photo.errorCode })}`}
+            action={{ label: "Retry", onPress: () => uploadWorker.retryUpload(photo.id) }}
+          />
+        )}
+        <PhotoCaption photo={photo} />
+        <PhotoMetadata photo={photo} />
+        <PhotoHashCard photo={photo} />
+      </View>
+    </ScrollContent>
+  );
+}

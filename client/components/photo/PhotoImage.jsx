@@ -1,0 +1,22 @@
+import { Image } from "expo-image";
+import { StyleSheet } from "react-native";
+
+import { usePhotoSource } from "../../hooks/usePhotoSource";
+
+const FADE_DURATION_MS = 150;
+
+/** Fills its parent with a version of `photo`. Without a `rendition`, it shows the full image. */
+export function PhotoImage({ photo, versionId = photo.currentVersionId, rendition, ...imageProps }) {
+  const source = usePhotoSource({ photoId: photo.id, versionId, rendition });
+  return (
+    <Image
+      source={source}
+      recyclingKey={versionId}
+      cachePolicy="memory-disk"
+      transition={FADE_DURATION_MS}
+      accessibilityLabel=""
+      style={StyleSheet.absoluteFill}
+      {...imageProps}
+    />
+  );
+}

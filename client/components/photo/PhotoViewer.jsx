@@ -1,0 +1,55 @@
+import { useState } from "react";
+import { useWindowDimensions, View } from "react-native";
+
+import { useBackButton } from "../../hooks/useBackButton";
+import { usePhotoSequence } from "../../hooks/usePhotoSequence";
+import { formatDayLabel, getLocalTime } from "../../utils/dates";
+import { formatNumber, joinDetails } from "../../utils/text";
+import { OfflineBanner } from "../app/OfflineBanner";
+import { ScreenHeader } from "../app/ScreenHeader";
+import { IconButton } from "../ui/IconButton";
+import { PhotoDetails } from "./PhotoDetails";
+import { PhotoPager } from "./PhotoPager";
+
+const MAX_IMAGE_HEIGHT_RATIO = 0.45;
+
+export function PhotoViewer({ photo, onPhotoChange }) {
+  const { width, height: windowHeight } = useWindowDimensions();
+  const { photos, index, totalCount, isInGallery } = usePhotoSequence(photo);
+  const [bodyHeight, setBodyHeight] = useState(0);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const toggleExpanded = () => setIsExpanded((wasExpanded) => !wasExpanded);
+  const collapsedHeight = Math.min((width * photo.height) / photo.width, windowHeight * MAX_IMAGE_HEIGHT_RATIO);
+
+  useBackButton(isExpanded, toggleExpanded);
+
+  return (
+    <>
+      <ScreenHeader
+        title={`${formatDayLabel(photo.localDate)}, ${getLocalTime(photo.capturedAt)}`}
+        subtitle={joinDetails(
+          photo.uploaderName,
+          isInGallery && `${formatNumber(index + 1)} of ${formatNumber(totalCount)}`,
+        )}
+      >
+        <IconButton
+          icon={isExpanded ? "contract-outline" : "expand-outline"}
+          label={isExpanded ? "Show details" : "Fill the screen"}
+          onPress={toggleExpanded}
+        />
+      </ScreenHeader>
+      <OfflineBanner />
+      <View className="flex-1" onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}>
+        <PhotoPager
+          key={isInGallery}
+          photos={photos}
+          index={index}
+          size={{ width, height: isExpanded ? bodyHeight : collapsedHeight }}
+          onIndexChange={(nextIndex) => onPhotoChange(photos[nextIndex].id)}
+          onTap={toggleExpanded}
+        />
+        {!isExpanded && <PhotoDetails key={photo.id} photo={photo} />}
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNextField } from "../../hooks/useNextField";
+import { FormField } from "../ui/FormField";
+import { SiteCenterField } from "./SiteCenterField";
+
+/** The fields of projectFormSchema. */
+export function ProjectFields() {
+  const [addressRef, focusAddressProps] = useNextField();
+  return (
+    <>
+      <FormField
+        name="name"
+        label="Project name"
+        icon="business-outline"
+        hint="Stamped on every photo."
+        autoCapitalize="words"
+        {...focusAddressProps}
+      />
+      <FormField
+        ref={addressRef}
+        name="address"
+        label="Address (optional)"
+        icon="location-outline"
+        autoCapitalize="words"
+      />
+      <SiteCenterField />
+      <FormField
+        name="radius"
+        label="Site radius in metres"
+        icon="radio-button-on-outline"
+        hint="How far from the centre still counts as on site."
+        inputMode="numeric"
+      />
+    </>
+  );
+}

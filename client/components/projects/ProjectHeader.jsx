@@ -1,0 +1,10 @@
+import { usePendingUploadCount } from "../../hooks/useUploadRecords";
+import { formatCount, joinDetails } from "../../utils/text";
+import { ScreenHeader } from "../app/ScreenHeader";
+
+export function ProjectHeader({ project }) {
+  const photoCount = project.photoCount + usePendingUploadCount(project.id);
+  return (
+    <ScreenHeader title={project.name} subtitle={joinDetails(project.address, formatCount(photoCount, "photo"))} />
+  );
+}

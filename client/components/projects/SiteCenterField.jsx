@@ -1,0 +1,52 @@
+import { useField } from "formik";
+import { View } from "react-native";
+
+import { useAdapters } from "../../hooks/useAdapters";
+import { useCurrentPosition } from "../../hooks/useCurrentPosition";
+import { formatCoordinates } from "../../utils/stampText";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { FormField } from "../ui/FormField";
+
+export function SiteCenterField() {
+  const { systemSettings } = useAdapters();
+  const [, , { setValue }] = useField("center");
+  const { mutate: requestPosition, data: result, isPending } = useCurrentPosition();
+
+  function handleLocatePress() {
+    requestPosition(undefined, { onSuccess: ({ position }) => position && setValue(formatCoordinates(position)) });
+  }
+
+  return (
+    <View className="gap-1">
+      <FormField
+        name="center"
+        label="Site centre (optional)"
+        icon="locate-outline"
+        placeholder="Latitude, longitude"
+        hint="With a centre, the camera picks this project when you’re on site."
+        keyboardType="numbers-and-punctuation"
+        autoCorrect={false}
+      />
+      <Button
+        label="Use my location"
+        icon="navigate"
+        variant="secondary"
+        isCompact
+        isLoading={isPending}
+        className="self-start"
+        onPress={handleLocatePress}
+      />
+      {result && !result.isPermitted && (
+        <Banner
+          tone="warning"
+          message="Snapline isn’t allowed to use your location. Turn it on, or type the coordinates."
+          action={{ label: "Settings", onPress: systemSettings.openAppSettings }}
+        />
+      )}
+      {result?.isPermitted && !result.position && (
+        <Banner tone="warning" message="We couldn’t get an accurate position. Try outside, or type the coordinates." />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,6 @@
+import { createContext, useContext } from "react";
+
+export const AdaptersContext = createContext(null);
+
+/** @returns {typeof import("../adapters").deviceAdapters} */
+export const useAdapters = () => useContext(AdaptersContext);

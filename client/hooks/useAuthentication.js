@@ -1,0 +1,17 @@
+import { useMutation } from "@tanstack/react-query";
+
+import { logIn, signUp } from "../api/auth";
+import { useSession } from "./useSession";
+
+/** A mutation that signs in with the AuthResponse of `requestAuthentication(http, values)`. */
+export function useAuthentication(requestAuthentication) {
+  const session = useSession();
+  return useMutation({
+    mutationFn: async (values) => session.signIn(await requestAuthentication(session.anonymousHttp, values)),
+    // The mutation's variables include the password.
+    gcTime: 0,
+  });
+}
+
+export const useSignIn = () => useAuthentication(logIn);
+export const useSignUp = () => useAuthentication(signUp);

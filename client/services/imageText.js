@@ -1,0 +1,30 @@
+import { Skia } from "@shopify/react-native-skia";
+
+const UNBOUNDED_WIDTH = 1_000_000;
+
+/** @typedef {{ provider: import("@shopify/react-native-skia").SkTypefaceFontProvider, families: string[] }} FontSet */
+
+/**
+ * @param {Uint8Array[]} fontFiles In fallback order.
+ * @returns {FontSet}
+ */
+export function createFontSet(fontFiles) {
+  const provider = Skia.TypefaceFontProvider.Make();
+  const families = fontFiles.map((bytes, index) => {
+    const family = `ImageFont${index}`;
+    provider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes)), family);
+    return family;
+  });
+  return { provider, families };
+}
+
+/** Returns a laid-out paragraph that does not wrap. The caller disposes of it. */
+export function createParagraph({ text, fontSet, fontSize, color }) {
+  const builder = Skia.ParagraphBuilder.Make({}, fontSet.provider);
+  const paragraph = builder
+    .pushStyle({ fontFamilies: fontSet.families, fontSize, color: Skia.Color(color) })
+    .addText(text)
+    .build();
+  paragraph.layout(UNBOUNDED_WIDTH);
+  return paragraph;
+}

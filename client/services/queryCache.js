@@ -1,0 +1,42 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import { getPhotoKey, getProjectKey, isPhotoListKey, PROJECT_LIST_KEY } from "../api/queryKeys";
+
+const STALE_TIME_MS = 30_000;
+
+export function createQueryClient() {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { staleTime: STALE_TIME_MS, retry: (failureCount, error) => failureCount < 1 && error.isTransient },
+      // The default would pause a mutation while offline, with its button showing progress indefinitely.
+      mutations: { networkMode: "always" },
+    },
+  });
+}
+
+/** Refetches the project list and the data inside the project. */
+export function invalidateProject(queryClient, projectId) {
+  return Promise.all([
+    queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY }),
+    queryClient.invalidateQueries({ queryKey: getProjectKey(projectId) }),
+  ]);
+}
+
+/** Replaces `photo` in its own query and in every cached photo list. */
+export function updateCachedPhoto(queryClient, photo) {
+  const updatePage = (page) => ({ ...page, items: page.items.map((item) => (item.id === photo.id ? photo : item)) });
+
+  queryClient.setQueryData(getPhotoKey(photo.id), photo);
+  queryClient.setQueriesData(
+    { predicate: ({ queryKey }) => isPhotoListKey(queryKey) },
+    (data) => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+}
+
+/** Searches the cached photo lists of every project. */
+export function findCachedPhoto(queryClient, photoId) {
+  return queryClient
+    .getQueriesData({ predicate: ({ queryKey }) => isPhotoListKey(queryKey) })
+    .flatMap(([, data]) => data?.pages.flatMap((page) => page.items) ?? [])
+    .find((photo) => photo.id === photoId);
+}

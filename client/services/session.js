@@ -1,0 +1,69 @@
+import { focusManager, onlineManager } from "@tanstack/react-query";
+
+import { logOut, refreshTokens } from "../api/auth";
+import { createHttpClient } from "../api/httpClient";
+import { createSessionStore } from "../store/sessionStore";
+import { createTokenManager } from "./tokenManager";
+import { createUserServices } from "./userServices";
+
+const CREDENTIALS_KEY = "credentials";
+
+/** Tracks who is signed in, and starts and stops that user's services. An entry point creates one. */
+export function createSession({ adapters, apiUrl }) {
+  if (!apiUrl) throw new Error("apiUrl is missing: set EXPO_PUBLIC_API_URL when building the app");
+
+  const { appState, network, secureStorage } = adapters;
+  const httpOptions = { apiUrl, transport: network.httpTransport };
+  const anonymousHttp = createHttpClient(httpOptions);
+  const store = createSessionStore();
+
+  // Services and hooks read the connection and foreground state from these two managers.
+  onlineManager.setEventListener(network.subscribe);
+  focusManager.setEventListener(appState.subscribe);
+
+  async function startUserServices({ user, refreshToken, accessToken }) {
+    const tokenManager = createTokenManager({
+      initialTokens: { refreshToken, accessToken },
+      requestTokens: (token) => refreshTokens(anonymousHttp, token),
+      saveRefreshToken: (token) => secureStorage.setValue(CREDENTIALS_KEY, { user, refreshToken: token }),
+      onExpired: () => endSession({ isExpired: true }),
+    });
+    const http = createHttpClient({ ...httpOptions, tokenManager });
+    const userServices = createUserServices({ adapters, user, http, tokenManager });
+    await userServices.start();
+    store.setState({ status: "signedIn", isExpired: false, userServices });
+  }
+
+  async function endSession({ isExpired }) {
+    store.getState().userServices.stop();
+    await secureStorage.deleteValue(CREDENTIALS_KEY);
+    store.setState({ status: "signedOut", isExpired });
+  }
+
+  return {
+    store,
+    anonymousHttp,
+
+    /** Resumes the stored session. It makes no request, so it works offline. */
+    async restore() {
+      const credentials = await secureStorage.getValue(CREDENTIALS_KEY);
+      if (credentials) await startUserServices(credentials);
+      else store.setState({ status: "signedOut" });
+    },
+
+    /** @param {import("../api/schema").AuthResponse} authResponse */
+    async signIn({ user: { id, email, displayName }, refreshToken, accessToken }) {
+      const credentials = { user: { id, email, displayName }, refreshToken };
+      await secureStorage.setValue(CREDENTIALS_KEY, credentials);
+      await startUserServices({ ...credentials, accessToken });
+    },
+
+    /** Pending uploads stay on the phone, and resume when their author signs in again. */
+    async signOut() {
+      const refreshToken = store.getState().userServices.tokenManager.getRefreshToken();
+      await endSession({ isExpired: false });
+      // Offline, the server's session is left to expire; the phone no longer has its tokens.
+      logOut(anonymousHttp, refreshToken).catch(() => {});
+    },
+  };
+}

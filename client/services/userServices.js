@@ -1,0 +1,42 @@
+import { createPreferencesStore } from "../store/preferencesStore";
+import { createUploadQueueStore } from "../store/uploadQueueStore";
+import { createCapturePipeline } from "./capturePipeline";
+import { createQueryClient, invalidateProject } from "./queryCache";
+import { createUploadWorker } from "./uploadWorker";
+
+/** Everything that belongs to one signed-in user. No instance is shared, so one account never sees another's data. */
+export function createUserServices({ adapters, user, http, tokenManager }) {
+  const storeOptions = { keyValueStorage: adapters.keyValueStorage, userId: user.id };
+  const preferencesStore = createPreferencesStore(storeOptions);
+  const uploadQueueStore = createUploadQueueStore(storeOptions);
+  const queryClient = createQueryClient();
+  const capturePipeline = createCapturePipeline({ adapters, userId: user.id, uploadQueueStore });
+  const uploadWorker = createUploadWorker({
+    http,
+    files: adapters.files,
+    uploadQueueStore,
+    onUploaded: (photo) => invalidateProject(queryClient, photo.projectId),
+  });
+  let stopFunctions = [];
+
+  return {
+    user,
+    http,
+    tokenManager,
+    queryClient,
+    preferencesStore,
+    uploadQueueStore,
+    capturePipeline,
+    uploadWorker,
+
+    async start() {
+      await Promise.all([preferencesStore.persist.rehydrate(), uploadQueueStore.getState().loadRecords()]);
+      stopFunctions = [tokenManager.start(), uploadWorker.start()];
+    },
+
+    stop() {
+      stopFunctions.forEach((stopService) => stopService());
+      queryClient.clear();
+    },
+  };
+}

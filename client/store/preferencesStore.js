@@ -1,0 +1,19 @@
+import { createStore } from "zustand";
+import { persist } from "zustand/middleware";
+
+const DEFAULT_PREFERENCES = { lastProjectId: null };
+
+/** One user's preferences on this phone. `setState` saves them; `persist.rehydrate()` loads them. */
+export function createPreferencesStore({ keyValueStorage, userId }) {
+  return createStore(
+    persist(() => DEFAULT_PREFERENCES, {
+      name: `users/${userId}/preferences`,
+      storage: {
+        getItem: keyValueStorage.getValue,
+        setItem: keyValueStorage.setValue,
+        removeItem: keyValueStorage.deleteValue,
+      },
+      skipHydration: true,
+    }),
+  );
+}

@@ -1,0 +1,15 @@
+const CONNECTION_MESSAGE = "We couldn’t reach Snapline. Check your connection and try again.";
+
+const COMMON_MESSAGES_BY_CODE = {
+  network_error: CONNECTION_MESSAGE,
+  unexpected_response: CONNECTION_MESSAGE,
+  project_not_found: "This project was deleted, or you’re no longer on it.",
+  photo_not_found: "This photo was deleted, or you’re no longer on its project.",
+  role_forbidden: "Your role on this project doesn’t allow that. Ask an Admin to change it.",
+  invalid_input: "Some of what you entered isn’t valid. Check it and try again.",
+};
+
+/** The text to show for a failed request. `messagesByCode` holds the texts that are particular to the caller. */
+export function getErrorMessage(error, messagesByCode = {}) {
+  return messagesByCode[error.code] ?? COMMON_MESSAGES_BY_CODE[error.code] ?? "Something went wrong. Try again.";
+}

@@ -1,0 +1,72 @@
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { NotoSansJP_500Medium } from "@expo-google-fonts/noto-sans-jp/500Medium";
+import { Asset } from "expo-asset";
+import * as indexedDb from "idb-keyval";
+import { TextInput } from "react-native";
+
+import { createFakeAdapters } from "./fakes";
+
+const DEVICE_STATE_KEY = "deviceState";
+// Noto Sans JP stands in for the system fonts of a phone.
+const IMAGE_FONTS = [Inter_500Medium, NotoSansJP_500Medium];
+
+// Skia's LoadSkiaWeb imports Node modules, which breaks the bundle that the same server builds for phones.
+async function loadCanvasKit() {
+  await new Promise((onload, onerror) => {
+    document.head.append(Object.assign(document.createElement("script"), { src: "/canvaskit.js", onload, onerror }));
+  });
+  globalThis.CanvasKit = await globalThis.CanvasKitInit({ locateFile: (fileName) => `/${fileName}` });
+}
+
+/** @returns {Promise<import("./fakes/storage").PersistentMap>} */
+async function openPersistentMap(databaseName) {
+  const store = indexedDb.createStore(databaseName, "entries");
+  const map = new Map(await indexedDb.entries(store));
+  return {
+    get: (key) => map.get(key),
+    has: (key) => map.has(key),
+    keys: () => map.keys(),
+    set: (key, value) => indexedDb.set(key, value, store).then(() => map.set(key, value)),
+    delete: (key) => indexedDb.del(key, store).then(() => map.delete(key)),
+  };
+}
+
+async function readAsset(assetModule) {
+  const response = await fetch(Asset.fromModule(assetModule).uri);
+  return new Uint8Array(await response.arrayBuffer());
+}
+
+function connectDeviceStore(deviceStore) {
+  // A reload is a restart of the app, so the phone keeps its state.
+  deviceStore.setState({ ...JSON.parse(localStorage.getItem(DEVICE_STATE_KEY)), backButtonListeners: [] });
+  deviceStore.subscribe((state) => localStorage.setItem(DEVICE_STATE_KEY, JSON.stringify(state)));
+  deviceStore.subscribe(
+    (state) => state.clipboardText,
+    (text) => navigator.clipboard.writeText(text),
+  );
+  // Escape is Android's back button.
+  window.addEventListener(
+    "keyup",
+    ({ key }) => key === "Escape" && deviceStore.getState().backButtonListeners.at(-1)?.(),
+  );
+  // End-to-end tests control the phone through this global.
+  globalThis.deviceStore = deviceStore;
+}
+
+export async function prepareBrowserHost(deviceStore) {
+  // End-to-end tests set apiPort, so that one build works with any server.
+  const apiUrl = `http://${window.location.hostname}:${globalThis.apiPort ?? process.env.EXPO_PUBLIC_API_PORT}`;
+  connectDeviceStore(deviceStore);
+  // The bottom sheet library calls this React Native function, which react-native-web has under its former name.
+  TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+  const [fileMap, keyValueMap, secureMap] = await Promise.all([
+    openPersistentMap("files"),
+    openPersistentMap("keyValueStorage"),
+    openPersistentMap("secureStorage"),
+    loadCanvasKit(),
+  ]);
+  const readFontFiles = () => Promise.all(IMAGE_FONTS.map(readAsset));
+  const host = { fileMap, keyValueMap, secureMap, httpTransport: "xhr", readFontFiles };
+  return { apiUrl, adapters: createFakeAdapters({ deviceStore, apiUrl, host }) };
+}

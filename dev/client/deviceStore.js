@@ -1,0 +1,32 @@
+import { createStore } from "zustand";
+import { subscribeWithSelector } from "zustand/middleware";
+
+/** The first two are the sites of demo projects. */
+export const POSITIONS = {
+  "Alder Street": { lat: 45.52306, lng: -122.67648, accuracyM: 4, altitudeM: 52 },
+  "Harbor Point": { lat: 45.53912, lng: -122.68931, accuracyM: 9, altitudeM: 11 },
+  "Off site": { lat: 45.43121, lng: -122.77149, accuracyM: 22, altitudeM: null },
+  "No fix": null,
+};
+
+/** The state of the simulated phone. The fakes read it; the dev panel and the tests write it. */
+export function createDeviceStore() {
+  return createStore(
+    subscribeWithSelector(() => ({
+      isPanelHidden: false,
+      isOnline: true,
+      isForeground: true,
+      // A phone uses its real permissions, position and heading unless this is true.
+      isSimulatingSensors: true,
+      // A request changes "undetermined" to "granted", and leaves any other status as it is.
+      cameraPermission: "granted",
+      locationPermission: "granted",
+      position: POSITIONS["Alder Street"],
+      headingDeg: 47,
+      // What the app has done to the phone.
+      clipboardText: null,
+      settingsOpenCount: 0,
+      backButtonListeners: [],
+    })),
+  );
+}

@@ -1,0 +1,38 @@
+import { formatHex } from "../../../client/utils/text";
+import { createFakeCamera } from "./camera";
+import { createFakeFiles } from "./files";
+import { createFakeNetwork } from "./network";
+import { createFakeCompass, createFakeLocation } from "./sensors";
+import { createFakeStorage } from "./storage";
+import { createFakeAppState, createFakeBackButton, createFakeClipboard, createFakeSystemSettings } from "./system";
+
+/**
+ * A fake of every adapter in client/adapters, for the browser and for Jest. `host` has what differs between the two.
+ * @param {object} host
+ * @param {import("./storage").PersistentMap} host.fileMap
+ * @param {import("./storage").PersistentMap} host.keyValueMap
+ * @param {import("./storage").PersistentMap} host.secureMap
+ * @param {string} host.httpTransport The name of an axios adapter.
+ * @param {() => Promise<Uint8Array[]>} host.readFontFiles
+ */
+export function createFakeAdapters({ deviceStore, apiUrl, host }) {
+  return {
+    appState: createFakeAppState(deviceStore),
+    backButton: createFakeBackButton(deviceStore),
+    camera: createFakeCamera(deviceStore, apiUrl),
+    clipboard: createFakeClipboard(deviceStore),
+    compass: createFakeCompass(deviceStore),
+    crypto: {
+      generateUuid: () => crypto.randomUUID(),
+      computeSha256: async (bytes) => formatHex(await crypto.subtle.digest("SHA-256", bytes)),
+    },
+    files: createFakeFiles(host.fileMap),
+    haptics: { playShutter() {}, playError() {} },
+    imageFonts: { readFontFiles: host.readFontFiles },
+    keyValueStorage: createFakeStorage(host.keyValueMap),
+    location: createFakeLocation(deviceStore),
+    network: createFakeNetwork(deviceStore, host.httpTransport),
+    secureStorage: createFakeStorage(host.secureMap),
+    systemSettings: createFakeSystemSettings(deviceStore),
+  };
+}

@@ -1,0 +1,37 @@
+import { Platform } from "react-native";
+
+import { POSITIONS } from "../deviceStore";
+
+const PERMISSIONS = { Granted: "granted", "Not asked": "undetermined", Denied: "denied", Blocked: "blocked" };
+const isSimulatingSensors = (state) => state.isSimulatingSensors;
+
+/** Each control sets the device store's `stateKey` to one of its `options`. */
+export const PANEL_CONTROLS = [
+  { label: "Network", stateKey: "isOnline", options: { Online: true, Offline: false } },
+  {
+    label: "App",
+    stateKey: "isForeground",
+    options: { Foreground: true, Background: false },
+    isVisible: () => Platform.OS === "web",
+  },
+  {
+    label: "Permissions and sensors",
+    stateKey: "isSimulatingSensors",
+    options: { Real: false, Simulated: true },
+    isVisible: () => Platform.OS !== "web",
+  },
+  { label: "Camera permission", stateKey: "cameraPermission", options: PERMISSIONS, isVisible: isSimulatingSensors },
+  {
+    label: "Location permission",
+    stateKey: "locationPermission",
+    options: PERMISSIONS,
+    isVisible: isSimulatingSensors,
+  },
+  { label: "Position", stateKey: "position", options: POSITIONS, isVisible: isSimulatingSensors },
+  {
+    label: "Heading",
+    stateKey: "headingDeg",
+    options: { "0°": 0, "47°": 47, "180°": 180, "292°": 292, None: null },
+    isVisible: isSimulatingSensors,
+  },
+];

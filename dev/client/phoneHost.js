@@ -1,0 +1,34 @@
+import Constants from "expo-constants";
+
+import { deviceAdapters } from "../../client/adapters";
+import { createFakeNetwork } from "./fakes/network";
+import { createFakePermission } from "./fakes/permissions";
+import { createFakeCompass, createFakeLocation } from "./fakes/sensors";
+
+/** The phone's real adapters. The dev panel can take them offline, and replace the permissions and sensor readings. */
+export function preparePhoneHost(deviceStore) {
+  const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
+  const { camera, compass, location, network } = deviceAdapters;
+
+  function overrideWhileSimulating(adapter, fake) {
+    const overrides = Object.keys(fake).map((name) => [
+      name,
+      (...parameters) => (deviceStore.getState().isSimulatingSensors ? fake : adapter)[name](...parameters),
+    ]);
+    return { ...adapter, ...Object.fromEntries(overrides) };
+  }
+
+  deviceStore.setState({ isSimulatingSensors: false });
+  network.subscribe((isOnline) => deviceStore.setState({ isOnline }));
+
+  return {
+    apiUrl: `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`,
+    adapters: {
+      ...deviceAdapters,
+      camera: overrideWhileSimulating(camera, createFakePermission(deviceStore, "cameraPermission")),
+      compass: overrideWhileSimulating(compass, createFakeCompass(deviceStore)),
+      location: overrideWhileSimulating(location, createFakeLocation(deviceStore)),
+      network: createFakeNetwork(deviceStore, network.httpTransport),
+    },
+  };
+}

@@ -1,0 +1,22 @@
+import { defineConfig } from "@playwright/test";
+
+import { getChromiumPath } from "../dev/scripts/chromium.mjs";
+
+export default defineConfig({
+  testMatch: "*.spec.mjs",
+  outputDir: "../test-results",
+  globalSetup: "./support/startServers.mjs",
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 30_000 },
+  reporter: "list",
+  use: {
+    viewport: { width: 390, height: 844 },
+    timezoneId: "America/Los_Angeles",
+    permissions: ["clipboard-read", "clipboard-write"],
+    actionTimeout: 30_000,
+    screenshot: "only-on-failure",
+    launchOptions: { executablePath: getChromiumPath() },
+  },
+});

@@ -1,0 +1,36 @@
+import { createTestUser } from "../../dev/testing/apiData.mjs";
+import { getButton, getTab, setDeviceState, signIn } from "../support/app.mjs";
+import { expect, test } from "../support/fixtures.mjs";
+import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+
+test.beforeEach(emulateDevice);
+
+async function reopenCamera(page, deviceState) {
+  await getButton(page, "Close camera").click();
+  await setDeviceState(page, deviceState);
+  await getTab(page, "Camera").click();
+}
+
+test("camera", async ({ page }) => {
+  await signIn(page, DEMO_OWNER);
+  await getTab(page, "Camera").click();
+  await expect(getButton(page, "Take photo")).toBeEnabled();
+  await setDeviceState(page, { isOnline: false });
+  await getButton(page, "Take photo").click();
+  await expect(getButton(page, /^Last photo/)).toBeVisible();
+  await saveScreenshots(page, "camera");
+  await getButton(page, /^Project:/).click();
+  await saveScreenshots(page, "camera-project-picker");
+  await page.getByRole("radio", { name: "Harbor Point Tower" }).click();
+  await saveScreenshots(page, "camera-off-site");
+  await reopenCamera(page, { locationPermission: "blocked" });
+  await saveScreenshots(page, "camera-location-denied");
+  await reopenCamera(page, { cameraPermission: "blocked" });
+  await saveScreenshots(page, "camera-denied");
+});
+
+test("camera without a project", async ({ page }) => {
+  await signIn(page, await createTestUser());
+  await getTab(page, "Camera").click();
+  await saveScreenshots(page, "camera-no-project");
+});
