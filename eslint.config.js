@@ -1,7 +1,7 @@
 const path = require("node:path");
 
-const expoConfig = require("eslint-config-expo/flat");
 const { defineConfig, globalIgnores } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
 // A directory may import from its own layer and from the layers after it.
@@ -64,7 +64,16 @@ module.exports = defineConfig([
   {
     files: ["client/**"],
     ignores: ["client/api/**", "client/tests/**"],
-    rules: { "no-restricted-imports": ["error", { name: "axios", message: "Only client/api imports axios." }] },
+    rules: {
+      "no-restricted-imports": ["error", { name: "axios", message: "Only client/api imports axios." }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "CallExpression[callee.object.name=/^(http|anonymousHttp)$/]",
+          message: "Requests belong in client/api.",
+        },
+      ],
+    },
   },
   { files: ["**/*.{mjs,cjs}", "**/*.config.js", "client/tests/**"], languageOptions: { globals: globals.node } },
   { files: ["client/tests/**"], languageOptions: { globals: globals.jest } },

@@ -1,7 +1,7 @@
 import { create as createAxios, isAxiosError } from "axios";
 
-import { REQUEST_TIMEOUT_MS } from "../config/constants";
 import { ApiError } from "./ApiError";
+import { REQUEST_TIMEOUT_MS } from "../config/constants";
 
 /**
  * Creates the axios instance that the resource modules take as `http`. It rejects with ApiError.

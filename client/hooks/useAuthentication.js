@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { logIn, signUp } from "../api/auth";
 import { useSession } from "./useSession";
+import { logIn, signUp } from "../api/auth";
 
 /** A mutation that signs in with the AuthResponse of `requestAuthentication(http, values)`. */
 export function useAuthentication(requestAuthentication) {

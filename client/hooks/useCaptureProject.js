@@ -1,8 +1,8 @@
 import { useState } from "react";
 import { useStore } from "zustand";
 
-import { findSiteProject } from "../utils/projectSites";
 import { useUserServices } from "./useSession";
+import { findSiteProject } from "../utils/projectSites";
 
 /**
  * The project that the next photo goes to: the user's choice, else the site that contains `position`, else the project

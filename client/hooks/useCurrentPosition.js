@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
-import { MAX_POSITION_AGE_MS, MAX_SITE_CENTER_ERROR_M } from "../config/constants";
 import { useAdapters } from "./useAdapters";
+import { MAX_POSITION_AGE_MS, MAX_SITE_CENTER_ERROR_M } from "../config/constants";
 
 const POSITION_TIMEOUT_MS = 15_000;
 

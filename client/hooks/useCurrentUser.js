@@ -1,8 +1,8 @@
 import { useQuery } from "@tanstack/react-query";
 
+import { useUserServices } from "./useSession";
 import { CURRENT_USER_KEY } from "../api/queryKeys";
 import { getCurrentUser } from "../api/users";
-import { useUserServices } from "./useSession";
 
 /** Until the server has answered, the result has only the stored session's id, email and displayName. */
 export function useCurrentUser() {

@@ -1,12 +1,12 @@
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { listPhotos } from "../api/photos";
-import { getProjectKey } from "../api/queryKeys";
-import { mergeGalleryPhotos, toLocalPhoto } from "../utils/galleryItems";
 import { useCurrentUser } from "./useCurrentUser";
 import { useUserServices } from "./useSession";
 import { useUploadRecords } from "./useUploadRecords";
+import { listPhotos } from "../api/photos";
+import { getProjectKey } from "../api/queryKeys";
+import { mergeGalleryPhotos, toLocalPhoto } from "../utils/galleryItems";
 
 /** The loaded photos of a project, newest first, including those that are only on this phone. */
 export function useGalleryPhotos(projectId) {

@@ -1,12 +1,12 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
+import { useCurrentUser } from "./useCurrentUser";
+import { useUserServices } from "./useSession";
+import { useUploadRecord } from "./useUploadRecords";
 import { getPhoto, updatePhoto } from "../api/photos";
 import { getPhotoKey } from "../api/queryKeys";
 import { findCachedPhoto, updateCachedPhoto } from "../services/queryCache";
 import { toLocalPhoto } from "../utils/galleryItems";
-import { useCurrentUser } from "./useCurrentUser";
-import { useUserServices } from "./useSession";
-import { useUploadRecord } from "./useUploadRecords";
 
 /** `photo` comes from the server, else from a cached list, else from the upload queue. It is undefined without any. */
 export function usePhoto(photoId) {

@@ -1,10 +1,10 @@
 import { useMemo } from "react";
 import { useStore } from "zustand";
 
-import { getPhotoFileUrl } from "../api/photos";
 import { useAdapters } from "./useAdapters";
 import { useUserServices } from "./useSession";
 import { useUploadRecord } from "./useUploadRecords";
+import { getPhotoFileUrl } from "../api/photos";
 
 /** The expo-image source of a version: its file on this phone if there is one, else the server's `rendition`. */
 export function usePhotoSource({ photoId, versionId, rendition }) {

@@ -1,10 +1,10 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { createProject, listProjects } from "../api/projects";
-import { PROJECT_LIST_KEY } from "../api/queryKeys";
 import { useAdapters } from "./useAdapters";
 import { useUserServices } from "./useSession";
+import { createProject, listProjects } from "../api/projects";
+import { PROJECT_LIST_KEY } from "../api/queryKeys";
 
 export function useProjects({ select } = {}) {
   const { http } = useUserServices();

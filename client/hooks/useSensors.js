@@ -1,9 +1,9 @@
 import { useCallback, useEffect, useRef, useState } from "react";
 
-import { formatCapturedAt } from "../utils/dates";
-import { getSensorReadings } from "../utils/sensorReadings";
 import { useAdapters } from "./useAdapters";
 import { useIsScreenActive } from "./useDeviceState";
+import { formatCapturedAt } from "../utils/dates";
+import { getSensorReadings } from "../utils/sensorReadings";
 
 const DISPLAY_INTERVAL_MS = 500;
 const NO_SENSOR_VALUES = { position: null, headingDeg: null };

@@ -1,7 +1,7 @@
-import { PHOTO_LONG_EDGE_PX } from "../config/constants";
-import { formatStampText } from "../utils/stampText";
 import { createFontSet } from "./imageText";
 import { renderStampedPhoto } from "./stampRenderer";
+import { PHOTO_LONG_EDGE_PX } from "../config/constants";
+import { formatStampText } from "../utils/stampText";
 
 /** Turns a camera frame into a stamped file in private storage and a record in the upload queue. */
 export function createCapturePipeline({ adapters: { crypto, files, imageFonts }, userId, uploadQueueStore }) {

@@ -1,10 +1,10 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
+import { createTokenManager } from "./tokenManager";
+import { createUserServices } from "./userServices";
 import { logOut, refreshTokens } from "../api/auth";
 import { createHttpClient } from "../api/httpClient";
 import { createSessionStore } from "../store/sessionStore";
-import { createTokenManager } from "./tokenManager";
-import { createUserServices } from "./userServices";
 
 const CREDENTIALS_KEY = "credentials";
 

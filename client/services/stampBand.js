@@ -1,7 +1,7 @@
 import { Skia } from "@shopify/react-native-skia";
 
-import { STAMP_SEPARATOR } from "../utils/stampText";
 import { createParagraph } from "./imageText";
+import { STAMP_SEPARATOR } from "../utils/stampText";
 
 const BAND_HEIGHT_RATIO = 0.03;
 const BAND_COLOR = "rgba(0, 0, 0, 0.6)";

@@ -1,7 +1,7 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia } from "@shopify/react-native-skia";
 
-import { PHOTO_JPEG_QUALITY } from "../config/constants";
 import { drawStampBand } from "./stampBand";
+import { PHOTO_JPEG_QUALITY } from "../config/constants";
 
 /**
  * Decodes a camera frame upright, scales it down to `maxLongEdgePx`, burns the stamp in and encodes a JPEG.

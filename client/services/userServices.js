@@ -1,8 +1,8 @@
-import { createPreferencesStore } from "../store/preferencesStore";
-import { createUploadQueueStore } from "../store/uploadQueueStore";
 import { createCapturePipeline } from "./capturePipeline";
 import { createQueryClient, invalidateProject } from "./queryCache";
 import { createUploadWorker } from "./uploadWorker";
+import { createPreferencesStore } from "../store/preferencesStore";
+import { createUploadQueueStore } from "../store/uploadQueueStore";
 
 /** Everything that belongs to one signed-in user. No instance is shared, so one account never sees another's data. */
 export function createUserServices({ adapters, user, http, tokenManager }) {

@@ -1,8 +1,8 @@
 import { object, string } from "yup";
 
-import INPUT_LIMITS from "../config/inputLimits.json";
 import { parseCoordinates } from "./coordinates";
 import { formatNumber } from "./text";
+import INPUT_LIMITS from "../config/inputLimits.json";
 
 const { name: NAME_LIMITS, address: ADDRESS_LIMITS, radiusM: RADIUS_LIMITS } = INPUT_LIMITS.ProjectCreate;
 // Whole meters, with optional thousands separators and unit: "300", "1,200", "1 200 m".

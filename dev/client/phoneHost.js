@@ -1,9 +1,9 @@
 import Constants from "expo-constants";
 
-import { deviceAdapters } from "../../client/adapters";
 import { createFakeNetwork } from "./fakes/network";
 import { createFakePermission } from "./fakes/permissions";
 import { createFakeCompass, createFakeLocation } from "./fakes/sensors";
+import { deviceAdapters } from "../../client/adapters";
 
 /** The phone's real adapters. The dev panel can take them offline, and replace the permissions and sensor readings. */
 export function preparePhoneHost(deviceStore) {

@@ -1,8 +1,8 @@
 import { useIsFocused } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 
-import { ThemeScope } from "../ui/ThemeScope";
 import { Screen } from "./Screen";
+import { ThemeScope } from "../ui/ThemeScope";
 
 /** A Screen that is dark in both themes. */
 export function DarkScreen({ children }) {

@@ -1,8 +1,8 @@
 import { useGlobalSearchParams, useRouter } from "expo-router";
 import { View } from "react-native";
 
-import { Icon } from "../ui/Icon";
 import { TabBarItem, TabIcon } from "./TabBarItem";
+import { Icon } from "../ui/Icon";
 
 function CameraTab() {
   const router = useRouter();

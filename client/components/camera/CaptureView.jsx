@@ -1,6 +1,11 @@
 import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { useRef, useState } from "react";
 
+import { CameraHeader } from "./CameraHeader";
+import { ProjectPicker } from "./ProjectPicker";
+import { SensorBadges } from "./SensorBadges";
+import { ShutterBar } from "./ShutterBar";
+import { Viewfinder } from "./Viewfinder";
 import { useAdapters } from "../../hooks/useAdapters";
 import { useCapture } from "../../hooks/useCapture";
 import { useCaptureProject } from "../../hooks/useCaptureProject";
@@ -9,11 +14,6 @@ import { useSensors } from "../../hooks/useSensors";
 import { getSiteStatus } from "../../utils/projectSites";
 import { formatStampText } from "../../utils/stampText";
 import { Banner } from "../ui/Banner";
-import { CameraHeader } from "./CameraHeader";
-import { ProjectPicker } from "./ProjectPicker";
-import { SensorBadges } from "./SensorBadges";
-import { ShutterBar } from "./ShutterBar";
-import { Viewfinder } from "./Viewfinder";
 
 /** The live camera. `projects` are those in which the user may capture; there is at least one. */
 export function CaptureView({ projects }) {

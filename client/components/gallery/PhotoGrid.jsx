@@ -2,11 +2,11 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { PhotoCell } from "./PhotoCell";
 import { formatDayLabel } from "../../utils/dates";
 import { buildGalleryItems } from "../../utils/galleryItems";
 import { formatCount } from "../../utils/text";
 import { Text } from "../ui/Text";
-import { PhotoCell } from "./PhotoCell";
 
 const GUTTER = 16;
 const CELL_GAP = 4;

@@ -1,13 +1,13 @@
 import { useRouter } from "expo-router";
 
+import { GallerySkeleton } from "./GallerySkeleton";
+import { PhotoGrid } from "./PhotoGrid";
 import { useGalleryPhotos } from "../../hooks/useGalleryPhotos";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { hasPermission } from "../../utils/permissions";
 import { EmptyState } from "../ui/EmptyState";
 import { PagedListFooter } from "../ui/PagedListFooter";
 import { QueryFallback } from "../ui/QueryFallback";
-import { GallerySkeleton } from "./GallerySkeleton";
-import { PhotoGrid } from "./PhotoGrid";
 
 export function ProjectGallery({ project }) {
   const router = useRouter();

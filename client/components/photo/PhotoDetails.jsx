@@ -1,14 +1,14 @@
 import { View } from "react-native";
 
+import { PhotoCaption } from "./PhotoCaption";
+import { PhotoHashCard } from "./PhotoHashCard";
+import { PhotoMetadata } from "./PhotoMetadata";
+import { UploadBadge } from "./UploadBadge";
 import { useUserServices } from "../../hooks/useSession";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
 import { ScrollContent } from "../ui/ScrollContent";
-import { PhotoCaption } from "./PhotoCaption";
-import { PhotoHashCard } from "./PhotoHashCard";
-import { PhotoMetadata } from "./PhotoMetadata";
-import { UploadBadge } from "./UploadBadge";
 
 /** The part of Photo Detail below the image. */
 export function PhotoDetails({ photo }) {

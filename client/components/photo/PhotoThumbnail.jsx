@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { Icon } from "../ui/Icon";
 import { PhotoImage } from "./PhotoImage";
+import { Icon } from "../ui/Icon";
 
 /** A photo cropped to the size that `className` gives. The icon shows while it loads and when `photo` is null. */
 export function PhotoThumbnail({ photo, versionId, rendition = "thumbnail", icon = "image-outline", className }) {

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { PhotoDetails } from "./PhotoDetails";
+import { PhotoPager } from "./PhotoPager";
 import { useBackButton } from "../../hooks/useBackButton";
 import { usePhotoSequence } from "../../hooks/usePhotoSequence";
 import { formatDayLabel, getLocalTime } from "../../utils/dates";
@@ -8,8 +10,6 @@ import { formatNumber, joinDetails } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { IconButton } from "../ui/IconButton";
-import { PhotoDetails } from "./PhotoDetails";
-import { PhotoPager } from "./PhotoPager";
 
 const MAX_IMAGE_HEIGHT_RATIO = 0.45;
 

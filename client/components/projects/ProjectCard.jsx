@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
+import { PendingCountBadge } from "./PendingCountBadge";
 import { usePendingUploadCount } from "../../hooks/useUploadRecords";
 import { formatRelativeTime } from "../../utils/dates";
 import { formatCount, formatNumber, joinDetails } from "../../utils/text";
@@ -9,7 +10,6 @@ import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
-import { PendingCountBadge } from "./PendingCountBadge";
 
 export function ProjectCard({ project }) {
   const router = useRouter();

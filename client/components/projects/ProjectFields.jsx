@@ -1,6 +1,6 @@
+import { SiteCenterField } from "./SiteCenterField";
 import { useNextField } from "../../hooks/useNextField";
 import { FormField } from "../ui/FormField";
-import { SiteCenterField } from "./SiteCenterField";
 
 /** The fields of projectFormSchema. */
 export function ProjectFields() {

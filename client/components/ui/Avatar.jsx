@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { getInitials } from "../../utils/text";
 import { Text } from "./Text";
 import { TONES } from "./tones";
+import { getInitials } from "../../utils/text";
 
 const AVATAR_TONES = ["success", "violet", "accent", "info"];
 

@@ -1,11 +1,11 @@
 import { FormikProvider, useFormik } from "formik";
 import { useEffect, useState } from "react";
 
-import { getErrorMessage } from "../../utils/errorMessages";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 import { DiscardSheet } from "./DiscardSheet";
 import { Sheet } from "./Sheet";
+import { getErrorMessage } from "../../utils/errorMessages";
 
 function SheetForm({
   initialValues,

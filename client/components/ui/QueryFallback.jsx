@@ -1,7 +1,7 @@
-import { getErrorMessage } from "../../utils/errorMessages";
-import { capitalizeFirstLetter } from "../../utils/text";
 import { EmptyState } from "./EmptyState";
 import { ErrorState } from "./ErrorState";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { capitalizeFirstLetter } from "../../utils/text";
 
 /** The offline, error or loading state of a `query` that has no data. `subject` names the data: "your projects". */
 export function QueryFallback({ query, subject, skeleton }) {

@@ -8,13 +8,13 @@ import { useCallback, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { MAX_CONTENT_WIDTH } from "../../config/theme";
-import { useBackButton } from "../../hooks/useBackButton";
-import { useThemeColors, useThemeScheme } from "../../hooks/useTheme";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { TextInputContext } from "./TextField";
 import { ThemeScope } from "./ThemeScope";
+import { MAX_CONTENT_WIDTH } from "../../config/theme";
+import { useBackButton } from "../../hooks/useBackButton";
+import { useThemeColors, useThemeScheme } from "../../hooks/useTheme";
 
 const SHEET_INPUT = { Input: BottomSheetTextInput };
 

@@ -1,12 +1,12 @@
 import { createContext, useContext, useState } from "react";
 import { TextInput, View } from "react-native";
 
-import { FONT_FAMILIES } from "../../config/theme";
-import { useThemeColors } from "../../hooks/useTheme";
-import { formatNumber } from "../../utils/text";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
+import { FONT_FAMILIES } from "../../config/theme";
+import { useThemeColors } from "../../hooks/useTheme";
+import { formatNumber } from "../../utils/text";
 
 /** A sheet provides its own input component, which moves the sheet above the keyboard. */
 export const TextInputContext = createContext({ Input: TextInput });

@@ -3,9 +3,9 @@ import { AccessibilityInfo, View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Banner } from "./Banner";
 import { RAISED_SHADOW } from "../../config/theme";
 import { ToastContext } from "../../hooks/useToast";
-import { Banner } from "./Banner";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;

@@ -1,10 +1,10 @@
-import { formatHex } from "../../../client/utils/text";
 import { createFakeCamera } from "./camera";
 import { createFakeFiles } from "./files";
 import { createFakeNetwork } from "./network";
 import { createFakeCompass, createFakeLocation } from "./sensors";
 import { createFakeStorage } from "./storage";
 import { createFakeAppState, createFakeBackButton, createFakeClipboard, createFakeSystemSettings } from "./system";
+import { formatHex } from "../../../client/utils/text";
 
 /**
  * A fake of every adapter in client/adapters, for the browser and for Jest. `host` has what differs between the two.

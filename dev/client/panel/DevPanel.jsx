@@ -3,8 +3,8 @@ import { Pressable, ScrollView, StyleSheet, Text, View } from "react-native";
 import { useStore } from "zustand";
 import { shallow } from "zustand/shallow";
 
-import { THEME_COLORS } from "../../../client/config/theme";
 import { PANEL_CONTROLS } from "./controls";
+import { THEME_COLORS } from "../../../client/config/theme";
 
 const colors = THEME_COLORS.dark;
 const styles = StyleSheet.create({

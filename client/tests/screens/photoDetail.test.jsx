@@ -1,0 +1,78 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createProject, createTestUser, uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { fillFields, findButton, pressButton, renderApp } from "../support/renderApp";
+
+let user;
+let project;
+let photo;
+
+const openPhoto = () => renderApp({ user, url: `/photos/${photo.id}` });
+
+beforeEach(async () => {
+  user = await createTestUser();
+  project = await createProject(user);
+  photo = await uploadPhoto(user, project, {
+    capturedAt: "2025-09-11T08:59:00+09:00",
+    lat: 0,
+    lng: 10.5,
+    headingDeg: 0,
+    altitudeM: 0,
+  });
+});
+
+test("the metadata has the values of the stamp in any time zone", async () => {
+  await openPhoto();
+
+  for (const text of ["11 Sep 2025, 08:59 +09:00", "0.00000, 10.50000", "0° N", "0 m"]) {
+    expect(await screen.findByText(text)).toBeOnTheScreen();
+  }
+});
+
+test("the sha256 can be copied", async () => {
+  const phone = await openPhoto();
+
+  await pressButton(/^Original received/);
+  await pressButton("Copy fingerprint");
+
+  expect(phone.deviceStore.getState().clipboardText).toBe(photo.sha256);
+});
+
+test("a saved caption shows in the gallery", async () => {
+  await renderApp({ user, url: `/projects/${project.id}` });
+  await pressButton(/^Photo by/);
+
+  await pressButton("Add a caption");
+  await fillFields({ Caption: "Footing <grid B>" });
+  await pressButton("Save caption");
+  await findButton(/^Edit caption/);
+  await pressButton("Back");
+
+  expect(await findButton(/^Photo by .*Footing <grid B>/)).toBeOnTheScreen();
+});
+
+test("closing an edited caption asks first", async () => {
+  await openPhoto();
+  await pressButton("Add a caption");
+  await fillFields({ Caption: "Footing" });
+
+  await pressButton("Close");
+
+  expect(await screen.findByText("Discard this caption?")).toBeOnTheScreen();
+});
+
+test("the increment accessibility action moves to the next photo", async () => {
+  await uploadPhoto(user, project, { capturedAt: "2025-09-10T08:00:00+09:00", caption: "Older photo" });
+  await openPhoto();
+  await screen.findByText("Maria Reyes · 1 of 2");
+
+  fireEvent(screen.getByRole("slider"), "accessibilityAction", { nativeEvent: { actionName: "increment" } });
+
+  expect(await screen.findByText("Older photo")).toBeOnTheScreen();
+});
+
+test("a photo of another team is reported as unavailable", async () => {
+  await renderApp({ user: await createTestUser(), url: `/photos/${photo.id}` });
+
+  expect(await screen.findByText("No longer available")).toBeOnTheScreen();
+});

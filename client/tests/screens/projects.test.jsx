@@ -1,0 +1,73 @@
+import { screen } from "@testing-library/react-native";
+
+import { createProject, createTestUser, uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { fillFields, pressButton, renderApp } from "../support/renderApp";
+import { createNetworkError, createTestPhone, interceptRequests } from "../support/testPhone";
+
+let user;
+
+beforeEach(async () => {
+  user = await createTestUser();
+});
+
+test("a project shows its photo count and last activity", async () => {
+  await uploadPhoto(user, await createProject(user));
+
+  await renderApp({ user });
+
+  expect(await screen.findByLabelText("1 photo, Just now")).toBeOnTheScreen();
+});
+
+test("Retry loads the list after a failure", async () => {
+  await createProject(user);
+  const phone = createTestPhone();
+  let isServerReachable = false;
+  interceptRequests(phone, (config, sendRequest) =>
+    isServerReachable ? sendRequest(config) : Promise.reject(createNetworkError(config)),
+  );
+  await renderApp({ user, phone });
+  await screen.findByText("Couldn’t load your projects");
+
+  isServerReachable = true;
+  await pressButton("Retry");
+
+  expect(await screen.findByText("Alder Street Residence")).toBeOnTheScreen();
+});
+
+test("creating a project opens its empty gallery", async () => {
+  await renderApp({ user });
+
+  await pressButton("New project");
+  await fillFields({ "Project name": "Cedar Court" });
+  await pressButton("Create project");
+
+  expect(await screen.findByText("No photos yet")).toBeOnTheScreen();
+  expect(screen.getByRole("heading", { name: "Cedar Court" })).toBeOnTheScreen();
+});
+
+test("a name of 81 characters shows the limit", async () => {
+  await renderApp({ user, url: "/new-project" });
+
+  await fillFields({ "Project name": "x".repeat(81) });
+  await pressButton("Create project");
+
+  expect(await screen.findByText("Use 80 characters or fewer.")).toBeOnTheScreen();
+});
+
+test("Use my location fills in the site center", async () => {
+  await renderApp({ user, url: "/new-project" });
+
+  await pressButton("Use my location");
+
+  expect(await screen.findByDisplayValue("45.52306, -122.67648")).toBeOnTheScreen();
+});
+
+test("leaving a filled form asks first", async () => {
+  await renderApp({ user });
+  await pressButton("New project");
+  await fillFields({ "Project name": "Cedar Court" });
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Discard this project?")).toBeOnTheScreen();
+});

@@ -1,0 +1,45 @@
+import { createTestUser } from "../../../dev/testing/apiData.mjs";
+import { getCurrentUser } from "../../api/users";
+import { createTestPhone, interceptRequests, startServices } from "../support/testPhone";
+
+test("concurrent 401 responses share one refresh", async () => {
+  const phone = createTestPhone();
+  const requestedUrls = [];
+  interceptRequests(phone, (config, sendRequest) => {
+    requestedUrls.push(config.url);
+    if (config.url === "/me" && !config.isRetry) config.headers.Authorization = "Bearer expired";
+    return sendRequest(config);
+  });
+  const { http, tokenManager } = await startServices(phone, await createTestUser());
+  await tokenManager.getAccessToken();
+  requestedUrls.length = 0;
+
+  await Promise.all([getCurrentUser(http), getCurrentUser(http), getCurrentUser(http)]);
+
+  expect(requestedUrls.filter((url) => url === "/auth/refresh")).toHaveLength(1);
+});
+
+test("the access token is never written to storage", async () => {
+  const phone = createTestPhone();
+  const { tokenManager } = await startServices(phone, await createTestUser());
+
+  const accessToken = await tokenManager.getAccessToken();
+
+  expect([...phone.host.secureMap.values(), ...phone.host.keyValueMap.values()].join()).not.toContain(accessToken);
+});
+
+test("a refresh that fails without a 401 keeps the user signed in", async () => {
+  const { http, session } = await startServices(createTestPhone({ isOnline: false }), await createTestUser());
+
+  await expect(getCurrentUser(http)).rejects.toMatchObject({ code: "network_error" });
+
+  expect(session.store.getState().status).toBe("signedIn");
+});
+
+test("an HTML page with status 200 is an error", async () => {
+  const phone = createTestPhone();
+  interceptRequests(phone, (config) => ({ status: 200, data: "<html>Sign in to Wi-Fi</html>", headers: {}, config }));
+  const { http } = await startServices(phone, await createTestUser());
+
+  await expect(getCurrentUser(http)).rejects.toMatchObject({ code: "unexpected_response" });
+});
