@@ -31,7 +31,7 @@ function createProject(platform, testPattern) {
     transform: {
       ...preset.transform,
       "\\.[jt]sx?$": ["babel-jest", babelOptions],
-      "\\.mjs$": ["babel-jest", babelOptions],
+      "dev/testing/.*\\.mjs$": ["babel-jest", babelOptions],
     },
     transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
     // The React Native build of axios has no transport that works in Node.
