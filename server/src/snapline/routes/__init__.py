@@ -1,6 +1,12 @@
 """The HTTP layer. A route validates its input, begins a transaction, calls a service and returns a schema."""
 
-from snapline.routes import auth, health, photos, projects, users
+from snapline.routes import (
+    auth,
+    health,
+    photos,
+    projects,
+    users,
+)
 
 ROUTERS = [
     health.router,

@@ -1,9 +1,8 @@
-import { OfflineBanner } from "../../../../../components/app/OfflineBanner";
 import { Screen } from "../../../../../components/app/Screen";
 import { GallerySkeleton } from "../../../../../components/gallery/GallerySkeleton";
-import { ProjectGallery } from "../../../../../components/gallery/ProjectGallery";
 import { ProjectHeader } from "../../../../../components/projects/ProjectHeader";
 import { ProjectLoader } from "../../../../../components/projects/ProjectLoader";
+import { ProjectTabs } from "../../../../../components/projects/ProjectTabs";
 
 export default function ProjectScreen() {
   return (
@@ -12,8 +11,7 @@ export default function ProjectScreen() {
         {(project) => (
           <>
             <ProjectHeader project={project} />
-            <OfflineBanner />
-            <ProjectGallery project={project} />
+            <ProjectTabs project={project} />
           </>
         )}
       </ProjectLoader>

@@ -1,0 +1,25 @@
+import { useLocalSearchParams, useRouter } from "expo-router";
+
+import { hasPermission } from "../../utils/permissions";
+import { OfflineBanner } from "../app/OfflineBanner";
+import { ProjectGallery } from "../gallery/ProjectGallery";
+import { SubTabs } from "../ui/SubTabs";
+
+const PROJECT_TABS = [
+  { name: "photos", label: "Photos", icon: "images-outline", permission: "view", Content: ProjectGallery },
+];
+
+/** The sub-tabs that the user's role has. The route's `tab` parameter selects one. */
+export function ProjectTabs({ project }) {
+  const router = useRouter();
+  const { tab: tabName } = useLocalSearchParams();
+  const tabs = PROJECT_TABS.filter(({ permission }) => hasPermission(project, permission));
+  const { name, Content } = tabs.find((tab) => tab.name === tabName) ?? tabs[0];
+  return (
+    <>
+      {tabs.length > 1 && <SubTabs tabs={tabs} selectedName={name} onSelect={(tab) => router.setParams({ tab })} />}
+      <OfflineBanner />
+      <Content project={project} />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+"""Add the capture's clock and location checks"""
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Add invitations, verification codes and platform sign-in"""
+
+revision = "0003"
+down_revision = "0002"
+
+
+def upgrade() -> None:
+    pass

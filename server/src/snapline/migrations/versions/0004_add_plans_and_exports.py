@@ -1,0 +1,8 @@
+"""Add plans, company settings, exports and account deletion"""
+
+revision = "0004"
+down_revision = "0003"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Add the markup and transform of versions"""
+
+revision = "0006"
+down_revision = "0005"
+
+
+def upgrade() -> None:
+    pass

@@ -1,0 +1,8 @@
+"""Add reports, gallery links and photo history"""
+
+revision = "0007"
+down_revision = "0006"
+
+
+def upgrade() -> None:
+    pass
