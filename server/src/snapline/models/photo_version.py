@@ -21,7 +21,7 @@ class PhotoVersion(Base):
     photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"), index=True)
     kind: Mapped[VersionKind]
     remote_key: Mapped[str]
-    sha256: Mapped[str]
+    sha256: Mapped[str] = mapped_column(index=True)
     size_bytes: Mapped[int]
     # Pixel size after the EXIF orientation is applied.
     width: Mapped[int]

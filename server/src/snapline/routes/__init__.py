@@ -3,6 +3,7 @@
 from snapline.routes import (
     auth,
     health,
+    photo_history,
     photos,
     projects,
     users,
@@ -15,4 +16,5 @@ ROUTERS = [
     projects.router,
     photos.router,
     photos.upload_router,
+    photo_history.router,
 ]

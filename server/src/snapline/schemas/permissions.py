@@ -13,5 +13,7 @@ class Permission(StrEnum):
     EDIT_PROJECT = "editProject"
     MANAGE_MEMBERS = "manageMembers"
     MANAGE_SYNC = "manageSync"
+    # Change, share and revoke any report, and create and revoke gallery links.
+    MANAGE_SHARING = "manageSharing"
     DELETE_PROJECT = "deleteProject"
     TRANSFER_OWNERSHIP = "transferOwnership"

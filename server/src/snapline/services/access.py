@@ -20,6 +20,7 @@ _ADMIN = [
     Permission.EDIT_PROJECT,
     Permission.MANAGE_MEMBERS,
     Permission.MANAGE_SYNC,
+    Permission.MANAGE_SHARING,
 ]
 _OWNER = [*_ADMIN, Permission.DELETE_PROJECT, Permission.TRANSFER_OWNERSHIP]
 

@@ -14,6 +14,7 @@ from snapline.services.context import UserContext
 from snapline.services.errors import ConflictError, InvalidInputError
 from snapline.services.images import validate_jpeg
 from snapline.services.job_outbox import enqueue_job
+from snapline.services.photos.history import record_upload_events
 from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
 from snapline.services.photos.responses import build_photo_response
 from snapline.services.projects import update_project_totals
@@ -45,6 +46,7 @@ def create_photo(context: UserContext, request: PhotoCreate, content: bytes) -> 
         created_at=context.now,
     )
     context.session.add(version)
+    record_upload_events(context, photo)
     enqueue_job(context, CREATE_RENDITIONS_JOB, version.id)
     # The version's primary key reserves remote_key, so the row is inserted before the file is written.
     context.session.flush()
