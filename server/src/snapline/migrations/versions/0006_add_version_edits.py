@@ -1,8 +1,11 @@
 """Add the markup and transform of versions"""
 
+import sqlalchemy as sa
+from alembic import op
+
 revision = "0006"
 down_revision = "0005"
 
 
 def upgrade() -> None:
-    pass
+    op.add_column("photo_versions", sa.Column("markup_json", sa.Text(), nullable=True))

@@ -9,8 +9,8 @@ from snapline.schemas.permissions import Permission
 from snapline.schemas.photos import PhotoFileQuery, Rendition
 from snapline.services.access import require_photo_access
 from snapline.services.context import UserContext
-from snapline.services.errors import NotFoundError
 from snapline.services.photos.renditions import read_rendition
+from snapline.services.photos.versions import require_version
 
 
 @dataclass(frozen=True)
@@ -29,7 +29,5 @@ class PhotoFile:
 
 def get_photo_file(context: UserContext, photo_id: UUID, query: PhotoFileQuery) -> PhotoFile:
     photo = require_photo_access(context, photo_id, Permission.VIEW).photo
-    version = context.session.get(PhotoVersion, query.version_id or photo.current_version_id)
-    if version is None or version.photo_id != photo.id:
-        raise NotFoundError("version_not_found", f"version not found: photoId={photo_id}, id={query.version_id}")
+    version = require_version(context, photo.id, query.version_id or photo.current_version_id)
     return PhotoFile(context.adapters.media_storage, version, query.rendition)
