@@ -2,9 +2,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from snapline.models.base import Base
+from snapline.models.user import User
 
 
 class VersionKind(StrEnum):
@@ -27,3 +28,11 @@ class PhotoVersion(Base):
     width: Mapped[int]
     height: Mapped[int]
     created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    # Deferred, because photo lists load the current version and do not need it.
+    markup_json: Mapped[str | None] = mapped_column(deferred=True)
+
+    author: Mapped[User] = relationship()
+
+    @property
+    def author_name(self) -> str:
+        return self.author.display_name

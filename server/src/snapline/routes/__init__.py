@@ -7,6 +7,7 @@ from snapline.routes import (
     photos,
     projects,
     users,
+    versions,
 )
 
 ROUTERS = [
@@ -17,4 +18,6 @@ ROUTERS = [
     photos.router,
     photos.upload_router,
     photo_history.router,
+    versions.router,
+    versions.upload_router,
 ]

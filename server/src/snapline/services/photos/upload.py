@@ -1,22 +1,19 @@
 """Receiving a photo."""
 
-import hashlib
 from datetime import timedelta
 
 from sqlalchemy.dialects.postgresql import insert
 
 from snapline.models.photo import Photo
-from snapline.models.photo_version import PhotoVersion, VersionKind
+from snapline.models.photo_version import VersionKind
 from snapline.schemas.permissions import Permission
 from snapline.schemas.photos import PhotoCreate, PhotoResponse
 from snapline.services.access import require_project_access
 from snapline.services.context import UserContext
-from snapline.services.errors import ConflictError, InvalidInputError
-from snapline.services.images import validate_jpeg
-from snapline.services.job_outbox import enqueue_job
+from snapline.services.errors import ConflictError
 from snapline.services.photos.history import record_upload_events
-from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
 from snapline.services.photos.responses import build_photo_response
+from snapline.services.photos.version_storage import store_version, verify_image
 from snapline.services.projects import update_project_totals
 
 
@@ -26,41 +23,16 @@ def create_photo(context: UserContext, request: PhotoCreate, content: bytes) -> 
     The file is on disk before the transaction commits, so a committed photo always has its bytes.
     """
     access = require_project_access(context, request.project_id, Permission.CAPTURE)
-    _verify_sha256(content, request.sha256)
-    width, height = validate_jpeg(content)
+    image = verify_image(content, request.sha256)
 
     photo = _insert_photo(context, request)
     if photo is None:
         return build_photo_response(_get_replayed_photo(context, request), access.role), False
 
-    version = PhotoVersion(
-        id=photo.id,
-        photo_id=photo.id,
-        kind=VersionKind.ORIGINAL,
-        remote_key=f"versions/{photo.id.hex[:2]}/{photo.id}",
-        sha256=request.sha256,
-        size_bytes=len(content),
-        width=width,
-        height=height,
-        created_by=context.user.id,
-        created_at=context.now,
-    )
-    context.session.add(version)
     record_upload_events(context, photo)
-    enqueue_job(context, CREATE_RENDITIONS_JOB, version.id)
-    # The version's primary key reserves remote_key, so the row is inserted before the file is written.
-    context.session.flush()
-    context.adapters.media_storage.write_bytes(version.remote_key, content)
+    store_version(context, image, version_id=photo.id, photo_id=photo.id, kind=VersionKind.ORIGINAL)
     update_project_totals(context, photo.project_id, photo_count_delta=1, bytes_delta=len(content))
     return build_photo_response(photo, access.role), True
-
-
-def _verify_sha256(content: bytes, expected_sha256: str) -> None:
-    actual_sha256 = hashlib.sha256(content).hexdigest()
-    if actual_sha256 != expected_sha256:
-        raise InvalidInputError(
-            "sha256_mismatch", f"sha256 mismatch: expected={expected_sha256}, actual={actual_sha256}"
-        )
 
 
 def _insert_photo(context: UserContext, request: PhotoCreate) -> Photo | None:
