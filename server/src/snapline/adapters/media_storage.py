@@ -1,9 +1,15 @@
 """Encryption at rest, with Tink's streaming AEAD, on top of an object store."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
+from typing import BinaryIO
+
 import tink
 from tink import secret_key_access, streaming_aead
 
 from snapline.adapters.object_store import DirectoryObjectStore
+
+CHUNK_SIZE_BYTES = 1024 * 1024
 
 streaming_aead.register()
 
@@ -21,17 +27,36 @@ class MediaStorage:
         handle = tink.json_proto_keyset_format.parse(keyset_json, secret_key_access.TOKEN)
         self._cipher = handle.primitive(streaming_aead.StreamingAead)
 
-    def write_bytes(self, key: str, content: bytes) -> None:
+    @contextmanager
+    def open_writer(self, key: str) -> Iterator[BinaryIO]:
+        """The stream is not seekable. On an exception, nothing is stored."""
         with (
             self._object_store.open_writer(key) as ciphertext,
             self._cipher.new_encrypting_stream(ciphertext, key.encode()) as plaintext,
         ):
-            plaintext.write(content)
+            yield plaintext
 
-    def read_bytes(self, key: str) -> bytes:
+    @contextmanager
+    def open_reader(self, key: str) -> Iterator[BinaryIO]:
         """Raises FileNotFoundError when no object has `key`."""
         with (
             self._object_store.open_reader(key) as ciphertext,
             self._cipher.new_decrypting_stream(ciphertext, key.encode()) as plaintext,
         ):
-            return bytes(plaintext.read())
+            yield plaintext
+
+    def write_bytes(self, key: str, content: bytes) -> None:
+        with self.open_writer(key) as stream:
+            stream.write(content)
+
+    def read_bytes(self, key: str) -> bytes:
+        with self.open_reader(key) as stream:
+            return stream.read()
+
+    def iter_chunks(self, key: str) -> Iterator[bytes]:
+        with self.open_reader(key) as stream:
+            while chunk := stream.read(CHUNK_SIZE_BYTES):
+                yield chunk
+
+    def delete(self, key: str) -> None:
+        self._object_store.delete(key)

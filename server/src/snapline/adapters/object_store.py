@@ -23,7 +23,7 @@ class DirectoryObjectStore:
         """On exit, replaces the object atomically and syncs it to disk. On an exception, stores nothing."""
         path = self._root_directory / key
         _create_directory(path.parent)
-        temporary_path = path.with_name(f"{uuid4()}.tmp")
+        temporary_path = path.with_name(f"{path.name}.{uuid4()}.tmp")
         descriptor = os.open(temporary_path, os.O_WRONLY | os.O_CREAT | os.O_EXCL, 0o600)
         try:
             # closefd=False keeps the descriptor open for fsync when the caller closes the stream.
@@ -35,6 +35,12 @@ class DirectoryObjectStore:
         finally:
             os.close(descriptor)
             temporary_path.unlink(missing_ok=True)
+
+    def delete(self, key: str) -> None:
+        """Also deletes what a killed writer of `key` left. Does nothing when no object has `key`."""
+        path = self._root_directory / key
+        for file_path in [path, *path.parent.glob(f"{path.name}.*.tmp")]:
+            file_path.unlink(missing_ok=True)
 
 
 def _create_directory(directory: Path) -> None:

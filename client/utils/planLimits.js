@@ -1,0 +1,40 @@
+/** The 402 codes that the user can resolve by upgrading their own plan. */
+export const UPGRADE_REASONS = {
+  project_limit: {
+    icon: "business",
+    title: "Room for your next job",
+    message: "You’re using all the projects that your plan covers.",
+  },
+  storage_limit: {
+    icon: "cloud",
+    title: "Room for more photos",
+    message: "Your cloud storage is full.",
+  },
+  report_limit: {
+    icon: "document-text",
+    title: "Keep the reports coming",
+    message: "This month’s reports are used up.",
+  },
+  reports_not_included: {
+    icon: "document-text",
+    title: "Send reports with your logo",
+    message: "PDF reports come with Essential and Pro.",
+  },
+  search_not_included: {
+    icon: "search",
+    title: "Find any photo in seconds",
+    message: "Search in your own words comes with Essential and Pro.",
+  },
+};
+
+/** The text of every 402 code. */
+export const PLAN_LIMIT_MESSAGES = {
+  ...Object.fromEntries(Object.entries(UPGRADE_REASONS).map(([code, { message }]) => [code, message])),
+  owner_storage_limit: "The project owner’s storage is full. Ask them to upgrade.",
+  new_owner_project_limit: "Their plan has no room for another project. Ask them to upgrade first.",
+  new_owner_storage_limit: "Their plan doesn’t have enough storage for this project. Ask them to upgrade first.",
+};
+
+export const canUpgradeResolve = (code) => Object.hasOwn(UPGRADE_REASONS, code);
+
+export const isStorageLimit = (code) => code === "storage_limit" || code === "owner_storage_limit";
