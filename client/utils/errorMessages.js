@@ -1,6 +1,9 @@
+import { PLAN_LIMIT_MESSAGES } from "./planLimits";
+
 const CONNECTION_MESSAGE = "We couldn’t reach Snapline. Check your connection and try again.";
 
 const COMMON_MESSAGES_BY_CODE = {
+  ...PLAN_LIMIT_MESSAGES,
   network_error: CONNECTION_MESSAGE,
   unexpected_response: CONNECTION_MESSAGE,
   project_not_found: "This project was deleted, or you’re no longer on it.",

@@ -7,6 +7,7 @@ from fastapi.responses import FileResponse
 from snapline.adapters import Adapters, create_adapters
 from snapline.app import create_app
 from snapline.config.settings import Settings
+from snapline_dev import plans
 from snapline_dev.sample_photos import list_sample_photos
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -27,6 +28,7 @@ def create_dev_adapters(settings: Settings) -> Adapters:
 def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, create_dev_adapters(settings))
     app.include_router(router)
+    app.include_router(plans.router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,

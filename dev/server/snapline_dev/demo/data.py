@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from snapline.config.tiers import Tier
 from snapline.models.membership import Role
 
 DEMO_PASSWORD = "snapline-demo"
@@ -11,6 +12,8 @@ DEMO_PASSWORD = "snapline-demo"
 class DemoUser:
     email: str
     display_name: str
+    tier: Tier = Tier.FREE
+    seat_count: int = 1
 
 
 @dataclass(frozen=True)
@@ -28,8 +31,8 @@ class DemoProject:
     members: dict[DemoUser, Role]
 
 
-MARIA = DemoUser("maria@example.com", "Maria Reyes")
-DAN = DemoUser("dan@example.com", "Dan Kowalski")
+MARIA = DemoUser("maria@example.com", "Maria Reyes", Tier.PRO, seat_count=3)
+DAN = DemoUser("dan@example.com", "Dan Kowalski", Tier.ESSENTIAL)
 LINH = DemoUser("linh@example.com", "Linh Nguyen")
 JORDAN = DemoUser("jordan@example.com", "Jordan Price")
 

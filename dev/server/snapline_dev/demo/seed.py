@@ -17,6 +17,7 @@ from snapline.schemas.projects import ProjectCreate
 from snapline.services.context import Context, Runtime, UserContext
 from snapline.services.passwords import hash_password
 from snapline.services.photos.upload import create_photo
+from snapline.services.plans.subscriptions import save_subscription
 from snapline.services.projects import create_project
 from snapline_dev.demo.captures import DemoCapture, plan_captures, stamp_captures
 from snapline_dev.demo.data import DEMO_PASSWORD, DEMO_PROJECTS, DEMO_USERS, DemoProject, DemoUser
@@ -47,6 +48,7 @@ def _create_user(context: Context, demo_user: DemoUser) -> UserContext:
     )
     context.session.add(user)
     context.session.flush()
+    save_subscription(context, user.id, tier=demo_user.tier, seat_count=demo_user.seat_count)
     return UserContext(**vars(context), user=user, auth_session_id=uuid4())
 
 

@@ -7,12 +7,14 @@ from celery import Celery
 from snapline.adapters.job_queue import RUN_JOB_TASK_NAME
 from snapline.services import job_outbox
 from snapline.services.context import Runtime
+from snapline.services.media_deletion import DELETE_MEDIA_JOB
 from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
 
 JOB_TYPES = {
     job_type.name: job_type
     for job_type in [
         CREATE_RENDITIONS_JOB,
+        DELETE_MEDIA_JOB,
     ]
 }
 DISPATCH_INTERVAL_SECONDS = 10

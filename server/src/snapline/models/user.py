@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped
 
@@ -10,4 +12,6 @@ class User(Base):
 
     email: Mapped[str]
     display_name: Mapped[str]
+    # Stays set after the trial, which an account gets once.
+    trial_ends_at: Mapped[datetime | None]
     password_hash: Mapped[str]

@@ -14,6 +14,7 @@ from snapline.services import errors
 
 STATUS_BY_ERROR_CLASS: dict[type[errors.DomainError], int] = {
     errors.AuthenticationError: 401,
+    errors.PlanLimitError: 402,
     errors.PermissionDeniedError: 403,
     errors.NotFoundError: 404,
     errors.ConflictError: 409,

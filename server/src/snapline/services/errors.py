@@ -14,6 +14,10 @@ class AuthenticationError(DomainError):
     pass
 
 
+class PlanLimitError(DomainError):
+    """`code` names the limit. It starts with "owner_" or "new_owner_" when that user must upgrade."""
+
+
 class PermissionDeniedError(DomainError):
     pass
 

@@ -19,6 +19,7 @@ from snapline.services.access import (
 )
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import ConflictError
+from snapline.services.plans.entitlements import require_project_capacity
 
 
 def create_project(context: UserContext, request: ProjectCreate) -> tuple[ProjectResponse, bool]:
@@ -30,6 +31,7 @@ def create_project(context: UserContext, request: ProjectCreate) -> tuple[Projec
         .returning(Project.id)
     )
     if inserted_id:
+        require_project_capacity(context, request.id, context.user.id)
         context.session.add(
             Membership(project_id=request.id, user_id=context.user.id, role=Role.OWNER, status=MembershipStatus.ACTIVE)
         )

@@ -14,6 +14,7 @@ from snapline.services.errors import ConflictError
 from snapline.services.photos.history import record_upload_events
 from snapline.services.photos.responses import build_photo_response
 from snapline.services.photos.version_storage import store_version, verify_image
+from snapline.services.plans.entitlements import require_storage
 from snapline.services.projects import update_project_totals
 
 
@@ -29,6 +30,7 @@ def create_photo(context: UserContext, request: PhotoCreate, content: bytes) -> 
     if photo is None:
         return build_photo_response(_get_replayed_photo(context, request), access.role), False
 
+    require_storage(context, photo.project_id, len(content))
     record_upload_events(context, photo)
     store_version(context, image, version_id=photo.id, photo_id=photo.id, kind=VersionKind.ORIGINAL)
     update_project_totals(context, photo.project_id, photo_count_delta=1, bytes_delta=len(content))
