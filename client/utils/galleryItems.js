@@ -39,8 +39,8 @@ export function buildGalleryItems({ photos, dayCounts, columnCount }) {
 
   const items = [];
   for (const localDate of Object.keys(photosByDate).sort().reverse()) {
-    items.push({ type: "header", key: localDate, localDate, photoCount: dayCounts[localDate] });
     const dayPhotos = photosByDate[localDate];
+    items.push({ type: "header", key: localDate, localDate, photoCount: dayCounts[localDate], photos: dayPhotos });
     for (let index = 0; index < dayPhotos.length; index += columnCount) {
       items.push({ type: "row", key: `${localDate}/${index}`, photos: dayPhotos.slice(index, index + columnCount) });
     }

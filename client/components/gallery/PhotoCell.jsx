@@ -3,8 +3,11 @@ import { View } from "react-native";
 import { getLocalTime } from "../../utils/dates";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { getUploadStateLabel, UploadBadge } from "../photo/UploadBadge";
+import { SelectionMark } from "../selection/SelectionMark";
 import { Avatar } from "../ui/Avatar";
 import { Touchable } from "../ui/Touchable";
+
+const SELECT_ACTIONS = [{ name: "longpress", label: "Select" }];
 
 function formatCellLabel({ uploaderName, capturedAt, state, caption }) {
   return [`Photo by ${uploaderName} at ${getLocalTime(capturedAt)}`, getUploadStateLabel(state), caption]
@@ -12,18 +15,38 @@ function formatCellLabel({ uploaderName, capturedAt, state, caption }) {
     .join(", ");
 }
 
-export function PhotoCell({ photo, size, onPress }) {
+/** With a `selection`, a long press selects the photo. In selection mode the cell is a checkbox. */
+export function PhotoCell({ photo, size, selection, onPress }) {
+  const isSelected = selection?.isSelected(photo);
+  const togglePhoto = () => selection.togglePhoto(photo);
+
   return (
-    <Touchable aria-label={formatCellLabel(photo)} style={{ width: size, height: size }} onPress={() => onPress(photo)}>
+    <Touchable
+      aria-label={formatCellLabel(photo)}
+      style={{ width: size, height: size }}
+      onPress={() => onPress(photo)}
+      {...(selection && {
+        onLongPress: togglePhoto,
+        accessibilityActions: SELECT_ACTIONS,
+        onAccessibilityAction: togglePhoto,
+      })}
+      {...(selection?.isActive && { role: "checkbox", "aria-checked": isSelected, onPress: togglePhoto })}
+    >
       <PhotoThumbnail photo={photo} className="flex-1 rounded-lg" />
-      <View aria-hidden className="absolute inset-1.5 justify-between">
+      <View
+        aria-hidden
+        className={`absolute inset-0 justify-between rounded-lg border-[3px] p-[3px] ${isSelected ? "border-accent" : "border-transparent"}`}
+      >
         <View className="items-end">
           <UploadBadge
             state={photo.state}
             {...(photo.state === "uploaded" && { tone: "overlay", isLabelHidden: true })}
           />
         </View>
-        <Avatar name={photo.uploaderName} size={24} />
+        <View className="flex-row justify-between">
+          <Avatar name={photo.uploaderName} size={24} />
+          {selection?.isActive && <SelectionMark isSelected={isSelected} className="border-on-media bg-scrim" />}
+        </View>
       </View>
     </Touchable>
   );

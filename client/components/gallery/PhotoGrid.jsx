@@ -1,45 +1,43 @@
 import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
+import { DayHeader } from "./DayHeader";
 import { PhotoCell } from "./PhotoCell";
-import { formatDayLabel } from "../../utils/dates";
+import { GRID_CELL_GAP, GRID_GUTTER, useGridLayout } from "../../hooks/useGridLayout";
 import { buildGalleryItems } from "../../utils/galleryItems";
 import { formatCount } from "../../utils/text";
-import { Text } from "../ui/Text";
 
-const GUTTER = 16;
-const CELL_GAP = 4;
-const MIN_COLUMN_COUNT = 3;
-const MAX_CELL_SIZE = 180;
+const ROW_STYLE = { gap: GRID_CELL_GAP, paddingBottom: GRID_CELL_GAP, paddingHorizontal: GRID_GUTTER };
 
-function DayHeader({ localDate, photoCount }) {
-  return (
-    <View className="flex-row flex-wrap items-baseline justify-between gap-x-3 bg-background px-4 pb-2 pt-3">
-      <Text role="heading" variant="cardTitle">
-        {formatDayLabel(localDate)}
-      </Text>
-      <Text variant="secondary" color="muted">
-        {formatCount(photoCount, "photo")}
-      </Text>
-    </View>
-  );
-}
+const formatPhotoCount = ({ photoCount }) => formatCount(photoCount, "photo");
 
-/** A virtualized grid of `photos` under a header for each day. Other props go to the list. */
-export function PhotoGrid({ photos, dayCounts, onPhotoPress, ...listProps }) {
-  const gridWidth = useWindowDimensions().width - 2 * GUTTER;
-  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.ceil(gridWidth / MAX_CELL_SIZE));
-  const cellSize = (gridWidth - CELL_GAP * (columnCount - 1)) / columnCount;
+/**
+ * A virtualized grid of `photos` under a sticky header for each day. `selection` is a result of usePhotoSelection.
+ * `formatDayDetail({ localDate, photoCount, photos })` returns the text at the right of a header. Other props go to the
+ * list.
+ */
+export function PhotoGrid({
+  photos,
+  dayCounts,
+  selection,
+  formatDayDetail = formatPhotoCount,
+  onPhotoPress,
+  ...listProps
+}) {
+  const { columnCount, cellSize } = useGridLayout();
   const items = useMemo(() => buildGalleryItems({ photos, dayCounts, columnCount }), [photos, dayCounts, columnCount]);
+  const headerIndices = useMemo(() => items.flatMap((item, index) => (item.type === "header" ? index : [])), [items]);
 
   function renderItem({ item }) {
-    if (item.type === "header") return <DayHeader localDate={item.localDate} photoCount={item.photoCount} />;
+    if (item.type === "header") {
+      return <DayHeader localDate={item.localDate} detail={formatDayDetail(item)} selection={selection} />;
+    }
     return (
-      <View className="flex-row" style={{ gap: CELL_GAP, paddingBottom: CELL_GAP, paddingHorizontal: GUTTER }}>
+      <View className="flex-row" style={ROW_STYLE}>
         {item.photos.map((photo, columnIndex) => (
           // With the column as the key, the list can recycle a row's cells for other photos.
-          <PhotoCell key={columnIndex} photo={photo} size={cellSize} onPress={onPhotoPress} />
+          <PhotoCell key={columnIndex} photo={photo} size={cellSize} selection={selection} onPress={onPhotoPress} />
         ))}
       </View>
     );
@@ -51,8 +49,9 @@ export function PhotoGrid({ photos, dayCounts, onPhotoPress, ...listProps }) {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
+      stickyHeaderIndices={headerIndices}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: GUTTER }}
+      contentContainerStyle={{ paddingBottom: GRID_GUTTER }}
       {...listProps}
     />
   );

@@ -1,4 +1,4 @@
-"""The opaque keyset cursor of photo lists: the capture time and id of the last photo of a page."""
+"""The opaque keyset cursor of photo lists: the timestamp and id of the last photo of a page."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from datetime import datetime
@@ -6,15 +6,14 @@ from uuid import UUID
 
 from pydantic import TypeAdapter
 
-from snapline.models.photo import Photo
 from snapline.schemas.photos import DeviceTime
 from snapline.services.errors import InvalidInputError
 
 _CURSOR_ADAPTER = TypeAdapter(tuple[DeviceTime, UUID])
 
 
-def encode_cursor(photo: Photo) -> str:
-    return urlsafe_b64encode(_CURSOR_ADAPTER.dump_json((photo.local_captured_at, photo.id))).decode()
+def encode_cursor(timestamp: datetime, photo_id: UUID) -> str:
+    return urlsafe_b64encode(_CURSOR_ADAPTER.dump_json((timestamp, photo_id))).decode()
 
 
 def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
