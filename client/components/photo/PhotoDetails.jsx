@@ -6,7 +6,7 @@ import { PhotoMetadata } from "./PhotoMetadata";
 import { UploadBadge } from "./UploadBadge";
 import { useUserServices } from "../../hooks/useSession";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { Badge } from "../ui/Badge";
+import { PhotoTags } from "../tags/PhotoTags";
 import { Banner } from "../ui/Banner";
 import { ScrollContent } from "../ui/ScrollContent";
 
@@ -16,12 +16,7 @@ export function PhotoDetails({ photo }) {
   return (
     <ScrollContent>
       <View className="gap-3 pt-1">
-        <View className="flex-row items-start gap-3">
-          <View className="flex-1 flex-row flex-wrap gap-1.5">
-            {photo.tags.map((tag) => (
-              <Badge key={tag} label={tag} tone="accent" />
-            ))}
-          </View>
+        <View className="flex-row items-center justify-end gap-3">
           <UploadBadge state={photo.state} />
         </View>
         {photo.state === "failed" && (
@@ -31,6 +26,7 @@ export function PhotoDetails({ photo }) {
           />
         )}
         <PhotoCaption photo={photo} />
+        <PhotoTags photo={photo} />
         <PhotoMetadata photo={photo} />
         <PhotoHashCard photo={photo} />
       </View>

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
+import { PhotoActionBar } from "./PhotoActionBar";
 import { PhotoDetails } from "./PhotoDetails";
 import { PhotoPager } from "./PhotoPager";
 import { useBackButton } from "../../hooks/useBackButton";
@@ -50,6 +51,7 @@ export function PhotoViewer({ photo, onPhotoChange }) {
         />
         {!isExpanded && <PhotoDetails key={photo.id} photo={photo} />}
       </View>
+      <PhotoActionBar photo={photo} />
     </>
   );
 }

@@ -20,6 +20,18 @@ class Photo(Base):
         CheckConstraint("(lat IS NULL) = (lng IS NULL)", name="position_complete"),
         Index("ix_photos_gallery", "project_id", "captured_at", "id", postgresql_where=NOT_DELETED),
         Index(
+            "ix_photos_uploader_gallery", "project_id", "uploader_id", "captured_at", "id", postgresql_where=NOT_DELETED
+        ),
+        Index(
+            "ix_photos_position",
+            "project_id",
+            "lat",
+            "lng",
+            postgresql_include=["captured_at"],
+            postgresql_where=NOT_DELETED,
+        ),
+        Index("ix_photos_deleted", "project_id", "deleted_at", "id", postgresql_where=text("deleted_at IS NOT NULL")),
+        Index(
             "ix_photos_local_date",
             "project_id",
             "local_date",
@@ -48,6 +60,7 @@ class Photo(Base):
         ForeignKey("photo_versions.id", use_alter=True, deferrable=True, initially="DEFERRED"), index=True
     )
     deleted_at: Mapped[datetime | None]
+    deleted_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
 
     uploader: Mapped[User] = relationship(foreign_keys=uploader_id)
     current_version: Mapped[PhotoVersion] = relationship(foreign_keys=current_version_id)

@@ -2,6 +2,7 @@
 
 from snapline.routes import (
     auth,
+    gallery,
     health,
     photo_history,
     photos,
@@ -17,6 +18,7 @@ ROUTERS = [
     users.router,
     projects.router,
     plans.router,
+    gallery.router,
     photos.router,
     photos.upload_router,
     photo_history.router,

@@ -4,8 +4,8 @@ from fastapi import APIRouter, File, Header, Query, Response, UploadFile
 
 from snapline.routes.dependencies import PathId, UserTransaction
 from snapline.routes.route_classes import JsonRoute, UploadRoute
-from snapline.schemas.photos import PhotoCreate, PhotoFileQuery, PhotoListQuery, PhotoPage, PhotoResponse, PhotoUpdate
-from snapline.services.photos import files, listing, metadata, upload
+from snapline.schemas.photos import PhotoCreate, PhotoFileQuery, PhotoResponse, PhotoUpdate
+from snapline.services.photos import files, metadata, upload
 
 router = APIRouter(tags=["photos"], route_class=JsonRoute)
 upload_router = APIRouter(tags=["photos"], route_class=UploadRoute)
@@ -23,14 +23,6 @@ def upload_photo(
         photo, is_created = upload.create_photo(context, form, form.file.file.read())
     response.status_code = 201 if is_created else 200
     return photo
-
-
-@router.get("/projects/{id}/photos")
-def list_photos(
-    project_id: PathId, query: Annotated[PhotoListQuery, Query()], transaction: UserTransaction
-) -> PhotoPage:
-    with transaction as context:
-        return listing.list_photos(context, project_id, query)
 
 
 @router.get("/photos/{id}")
