@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
+const listKeys = async (keyPrefix) => (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
+
 /** Stores JSON values. Android limits the whole store to 6 MB, so anything large belongs in a file. */
 export const keyValueStorage = {
   getValue: async (key) => JSON.parse(await AsyncStorage.getItem(key)),
@@ -7,8 +9,11 @@ export const keyValueStorage = {
   deleteValue: (key) => AsyncStorage.removeItem(key),
 
   async listValues(keyPrefix) {
-    const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
-    const entries = await AsyncStorage.multiGet(keys);
+    const entries = await AsyncStorage.multiGet(await listKeys(keyPrefix));
     return entries.map(([, json]) => JSON.parse(json));
+  },
+
+  async deleteValues(keyPrefix) {
+    await Promise.all((await listKeys(keyPrefix)).map((key) => AsyncStorage.removeItem(key)));
   },
 };

@@ -1,4 +1,9 @@
-import { REQUEST_TIMEOUT_MS } from "../config/constants";
+import { runWithStallTimeout } from "./stallTimeout";
+
+// Upload progress counts the bytes that were handed to the operating system, which buffers up to this many.
+const MAX_SOCKET_BUFFER_BYTES = 4_000_000;
+// 100 kbit/s.
+const SLOWEST_BYTES_PER_MS = 12.5;
 
 /** Omits null and undefined values, and repeats the field for each element of an array. */
 export function buildFormData(fields, filePart) {
@@ -11,27 +16,20 @@ export function buildFormData(fields, filePart) {
 }
 
 /**
- * Calls `sendRequest(config)` with an axios config that aborts after REQUEST_TIMEOUT_MS without upload progress.
- * axios's own timeout limits the total time, which a slow connection would always exceed.
+ * Calls `sendRequest(config)` with an axios config that aborts when the upload stalls. No progress is reported while
+ * the socket buffer drains, so the timeout is extended by the time that this takes on the slowest connection.
+ * `onProgress` receives a fraction from 0 to 1.
  */
-export async function sendWithStallTimeout(sendRequest) {
-  const abortController = new AbortController();
-  let timer;
-
-  function restartTimer() {
-    clearTimeout(timer);
-    timer = setTimeout(() => abortController.abort(), REQUEST_TIMEOUT_MS);
-  }
-
-  restartTimer();
-  try {
-    return await sendRequest({
+export function sendWithStallTimeout(sendRequest, { signal: callerSignal, onProgress } = {}) {
+  const runUpload = ({ signal, restartTimeout }) =>
+    sendRequest({
       headers: { "Content-Type": "multipart/form-data" },
       timeout: 0,
-      signal: abortController.signal,
-      onUploadProgress: restartTimer,
+      signal,
+      onUploadProgress({ loaded, progress = 0 }) {
+        restartTimeout(Math.min(loaded, MAX_SOCKET_BUFFER_BYTES) / SLOWEST_BYTES_PER_MS);
+        onProgress?.(progress);
+      },
     });
-  } finally {
-    clearTimeout(timer);
-  }
+  return runWithStallTimeout(runUpload, callerSignal);
 }

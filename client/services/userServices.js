@@ -1,5 +1,7 @@
 import { createCapturePipeline } from "./capturePipeline";
+import { createFileDownloader } from "./fileDownloader";
 import { createQueryClient, invalidateProject } from "./queryCache";
+import { createTemporaryFiles } from "./temporaryFiles";
 import { createUploadWorker } from "./uploadWorker";
 import { createPreferencesStore } from "../store/preferencesStore";
 import { createUploadQueueStore } from "../store/uploadQueueStore";
@@ -17,6 +19,8 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
     uploadQueueStore,
     onUploaded: (photo) => invalidateProject(queryClient, photo.projectId),
   });
+  const downloadFile = createFileDownloader({ files: adapters.files, tokenManager });
+  const temporaryFiles = createTemporaryFiles({ adapters, userId: user.id, downloadFile });
   let stopFunctions = [];
 
   return {
@@ -28,6 +32,7 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
     uploadQueueStore,
     capturePipeline,
     uploadWorker,
+    temporaryFiles,
 
     async start() {
       await Promise.all([preferencesStore.persist.rehydrate(), uploadQueueStore.getState().loadRecords()]);

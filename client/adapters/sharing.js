@@ -1,0 +1,9 @@
+import * as Sharing from "expo-sharing";
+import { Platform, Share } from "react-native";
+
+/** Each function opens the system's share sheet. */
+export const sharing = {
+  shareFile: (fileUri, { mimeType }) => Sharing.shareAsync(fileUri, { mimeType }),
+  // expo-sharing accepts only files, and Android's Share ignores `url`.
+  shareLink: (url) => Share.share(Platform.OS === "ios" ? { url } : { message: url }),
+};
