@@ -6,11 +6,13 @@ import { compass } from "./compass";
 import { crypto } from "./crypto";
 import { files } from "./files";
 import { haptics } from "./haptics";
+import { imageCache } from "./imageCache";
 import { imageFonts } from "./imageFonts";
 import { keyValueStorage } from "./keyValueStorage";
 import { location } from "./location";
 import { network } from "./network";
 import { secureStorage } from "./secureStorage";
+import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
 
 /** The app's interfaces to the phone. Only an entry point imports them. */
@@ -23,10 +25,12 @@ export const deviceAdapters = {
   crypto,
   files,
   haptics,
+  imageCache,
   imageFonts,
   keyValueStorage,
   location,
   network,
   secureStorage,
+  sharing,
   systemSettings,
 };

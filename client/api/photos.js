@@ -23,9 +23,9 @@ export async function updatePhoto(http, photoId, body) {
  * @param {Omit<PhotoUploadForm, "file">} fields
  * @returns {Promise<PhotoResponse>}
  */
-export async function uploadPhoto(http, fields, filePart) {
+export async function uploadPhoto(http, fields, filePart, transferOptions) {
   const formData = buildFormData(fields, filePart);
-  return (await sendWithStallTimeout((config) => http.post("/photos", formData, config))).data;
+  return (await sendWithStallTimeout((config) => http.post("/photos", formData, config), transferOptions)).data;
 }
 
 export function getPhotoFileUrl(http, photoId, { versionId, rendition }) {

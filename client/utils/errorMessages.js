@@ -8,6 +8,7 @@ const COMMON_MESSAGES_BY_CODE = {
   unexpected_response: CONNECTION_MESSAGE,
   project_not_found: "This project was deleted, or you’re no longer on it.",
   photo_not_found: "This photo was deleted, or you’re no longer on its project.",
+  file_not_found: "This file was deleted, or you’re no longer on its project.",
   role_forbidden: "Your role on this project doesn’t allow that. Ask an Admin to change it.",
   invalid_input: "Some of what you entered isn’t valid. Check it and try again.",
 };

@@ -44,6 +44,14 @@ function connectDeviceStore(deviceStore) {
     (state) => state.clipboardText,
     (text) => navigator.clipboard.writeText(text),
   );
+  // A shared file is downloaded, and a shared link is copied.
+  deviceStore.subscribe(
+    (state) => state.sharedItems.at(-1),
+    ({ uri, url }) =>
+      uri
+        ? Object.assign(document.createElement("a"), { href: uri, download: "" }).click()
+        : navigator.clipboard.writeText(url).catch(console.warn),
+  );
   // Escape is Android's back button.
   window.addEventListener(
     "keyup",

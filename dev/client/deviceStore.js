@@ -23,8 +23,10 @@ export function createDeviceStore() {
       locationPermission: "granted",
       position: POSITIONS["Alder Street"],
       headingDeg: 47,
+      freeBytes: 20e9,
       // What the app has done to the phone.
       clipboardText: null,
+      sharedItems: [],
       settingsOpenCount: 0,
       backButtonListeners: [],
     })),

@@ -2,6 +2,7 @@ import { createFakeCamera } from "./camera";
 import { createFakeFiles } from "./files";
 import { createFakeNetwork } from "./network";
 import { createFakeCompass, createFakeLocation } from "./sensors";
+import { createFakeSharing } from "./sharing";
 import { createFakeStorage } from "./storage";
 import { createFakeAppState, createFakeBackButton, createFakeClipboard, createFakeSystemSettings } from "./system";
 import { formatHex } from "../../../client/utils/text";
@@ -26,13 +27,15 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
       generateUuid: () => crypto.randomUUID(),
       computeSha256: async (bytes) => formatHex(await crypto.subtle.digest("SHA-256", bytes)),
     },
-    files: createFakeFiles(host.fileMap),
+    files: createFakeFiles(deviceStore, host.fileMap),
     haptics: { playShutter() {}, playError() {} },
+    imageCache: { async clearImages() {} },
     imageFonts: { readFontFiles: host.readFontFiles },
     keyValueStorage: createFakeStorage(host.keyValueMap),
     location: createFakeLocation(deviceStore),
     network: createFakeNetwork(deviceStore, host.httpTransport),
     secureStorage: createFakeStorage(host.secureMap),
+    sharing: createFakeSharing(deviceStore),
     systemSettings: createFakeSystemSettings(deviceStore),
   };
 }
