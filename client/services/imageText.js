@@ -1,4 +1,4 @@
-import { Skia } from "@shopify/react-native-skia";
+import { FontWeight, Skia } from "@shopify/react-native-skia";
 
 const UNBOUNDED_WIDTH = 1_000_000;
 
@@ -18,13 +18,14 @@ export function createFontSet(fontFiles) {
   return { provider, families };
 }
 
-/** Returns a laid-out paragraph that does not wrap. The caller disposes of it. */
-export function createParagraph({ text, fontSet, fontSize, color }) {
+/** Returns a laid-out paragraph that wraps at `maxWidth`. The caller disposes of it. */
+export function createParagraph({ text, fontSet, fontSize, color, isBold = false, maxWidth = UNBOUNDED_WIDTH }) {
+  const fontStyle = { weight: isBold ? FontWeight.Bold : FontWeight.Normal };
   const builder = Skia.ParagraphBuilder.Make({}, fontSet.provider);
   const paragraph = builder
-    .pushStyle({ fontFamilies: fontSet.families, fontSize, color: Skia.Color(color) })
+    .pushStyle({ fontFamilies: fontSet.families, fontSize, fontStyle, color: Skia.Color(color) })
     .addText(text)
     .build();
-  paragraph.layout(UNBOUNDED_WIDTH);
+  paragraph.layout(maxWidth);
   return paragraph;
 }

@@ -15,9 +15,11 @@ const MEASUREMENT_FONT_SIZE = 100;
 
 export const getBandHeight = (imageHeight) => Math.max(1, Math.round(imageHeight * BAND_HEIGHT_RATIO));
 
+/** The height of a band below `photoHeight` pixels that has the usual share of their combined height. */
+export const getAppendedBandHeight = (photoHeight) => getBandHeight(photoHeight / (1 - BAND_HEIGHT_RATIO));
+
 /** Draws the stamp over the bottom of an image of `width` by `height` pixels. */
-export function drawStampBand(canvas, { width, height, stampText, fontSet }) {
-  const bandHeight = getBandHeight(height);
+export function drawStampBand(canvas, { width, height, bandHeight = getBandHeight(height), stampText, fontSet }) {
   const bandTop = height - bandHeight;
   const padding = bandHeight * PADDING_RATIO;
 

@@ -17,6 +17,7 @@ from snapline.services.errors import NotFoundError
 from snapline.services.photos.history import record_photo_event
 from snapline.services.photos.responses import build_photo_response
 from snapline.services.photos.version_storage import store_version, verify_image
+from snapline.services.plans.entitlements import require_storage
 from snapline.services.projects import update_project_totals
 
 EVENT_KINDS = {VersionKind.MARKUP: PhotoEventKind.MARKED_UP, VersionKind.EDIT: PhotoEventKind.EDITED}
@@ -37,6 +38,7 @@ def create_version(
     if replayed_version:
         return VersionResponse.model_validate(replayed_version), False
 
+    require_storage(context, photo.project_id, len(content))
     version = store_version(
         context,
         image,
