@@ -3,8 +3,9 @@ from fastapi import APIRouter, Response
 from snapline.routes.dependencies import PathId, UserTransaction
 from snapline.routes.route_classes import JsonRoute
 from snapline.schemas.base import Page
+from snapline.schemas.project_settings import ProjectUpdate
 from snapline.schemas.projects import ProjectCreate, ProjectResponse
-from snapline.services import projects
+from snapline.services import project_settings, projects
 
 router = APIRouter(tags=["projects"], route_class=JsonRoute)
 
@@ -28,3 +29,15 @@ def list_projects(transaction: UserTransaction) -> Page[ProjectResponse]:
 def get_project(project_id: PathId, transaction: UserTransaction) -> ProjectResponse:
     with transaction as context:
         return projects.get_project(context, project_id)
+
+
+@router.patch("/projects/{id}")
+def update_project(project_id: PathId, body: ProjectUpdate, transaction: UserTransaction) -> ProjectResponse:
+    with transaction as context:
+        return project_settings.update_project(context, project_id, body)
+
+
+@router.delete("/projects/{id}", status_code=204)
+def delete_project(project_id: PathId, transaction: UserTransaction) -> None:
+    with transaction as context:
+        project_settings.delete_project(context, project_id)

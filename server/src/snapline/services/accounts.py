@@ -1,6 +1,5 @@
 """Sign-up and sign-in with an email address and a password."""
 
-from sqlalchemy import func, select
 from sqlalchemy.dialects.postgresql import insert
 
 from snapline.models.user import User
@@ -9,10 +8,7 @@ from snapline.services.auth_sessions import start_session
 from snapline.services.context import Context
 from snapline.services.errors import AuthenticationError, ConflictError
 from snapline.services.passwords import hash_password, verify_password
-
-
-def find_user_by_email(context: Context, email: str) -> User | None:
-    return context.session.scalar(select(User).where(func.lower(User.email) == func.lower(email)))
+from snapline.services.users import find_user_by_email
 
 
 def sign_up(context: Context, request: SignupRequest) -> AuthResponse:

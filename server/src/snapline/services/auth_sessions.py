@@ -3,6 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from dataclasses import replace
+from uuid import UUID
 
 from sqlalchemy import delete, select, update
 
@@ -12,6 +13,7 @@ from snapline.schemas.auth import AuthResponse, TokenPair
 from snapline.schemas.users import UserResponse
 from snapline.services.context import Context, Runtime, UserContext
 from snapline.services.errors import AuthenticationError
+from snapline.services.live_events import publish_user_change
 from snapline.services.tokens import TokenAudience, TokenClaims, create_token_pair, decode_token
 
 
@@ -33,6 +35,12 @@ def begin_user_transaction(runtime: Runtime, claims: TokenClaims) -> Iterator[Us
         yield UserContext(**vars(context), user=user, auth_session_id=claims.auth_session_id)
 
 
+def verify_session(runtime: Runtime, claims: TokenClaims) -> None:
+    """Raises AuthenticationError if the session in `claims` has ended."""
+    with begin_user_transaction(runtime, claims):
+        pass
+
+
 def refresh_session(context: Context, refresh_token: str) -> TokenPair:
     """Rotates the tokens. `refresh_token` stays valid until its successor is used, in case the response is lost."""
     claims = decode_token(context.settings, refresh_token, TokenAudience.REFRESH)
@@ -50,3 +58,11 @@ def refresh_session(context: Context, refresh_token: str) -> TokenPair:
 def end_session(context: Context, refresh_token: str) -> None:
     claims = decode_token(context.settings, refresh_token, TokenAudience.REFRESH)
     context.session.execute(delete(AuthSession).where(AuthSession.id == claims.auth_session_id))
+    publish_user_change(context, claims.user_id)
+
+
+def end_user_sessions(context: Context, user_id: UUID, *, except_session_id: UUID | None = None) -> None:
+    context.session.execute(
+        delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != except_session_id)
+    )
+    publish_user_change(context, user_id)
