@@ -28,7 +28,12 @@ async function requireFreePort(variableName, defaultPort) {
 const apiPort = await requireFreePort("API_PORT", 8000);
 const appPort = options["server-only"] ? null : await requireFreePort("APP_PORT", 8081);
 const hostname = options.lan ? (await lanNetwork()).address : "localhost";
-const serverEnvironment = { ...SERVER_ENVIRONMENT, API_HOST: options.lan ? "0.0.0.0" : "127.0.0.1" };
+const serverEnvironment = {
+  ...SERVER_ENVIRONMENT,
+  API_HOST: options.lan ? "0.0.0.0" : "127.0.0.1",
+  ...(options.lan && { PUBLIC_URL: `http://${hostname}:${apiPort}` }),
+  ...(options.lan && appPort && { APP_LINK_PREFIX: `exp://${hostname}:${appPort}/--/` }),
+};
 
 runDevServerCommand(["prepare", "--seed"]);
 
@@ -50,6 +55,7 @@ if (appPort) {
   console.log(`Browser preview  http://localhost:${appPort}`);
   console.log(`Expo Go          ${options.lan ? `exp://${hostname}:${appPort}` : "npm run dev -- --lan"}`);
 }
+console.log(`Mailbox          http://${hostname}:${apiPort}/dev/mailbox`);
 console.log("Test logins      dev/README.md\n");
 
 concurrently(commands, { killOthersOn: ["failure", "success"] }).result.catch(() => (process.exitCode = 1));

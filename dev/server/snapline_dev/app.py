@@ -1,5 +1,7 @@
 """The development API entry point: the real application, plus what the browser preview needs."""
 
+from dataclasses import replace
+
 from fastapi import APIRouter, FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.responses import FileResponse
@@ -7,7 +9,7 @@ from fastapi.responses import FileResponse
 from snapline.adapters import Adapters, create_adapters
 from snapline.app import create_app
 from snapline.config.settings import Settings
-from snapline_dev import plans
+from snapline_dev import mailbox, plans
 from snapline_dev.sample_photos import list_sample_photos
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -22,12 +24,16 @@ def get_camera_frame(index: int) -> FileResponse:
 
 
 def create_dev_adapters(settings: Settings) -> Adapters:
-    return create_adapters(settings)
+    return replace(
+        create_adapters(settings),
+        mailer=mailbox.FakeMailer(settings),
+    )
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, create_dev_adapters(settings))
     app.include_router(router)
+    app.include_router(mailbox.router)
     app.include_router(plans.router)
     app.add_middleware(
         CORSMiddleware,

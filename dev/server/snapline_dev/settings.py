@@ -31,6 +31,12 @@ def load_settings(database_name: str | None = None) -> Settings:
     data_directory = get_data_directory(database_url)
     data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
     defaults: dict[str, Any] = {
+        "public_url": f"http://localhost:{os.environ.get('API_PORT', 8000)}",
+        "app_link_prefix": f"http://localhost:{os.environ.get('APP_PORT', 8081)}/",
+        "mail_from": "snapline@example.com",
+        "smtp_host": "unused.invalid",
+        # Test suites create all of their accounts from one address.
+        "signup_rate_limit": "1000/second",
         "redis_url": DEFAULT_REDIS_URL,
         "redis_key_prefix": f"{data_directory.name}:",
         "media_directory": data_directory / "media",

@@ -2,9 +2,14 @@
 
 from dataclasses import dataclass
 
+from limits.strategies import RateLimiter
+
+from snapline.adapters.event_bus import EventBus
 from snapline.adapters.job_queue import JobQueue
+from snapline.adapters.mailer import Mailer, SmtpMailer
 from snapline.adapters.media_storage import MediaStorage
 from snapline.adapters.object_store import DirectoryObjectStore
+from snapline.adapters.rate_limiter import create_rate_limiter
 from snapline.config.settings import Settings
 
 
@@ -12,6 +17,9 @@ from snapline.config.settings import Settings
 class Adapters:
     media_storage: MediaStorage
     job_queue: JobQueue
+    event_bus: EventBus
+    mailer: Mailer
+    rate_limiter: RateLimiter
 
 
 def create_adapters(settings: Settings) -> Adapters:
@@ -19,4 +27,7 @@ def create_adapters(settings: Settings) -> Adapters:
     return Adapters(
         media_storage=MediaStorage(object_store, settings.media_keyset.get_secret_value()),
         job_queue=JobQueue(settings.redis_url, settings.redis_key_prefix),
+        event_bus=EventBus(settings.redis_url, settings.redis_key_prefix),
+        mailer=SmtpMailer(settings),
+        rate_limiter=create_rate_limiter(settings.redis_url, settings.redis_key_prefix),
     )

@@ -5,6 +5,9 @@ from pathlib import Path
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from snapline.config.mail_settings import MailSettings
+from snapline.config.sign_in_settings import SignInSettings
+
 
 class DatabaseSettings(BaseSettings):
     """The subset of the settings that migrations need."""
@@ -14,7 +17,7 @@ class DatabaseSettings(BaseSettings):
     database_url: str
 
 
-class Settings(DatabaseSettings):
+class Settings(DatabaseSettings, MailSettings, SignInSettings):
     redis_url: str
     # Separates deployments that share one Redis database.
     redis_key_prefix: str = "snapline:"

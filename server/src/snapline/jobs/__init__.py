@@ -7,6 +7,7 @@ from celery import Celery
 from snapline.adapters.job_queue import RUN_JOB_TASK_NAME
 from snapline.services import job_outbox
 from snapline.services.context import Runtime
+from snapline.services.mail import SEND_MAIL_JOB
 from snapline.services.media_deletion import DELETE_MEDIA_JOB
 from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
 
@@ -14,6 +15,7 @@ JOB_TYPES = {
     job_type.name: job_type
     for job_type in [
         CREATE_RENDITIONS_JOB,
+        SEND_MAIL_JOB,
         DELETE_MEDIA_JOB,
     ]
 }

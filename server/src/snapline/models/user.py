@@ -14,4 +14,6 @@ class User(Base):
     display_name: Mapped[str]
     # Stays set after the trial, which an account gets once.
     trial_ends_at: Mapped[datetime | None]
-    password_hash: Mapped[str]
+    # None when the user signs in only with Apple or Google.
+    password_hash: Mapped[str | None]
+    email_verified_at: Mapped[datetime | None]

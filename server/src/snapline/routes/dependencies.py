@@ -39,6 +39,11 @@ async def get_user_transaction(
     return begin_user_transaction(runtime, claims)
 
 
+async def get_client_address(request: Request) -> str:
+    return request.client.host if request.client else "unknown"
+
+
+ClientAddress = Annotated[str, Depends(get_client_address)]
 AnonymousTransaction = Annotated[AbstractContextManager[Context], Depends(get_anonymous_transaction)]
 UserTransaction = Annotated[AbstractContextManager[UserContext], Depends(get_user_transaction)]
 # The `{id}` segment of a route's path.

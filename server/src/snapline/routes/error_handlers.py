@@ -20,6 +20,7 @@ STATUS_BY_ERROR_CLASS: dict[type[errors.DomainError], int] = {
     errors.ConflictError: 409,
     errors.TooLargeError: 413,
     errors.InvalidInputError: 422,
+    errors.UnavailableError: 503,
 }
 CODE_BY_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
 OPENAPI_ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
@@ -39,6 +40,12 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(errors.DomainError)
     async def handle_domain_error(_request: Request, error: errors.DomainError) -> JSONResponse:
         return build_error_response(STATUS_BY_ERROR_CLASS[type(error)], error.code, error.detail)
+
+    @app.exception_handler(errors.RateLimitError)
+    async def handle_rate_limit_error(_request: Request, error: errors.RateLimitError) -> JSONResponse:
+        response = build_error_response(429, error.code, error.detail)
+        response.headers["Retry-After"] = str(error.retry_after_seconds)
+        return response
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:

@@ -30,6 +30,18 @@ class ConflictError(DomainError):
     pass
 
 
+class RateLimitError(DomainError):
+    def __init__(self, limit_name: str, retry_after_seconds: int) -> None:
+        super().__init__(
+            "rate_limited", f"rate limit exceeded: name={limit_name}, retry_after_seconds={retry_after_seconds}"
+        )
+        self.retry_after_seconds = retry_after_seconds
+
+
+class UnavailableError(DomainError):
+    """An external system that the request needs is unreachable."""
+
+
 class TooLargeError(DomainError):
     pass
 

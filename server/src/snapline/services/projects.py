@@ -19,6 +19,7 @@ from snapline.services.access import (
 )
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import ConflictError
+from snapline.services.live_events import publish_project_change
 from snapline.services.plans.entitlements import require_project_capacity
 
 
@@ -35,6 +36,7 @@ def create_project(context: UserContext, request: ProjectCreate) -> tuple[Projec
         context.session.add(
             Membership(project_id=request.id, user_id=context.user.id, role=Role.OWNER, status=MembershipStatus.ACTIVE)
         )
+        publish_project_change(context, request.id)
     elif find_project_access(context, request.id) is None:
         raise ConflictError("project_id_conflict", f"project id is already in use: id={request.id}")
     return get_project(context, request.id), inserted_id is not None

@@ -11,6 +11,7 @@ from snapline.schemas.photos import PhotoCreate, PhotoResponse
 from snapline.services.access import require_project_access
 from snapline.services.context import UserContext
 from snapline.services.errors import ConflictError
+from snapline.services.live_events import publish_project_change
 from snapline.services.photos.history import record_upload_events
 from snapline.services.photos.responses import build_photo_response
 from snapline.services.photos.version_storage import store_version, verify_image
@@ -33,6 +34,7 @@ def create_photo(context: UserContext, request: PhotoCreate, content: bytes) -> 
     require_storage(context, photo.project_id, len(content))
     record_upload_events(context, photo)
     store_version(context, image, version_id=photo.id, photo_id=photo.id, kind=VersionKind.ORIGINAL)
+    publish_project_change(context, photo.project_id)
     update_project_totals(context, photo.project_id, photo_count_delta=1, bytes_delta=len(content))
     return build_photo_response(photo, access.role), True
 
