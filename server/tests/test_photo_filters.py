@@ -1,41 +1,33 @@
 import pytest
 
 from snapline.models.membership import Role
+from tests.support.gallery import list_photo_ids, list_tags
 from tests.support.photos import upload_photo
 from tests.support.projects import add_member, create_project
 from tests.support.responses import get_error
-
-
-def list_ids(user, project, **params):
-    response = user.get(f"/projects/{project['id']}/photos", params=params).raise_for_status()
-    return [photo["id"] for photo in response.json()["items"]]
-
-
-def list_tags(user, project):
-    return user.get(f"/projects/{project['id']}/tags").raise_for_status().json()["items"]
 
 
 @pytest.mark.parametrize("captured_at", ["2026-11-23T16:09-08:00", "2026-11-23T00:00+14:00", "2026-11-23T23:59-12:00"])
 def test_date_filter_uses_the_date_in_the_stamp(owner, project, captured_at):
     photo = upload_photo(owner, project, capturedAt=captured_at)
 
-    assert list_ids(owner, project, startDate="2026-11-23", endDate="2026-11-23") == [photo["id"]]
+    assert list_photo_ids(owner, project, startDate="2026-11-23", endDate="2026-11-23") == [photo["id"]]
 
 
 def test_end_date_excludes_a_later_stamp_date_with_an_earlier_utc_date(owner, project):
     upload_photo(owner, project, capturedAt="2026-09-11T08:59+09:00")
 
-    assert list_ids(owner, project, endDate="2026-09-10") == []
+    assert list_photo_ids(owner, project, endDate="2026-09-10") == []
 
 
 def test_start_date_excludes_an_earlier_stamp_date_with_a_later_utc_date(owner, project):
     upload_photo(owner, project, capturedAt="2026-11-23T16:09-08:00")
 
-    assert list_ids(owner, project, startDate="2026-11-24") == []
+    assert list_photo_ids(owner, project, startDate="2026-11-24") == []
 
 
 def test_the_widest_date_range_is_accepted(owner, project, photo):
-    assert list_ids(owner, project, startDate="0001-01-01", endDate="9999-12-31") == [photo["id"]]
+    assert list_photo_ids(owner, project, startDate="0001-01-01", endDate="9999-12-31") == [photo["id"]]
 
 
 @pytest.mark.parametrize(
@@ -50,21 +42,21 @@ def test_uploader_filter_matches_any_of_the_uploaders(app, owner, project, photo
     editors = [add_member(app, project, Role.EDITOR) for _ in range(2)]
     expected_ids = {upload_photo(editor, project)["id"] for editor in editors}
 
-    assert set(list_ids(owner, project, uploaderIds=[editor.user_id for editor in editors])) == expected_ids
+    assert set(list_photo_ids(owner, project, uploaderIds=[editor.user_id for editor in editors])) == expected_ids
 
 
 def test_tag_filter_requires_every_tag(owner, project):
     upload_photo(owner, project, tags=["Unit 12"])
     photo = upload_photo(owner, project, tags=["Unit 12", "drywall"])
 
-    assert list_ids(owner, project, tags=["Unit 12", "drywall"]) == [photo["id"]]
+    assert list_photo_ids(owner, project, tags=["Unit 12", "drywall"]) == [photo["id"]]
 
 
 @pytest.mark.parametrize(("tag", "filter_tag"), [("Framing", "fRAMING"), ("Étage", "étage"), ('3/4" {a,b}%',) * 2])
 def test_tag_filter_ignores_case_and_takes_symbols_literally(owner, project, photo, tag, filter_tag):
     tagged_photo = upload_photo(owner, project, tags=[tag])
 
-    assert list_ids(owner, project, tags=[filter_tag]) == [tagged_photo["id"]]
+    assert list_photo_ids(owner, project, tags=[filter_tag]) == [tagged_photo["id"]]
 
 
 def test_tag_filter_follows_an_edit(owner, project):
@@ -72,8 +64,8 @@ def test_tag_filter_follows_an_edit(owner, project):
 
     owner.patch(f"/photos/{photo['id']}", json={"tags": ["roof"]})
 
-    assert list_ids(owner, project, tags=["framing"]) == []
-    assert list_ids(owner, project, tags=["roof"]) == [photo["id"]]
+    assert list_photo_ids(owner, project, tags=["framing"]) == []
+    assert list_photo_ids(owner, project, tags=["roof"]) == [photo["id"]]
 
 
 def test_day_counts_follow_the_filter(owner, project, photo):

@@ -15,6 +15,7 @@ class PhotoFilter(Schema):
     end_date: date | None = Field(None, description="The last localDate, inclusive.")
     uploader_ids: list[UUID] = Field([], max_length=100, description="A photo has any one of these uploaders.")
     tags: Tags = Field([], description="A photo has all of these tags, in any case.")
+    has_location: bool | None = None
     south: float | None = Field(None, description="The minimum lat, inclusive.")
     north: float | None = Field(None, description="The maximum lat, exclusive.")
     west: float | None = Field(None, description="The minimum lng, inclusive.")

@@ -36,6 +36,8 @@ def _build_filter_conditions(photo_filter: PhotoFilter) -> Iterator[ColumnElemen
         yield Photo.uploader_id.in_(photo_filter.uploader_ids)
     for tag in photo_filter.tags:
         yield _build_tag_condition(tag)
+    if photo_filter.has_location is not None:
+        yield Photo.lat.is_not(None) if photo_filter.has_location else Photo.lat.is_(None)
     if photo_filter.south is not None:
         yield Photo.lat >= photo_filter.south
     if photo_filter.north is not None:
