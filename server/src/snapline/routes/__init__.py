@@ -2,11 +2,13 @@
 
 from snapline.routes import (
     auth,
+    deleted_photos,
     gallery,
     health,
     invitations,
     live_events,
     members,
+    photo_batches,
     photo_history,
     photos,
     plans,
@@ -25,6 +27,8 @@ ROUTERS = [
     live_events.router,
     plans.router,
     gallery.router,
+    photo_batches.router,
+    deleted_photos.router,
     photos.router,
     photos.upload_router,
     photo_history.router,
