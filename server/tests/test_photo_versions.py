@@ -6,6 +6,7 @@ import pytest
 from snapline.models.project import Project
 from tests.support.concurrency import run_concurrently
 from tests.support.photos import compute_sha256, create_jpeg, download_rendition, post_photo, upload_photo
+from tests.support.plans import set_storage_bytes
 from tests.support.projects import add_member
 from tests.support.responses import get_error
 from tests.support.versions import list_versions, post_version, put_current_version, upload_version
@@ -80,6 +81,22 @@ def test_concurrent_replays_count_once_toward_storage(runtime, owner, project, p
 
     assert sorted(response.status_code for response in responses) == [200, 200, 200, 201]
     assert get_storage_bytes(runtime, project) == photo["sizeBytes"] + len(content)
+
+
+def test_version_over_the_storage_limit_returns_402(runtime, owner, project, photo):
+    set_storage_bytes(runtime, project)
+
+    assert get_error(post_version(owner, photo)) == (402, "storage_limit")
+
+
+def test_replay_succeeds_when_storage_is_full(runtime, owner, project, photo):
+    content = create_jpeg()
+    version = upload_version(owner, photo, content)
+    set_storage_bytes(runtime, project)
+
+    response = post_version(owner, photo, content, id=version["id"])
+
+    assert (response.status_code, response.json()) == (200, version)
 
 
 def test_replay_does_not_replace_a_newer_current_version(owner, photo):

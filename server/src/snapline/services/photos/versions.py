@@ -14,6 +14,7 @@ from snapline.schemas.versions import VersionCreate, VersionPage, VersionRespons
 from snapline.services.access import PhotoAccess, require_photo_access
 from snapline.services.context import UserContext
 from snapline.services.errors import NotFoundError
+from snapline.services.live_events import publish_project_change
 from snapline.services.photos.history import record_photo_event
 from snapline.services.photos.responses import build_photo_response
 from snapline.services.photos.version_storage import store_version, verify_image
@@ -50,6 +51,7 @@ def create_version(
     photo.current_version = version
     record_photo_event(context, photo.id, EVENT_KINDS[version.kind])
     update_project_totals(context, photo.project_id, photo_count_delta=0, bytes_delta=version.size_bytes)
+    publish_project_change(context, photo.project_id, [photo.id])
     return VersionResponse.model_validate(version), True
 
 
@@ -69,6 +71,7 @@ def set_current_version(context: UserContext, photo_id: UUID, version_id: UUID) 
     if access.photo.current_version_id != version_id:
         access.photo.current_version = require_version(context, photo_id, version_id)
         record_photo_event(context, photo_id, PhotoEventKind.REVERTED)
+        publish_project_change(context, access.photo.project_id, [photo_id])
         context.session.flush()
     return build_photo_response(access.photo, access.role)
 
