@@ -1,0 +1,18 @@
+"""The parts of a parsed query."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import ColumnElement
+
+from snapline.services.search.words import Word
+
+
+@dataclass(frozen=True, eq=False)
+class Criterion:
+    """One condition that every result meets."""
+
+    label: str
+    # The words of the query that state it.
+    words: Sequence[Word]
+    condition: ColumnElement[bool]

@@ -1,0 +1,104 @@
+"""Matches the words of a query against captions, tags and project names."""
+
+import re
+from collections.abc import Collection, Mapping, Sequence
+from dataclasses import dataclass
+from itertools import pairwise
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, true
+
+from snapline.models.photo import Photo
+from snapline.services.context import Context
+from snapline.services.search.criteria import Criterion
+from snapline.services.search.terms import list_project_terms
+from snapline.services.search.variants import list_variants
+from snapline.services.search.words import Word
+
+_MIN_PREFIX_LENGTH = 3
+
+
+@dataclass(frozen=True)
+class Keyword:
+    word: Word
+    # The word as typed, or its correction.
+    label: str
+    # A photo must match each of them: "rough-in" has two.
+    terms: Sequence[str]
+
+
+def create_keyword(word: Word, terms: Sequence[str]) -> Keyword:
+    """A code such as "4-B" or "A/C" is one term, because its parts alone would match unrelated photos."""
+    is_code = all(re.fullmatch(r"\d+|[a-z]{1,2}", term) for term in terms) and any(map(str.isalpha, terms))
+    return Keyword(word, word.text, ["".join(terms)] if is_code else terms)
+
+
+def build_keyword_criteria(
+    context: Context, name_terms_by_project_id: Mapping[UUID, Sequence[str]], keywords: Sequence[Keyword]
+) -> list[Criterion]:
+    """Returns one criterion for each of `keywords`, in order."""
+    terms = [term for keyword in keywords for term in keyword.terms]
+    prefixes = {f"{term} " if term.isdigit() else term for term in terms if term.isdigit() or _is_prefix(term)}
+    project_terms = list_project_terms(context, name_terms_by_project_id, prefixes) if prefixes else set()
+    conditions = (
+        _build_term_condition(term, previous_term, next_term, project_terms, name_terms_by_project_id)
+        for previous_term, term, next_term in zip(["", *terms], terms, [*terms[1:], ""], strict=False)
+    )
+    return [
+        Criterion(keyword.label, [keyword.word], and_(*(next(conditions) for _ in keyword.terms)))
+        for keyword in keywords
+    ]
+
+
+def _build_term_condition(
+    term: str,
+    previous_term: str,
+    next_term: str,
+    project_terms: Collection[str],
+    name_terms_by_project_id: Mapping[UUID, Sequence[str]],
+) -> ColumnElement[bool]:
+    # Both words of "dry wall" match "drywall".
+    variants = list_variants(term)
+    for compound in (previous_term + term, term + next_term):
+        if any(map(str.isalpha, compound)):
+            variants |= list_variants(compound)
+
+    named_project_ids = [
+        project_id
+        for project_id, name_terms in name_terms_by_project_id.items()
+        if any(name_term in variants or _is_completion(term, name_term) for name_term in _add_compounds(name_terms))
+    ]
+    if len(named_project_ids) == len(name_terms_by_project_id):
+        return true()
+
+    completions = {project_term for project_term in project_terms if _is_completion(term, project_term)}
+    condition = _build_overlap(variants | completions) & _build_label_condition(previous_term, term, project_terms)
+    return condition | Photo.project_id.in_(named_project_ids) if named_project_ids else condition
+
+
+def _build_label_condition(label: str, number: str, project_terms: Collection[str]) -> ColumnElement[bool]:
+    """Keeps "level 2" from matching a photo of "Level 5, Unit 2", whose 2 has another label."""
+    labeled_terms = {term for term in project_terms if term.startswith(f"{number} ")}
+    own_terms = labeled_terms & {f"{number} {variant}" for variant in list_variants(label)}
+    if not own_terms or own_terms == labeled_terms:
+        return true()
+    return _build_overlap(own_terms) | ~_build_overlap(labeled_terms - own_terms)
+
+
+def _build_overlap(terms: Collection[str]) -> ColumnElement[bool]:
+    return Photo.search_terms.bool_op("&&")(sorted(terms))
+
+
+def _add_compounds(terms: Sequence[str]) -> list[str]:
+    return [*terms, *(first + second for first, second in pairwise(terms))]
+
+
+def _is_prefix(term: str) -> bool:
+    return len(term) >= _MIN_PREFIX_LENGTH and not term.isdigit()
+
+
+def _is_completion(prefix: str, term: str) -> bool:
+    """A number is never extended: "2x4" matches "2x4x8" but not "2x48"."""
+    if not _is_prefix(prefix) or not term.startswith(prefix):
+        return False
+    return not (prefix[-1].isdigit() and term[len(prefix) :][:1].isdigit())

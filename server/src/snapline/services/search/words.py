@@ -1,0 +1,53 @@
+"""Splits a query into words, and tells content words from stop words."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+PHOTO_NOUNS = {"photo", "photos", "photograph", "photographs", "picture", "pictures", "pic", "pics", "images", "shots"}
+STOP_WORDS = PHOTO_NOUNS | {
+    *("show", "find", "get", "give", "search", "see", "look", "looking", "need", "want", "please", "taken", "took"),
+    *("me", "my", "us", "we", "our", "you", "the", "an", "all", "any", "some", "that", "this", "what", "where"),
+    *("which", "of", "from", "in", "on", "at", "by", "for", "to", "with", "and", "about", "during", "near"),
+    *("is", "are", "was", "were", "shows", "showing", "tagged", "captioned", "uploaded"),
+}
+
+# "2 x 4" and "rough in" are one word each.
+_WORD_PATTERN = re.compile(r"\d+(?: ?[x×] ?\d+)+[^\s,;]*|(?:rough|tie|built|walk) in\b|(?:\d,\d{3}\b|[^\s,;])+", re.I)
+_PUNCTUATION = ".:!?()[]{}\"'“”‘’"
+
+
+@dataclass(frozen=True)
+class Word:
+    # The index in the query's word list.
+    index: int
+    # As typed, without surrounding punctuation.
+    text: str
+
+    @property
+    def key(self) -> str:
+        return self.text.lower().replace("’", "'")
+
+
+def split_words(query: str) -> list[Word]:
+    texts = (text.strip(_PUNCTUATION) for text in _WORD_PATTERN.findall(query))
+    return [Word(index, text) for index, text in enumerate(filter(None, texts))]
+
+
+def get_key(words: Sequence[Word], index: int) -> str:
+    """Returns the key of `words[index]`, or "" when `index` is out of range."""
+    return words[index].key if 0 <= index < len(words) else ""
+
+
+def is_content_key(key: str) -> bool:
+    return bool(key) and key not in STOP_WORDS
+
+
+def is_stop_word(words: Sequence[Word], word: Word) -> bool:
+    """The words "a", "I" and "can" depend on their neighbors: "unit A", "I beam" and "can light" keep them."""
+    if word.key not in {"a", "i", "can"}:
+        return word.key in STOP_WORDS
+    next_key = get_key(words, word.index + 1)
+    if not next_key or (word.index > 0 and not is_stop_word(words, words[word.index - 1])):
+        return False
+    return word.text == "a" or next_key in STOP_WORDS or next_key == "i"
