@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, text
+from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -38,6 +38,14 @@ class Photo(Base):
             postgresql_include=["captured_at", "uploader_id"],
             postgresql_where=NOT_DELETED,
         ),
+        Index(
+            "ix_photos_search",
+            "project_id",
+            "search_terms",
+            postgresql_using="gin",
+            postgresql_with={"fastupdate": "off"},
+            postgresql_where=NOT_DELETED,
+        ),
     )
 
     project_id: Mapped[UUID] = mapped_column(ForeignKey("projects.id"))
@@ -54,6 +62,9 @@ class Photo(Base):
     stamp_text: Mapped[str | None]
     caption: Mapped[str | None]
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    search_terms: Mapped[list[str]] = mapped_column(
+        ARRAY(Text), Computed("extract_photo_terms(caption, tags)", persisted=True), deferred=True
+    )
     # The hash of the original version.
     sha256: Mapped[str]
     current_version_id: Mapped[UUID] = mapped_column(

@@ -2,6 +2,7 @@
 
 from snapline.routes import (
     auth,
+    daily_log,
     deleted_photos,
     gallery,
     health,
@@ -13,6 +14,7 @@ from snapline.routes import (
     photos,
     plans,
     projects,
+    search,
     users,
     versions,
 )
@@ -29,6 +31,8 @@ ROUTERS = [
     gallery.router,
     photo_batches.router,
     deleted_photos.router,
+    daily_log.router,
+    search.router,
     photos.router,
     photos.upload_router,
     photo_history.router,
