@@ -19,6 +19,6 @@ class GalleryLink(Base):
     # None shares the whole project, including photos that are added later.
     photo_ids: Mapped[list[UUID] | None] = mapped_column(ARRAY(Uuid))
     expires_at: Mapped[datetime | None]
-    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
 
-    creator: Mapped[User | None] = relationship()
+    creator: Mapped[User] = relationship()

@@ -23,7 +23,7 @@ class PhotoEventKind(StrEnum):
 
 
 class PhotoEvent(Base):
-    """One entry of a photo's history. A trigger rejects every UPDATE and DELETE except a foreign key's action."""
+    """One entry of a photo's history. A trigger rejects every change except the cascade from a purged photo."""
 
     __tablename__ = "photo_events"
 
@@ -31,9 +31,9 @@ class PhotoEvent(Base):
     sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
     photo_id: Mapped[UUID] = mapped_column(ForeignKey("photos.id", ondelete="CASCADE"), index=True)
     kind: Mapped[PhotoEventKind]
-    actor_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+    actor_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     occurred_at: Mapped[datetime]
     # The new caption (captioned), the new tags (tagged), or the name of the previous project (moved).
     detail: Mapped[str | None]
 
-    actor: Mapped[User | None] = relationship()
+    actor: Mapped[User] = relationship()

@@ -66,19 +66,20 @@ class Report(Base):
     status: Mapped[ReportStatus]
     # Identifies the latest request for a PDF. A job whose request is no longer the latest discards its result.
     generation_id: Mapped[UUID | None]
-    generated_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     rendered_item_count: Mapped[int] = mapped_column(default=0)
-    # The error code of the latest generation, while the status is failed.
-    error_code: Mapped[str | None]
     share_token: Mapped[str | None] = mapped_column(unique=True)
     share_revoked: Mapped[bool] = mapped_column(default=False)
     shared_at: Mapped[datetime | None]
-    created_by: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"), index=True)
+    created_by: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
 
-    author: Mapped[User | None] = relationship(foreign_keys=created_by)
+    author: Mapped[User] = relationship()
     items: Mapped[list[ReportItem]] = relationship(
         order_by=ReportItem.order, cascade="all, delete-orphan", passive_deletes=True
     )
     pdf: Mapped[ReportPdf | None] = relationship(
         primaryjoin="and_(ReportPdf.report_id == Report.id, ReportPdf.superseded_at.is_(None))", viewonly=True
     )
+
+    @property
+    def live_share_token(self) -> str | None:
+        return None if self.share_revoked else self.share_token

@@ -15,7 +15,9 @@ def upgrade() -> None:
     op.create_index(op.f("ix_photo_versions_sha256"), "photo_versions", ["sha256"])
 
 
-def _build_foreign_key(table: str, column: str, target_table: str, on_delete: str) -> sa.ForeignKeyConstraint:
+def _build_foreign_key(
+    table: str, column: str, target_table: str, on_delete: str | None = None
+) -> sa.ForeignKeyConstraint:
     return sa.ForeignKeyConstraint(
         [column], [f"{target_table}.id"], name=op.f(f"fk_{table}_{column}"), ondelete=on_delete
     )
@@ -28,16 +30,15 @@ def _create_photo_events() -> None:
         sa.Column("sequence_number", sa.BigInteger(), sa.Identity(), nullable=False),
         sa.Column("photo_id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.String(40), nullable=False),
-        sa.Column("actor_id", sa.Uuid(), nullable=True),
+        sa.Column("actor_id", sa.Uuid(), nullable=False),
         sa.Column("occurred_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("detail", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         _build_foreign_key("photo_events", "photo_id", "photos", "CASCADE"),
-        _build_foreign_key("photo_events", "actor_id", "users", "SET NULL"),
+        _build_foreign_key("photo_events", "actor_id", "users"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_photo_events")),
     )
     op.create_index(op.f("ix_photo_events_photo_id"), "photo_events", ["photo_id"])
-    op.create_index(op.f("ix_photo_events_actor_id"), "photo_events", ["actor_id"])
     op.execute("""
         CREATE FUNCTION reject_photo_event_change() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
@@ -67,17 +68,14 @@ def _create_reports() -> None:
         sa.Column("page_size", sa.String(40), nullable=False),
         sa.Column("status", sa.String(40), nullable=False),
         sa.Column("generation_id", sa.Uuid(), nullable=True),
-        sa.Column("generated_by", sa.Uuid(), nullable=True),
         sa.Column("rendered_item_count", sa.Integer(), nullable=False),
-        sa.Column("error_code", sa.Text(), nullable=True),
         sa.Column("share_token", sa.Text(), nullable=True),
         sa.Column("share_revoked", sa.Boolean(), nullable=False),
         sa.Column("shared_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         _build_foreign_key("reports", "project_id", "projects", "CASCADE"),
-        _build_foreign_key("reports", "generated_by", "users", "SET NULL"),
-        _build_foreign_key("reports", "created_by", "users", "SET NULL"),
+        _build_foreign_key("reports", "created_by", "users"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
         sa.UniqueConstraint("share_token", name=op.f("uq_reports_share_token")),
     )
@@ -132,10 +130,10 @@ def _create_gallery_links() -> None:
         sa.Column("share_token", sa.Text(), nullable=False),
         sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
-        sa.Column("created_by", sa.Uuid(), nullable=True),
+        sa.Column("created_by", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         _build_foreign_key("gallery_links", "project_id", "projects", "CASCADE"),
-        _build_foreign_key("gallery_links", "created_by", "users", "SET NULL"),
+        _build_foreign_key("gallery_links", "created_by", "users"),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_gallery_links")),
         sa.UniqueConstraint("share_token", name=op.f("uq_gallery_links_share_token")),
     )

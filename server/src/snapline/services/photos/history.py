@@ -13,7 +13,6 @@ from snapline.schemas.permissions import Permission
 from snapline.schemas.photo_history import PhotoEventResponse
 from snapline.services.access import require_photo_access
 from snapline.services.context import Context, UserContext
-from snapline.services.user_names import get_display_name
 
 
 def record_photo_event(
@@ -60,7 +59,7 @@ def list_events_by_photo(context: Context, photo_ids: Collection[UUID]) -> dict[
             PhotoEventResponse(
                 id=event.id,
                 kind=event.kind,
-                actor_name=get_display_name(event.actor),
+                actor_name=event.actor.display_name,
                 occurred_at=event.occurred_at,
                 detail=event.detail,
             )

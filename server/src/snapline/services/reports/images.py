@@ -1,0 +1,54 @@
+"""The images that a PDF embeds: each version's preview, recompressed only when the file would be too large."""
+
+from collections.abc import Callable, Sequence
+from io import BytesIO
+
+from PIL import Image
+
+from snapline.adapters.media_storage import MediaStorage
+from snapline.models.photo_version import PhotoVersion
+from snapline.schemas.photos import Rendition
+from snapline.services.photos.renditions import read_rendition
+
+# With the text, the fonts and the logo, a PDF stays under 45 MB.
+MAX_TOTAL_IMAGE_BYTES = 42_000_000
+# The long edge in pixels and the JPEG quality of each round. The first still prints at over 200 dpi.
+COMPRESSION_LEVELS = [(1024, 65), (800, 50), (640, 35)]
+
+
+def load_report_images(
+    storage: MediaStorage, versions: Sequence[PhotoVersion], on_progress: Callable[[int], None]
+) -> list[bytes]:
+    """`on_progress` receives the number of images that have been read."""
+    images = []
+    for version in versions:
+        images.append(read_rendition(storage, version, Rendition.PREVIEW))
+        on_progress(len(images))
+    return limit_total_size(images, MAX_TOTAL_IMAGE_BYTES)
+
+
+def limit_total_size(images: Sequence[bytes], max_total_bytes: int) -> list[bytes]:
+    """Recompresses the largest images first, and stops as soon as the total is within `max_total_bytes`."""
+    results = list(images)
+    for long_edge_px, quality in COMPRESSION_LEVELS:
+        for index in sorted(range(len(results)), key=lambda index: len(results[index]), reverse=True):
+            if sum(map(len, results)) <= max_total_bytes:
+                return results
+            results[index] = _recompress_jpeg(images[index], long_edge_px, quality)
+    return results
+
+
+def resize_logo(logo_png: bytes, max_size_px: tuple[int, int]) -> bytes:
+    output = BytesIO()
+    with Image.open(BytesIO(logo_png), formats=["PNG"]) as logo:
+        logo.thumbnail(max_size_px)
+        logo.save(output, "PNG")
+    return output.getvalue()
+
+
+def _recompress_jpeg(content: bytes, long_edge_px: int, quality: int) -> bytes:
+    output = BytesIO()
+    with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+        image.thumbnail((long_edge_px, long_edge_px), Image.Resampling.HAMMING)
+        image.save(output, "JPEG", quality=quality)
+    return output.getvalue()

@@ -1,0 +1,1 @@
+"""Links that open a report or a gallery without a login."""
