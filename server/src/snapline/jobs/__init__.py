@@ -10,11 +10,13 @@ from snapline.services.context import Runtime
 from snapline.services.mail import SEND_MAIL_JOB
 from snapline.services.media_deletion import DELETE_MEDIA_JOB
 from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
+from snapline.services.reports.generation import RENDER_REPORT_JOB
 
 JOB_TYPES = {
     job_type.name: job_type
     for job_type in [
         CREATE_RENDITIONS_JOB,
+        RENDER_REPORT_JOB,
         SEND_MAIL_JOB,
         DELETE_MEDIA_JOB,
     ]

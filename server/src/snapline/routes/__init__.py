@@ -15,7 +15,12 @@ from snapline.routes import (
     plans,
     projects,
     search,
+    public_links,
+    report_pages,
+    reports,
+    share_links,
     users,
+    verification,
     versions,
 )
 
@@ -36,6 +41,11 @@ ROUTERS = [
     photos.router,
     photos.upload_router,
     photo_history.router,
+    reports.router,
+    report_pages.router,
+    share_links.router,
+    public_links.router,
+    verification.router,
     versions.router,
     versions.upload_router,
 ]

@@ -17,6 +17,7 @@ ALGORITHM = "HS256"
 class TokenAudience(StrEnum):
     ACCESS = "snapline:access"
     REFRESH = "snapline:refresh"
+    REPORT_PAGES = "snapline:report-pages"
 
 
 @dataclass(frozen=True)
@@ -30,8 +31,8 @@ def create_token_pair(settings: Settings, claims: TokenClaims) -> TokenPair:
     access_ttl = timedelta(seconds=settings.access_token_ttl_seconds)
     refresh_ttl = timedelta(days=settings.refresh_token_ttl_days)
     return TokenPair(
-        access_token=_encode_token(settings, claims, TokenAudience.ACCESS, access_ttl),
-        refresh_token=_encode_token(settings, claims, TokenAudience.REFRESH, refresh_ttl),
+        access_token=encode_token(settings, claims, TokenAudience.ACCESS, access_ttl),
+        refresh_token=encode_token(settings, claims, TokenAudience.REFRESH, refresh_ttl),
     )
 
 
@@ -50,7 +51,7 @@ def decode_token(settings: Settings, token: str, audience: TokenAudience) -> Tok
     return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]), payload["gen"])
 
 
-def _encode_token(settings: Settings, claims: TokenClaims, audience: TokenAudience, ttl: timedelta) -> str:
+def encode_token(settings: Settings, claims: TokenClaims, audience: TokenAudience, ttl: timedelta) -> str:
     issued_at = datetime.now(UTC)
     payload = {
         "aud": audience,
