@@ -37,7 +37,7 @@ const serverEnvironment = {
 
 runDevServerCommand(["prepare", "--seed"]);
 
-const commands = ["api", "worker"].map((name) => ({
+const commands = ["api", "worker", "drive-worker"].map((name) => ({
   name,
   command: `"${getPythonPath()}" -m snapline_dev ${name}`,
   env: serverEnvironment,

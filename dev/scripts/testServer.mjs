@@ -16,7 +16,7 @@ export async function startTestServer({ shouldSeed = false, environment } = {}) 
   const env = { ...process.env, ...SERVER_ENVIRONMENT, API_PORT: apiPort, BCRYPT_ROUNDS: 4, ...environment };
 
   runDevServerCommand([...databaseArguments, "prepare", ...(shouldSeed ? ["--seed"] : [])], env);
-  const childProcesses = ["api", "worker"].map((command) =>
+  const childProcesses = ["api", "worker", "drive-worker"].map((command) =>
     spawn(getPythonPath(), ["-m", "snapline_dev", ...databaseArguments, command], { env, stdio: "inherit" }),
   );
   const exitPromises = childProcesses.map((childProcess) => once(childProcess, "exit"));

@@ -17,7 +17,7 @@ from tests.support.photos import list_media_files, upload_photo
 def dispatched_job_ids(runtime, monkeypatch):
     """Records dispatches instead of publishing them."""
     job_ids = []
-    monkeypatch.setattr(runtime.adapters.job_queue, "dispatch_job", job_ids.append)
+    monkeypatch.setattr(runtime.adapters.job_queue, "dispatch_job", lambda job_id, _queue_name: job_ids.append(job_id))
     return job_ids
 
 

@@ -8,6 +8,7 @@ import uvicorn
 from snapline.config.settings import Settings
 from snapline.jobs import create_worker
 from snapline.services.context import Runtime
+from snapline.services.drives.sync_job import DRIVE_QUEUE_NAME
 from snapline_dev.app import create_dev_adapters, create_dev_app
 from snapline_dev.databases import drop_database, prepare_database
 from snapline_dev.demo.seed import seed_demo_data
@@ -53,9 +54,20 @@ def serve_api(settings: Settings) -> None:
 def run_worker(settings: Settings) -> None:
     """Run a Celery worker with the scheduler embedded."""
     schedule_path = get_data_directory(settings.database_url) / "beat-schedule"
+    _run_celery_worker(settings, "--beat", f"--schedule={schedule_path}")
+
+
+@main.command("drive-worker")
+@click.pass_obj
+def run_drive_worker(settings: Settings) -> None:
+    """Run the Celery worker that copies files to drives."""
+    _run_celery_worker(settings, f"--queues={DRIVE_QUEUE_NAME}", f"--hostname={DRIVE_QUEUE_NAME}@%h")
+
+
+def _run_celery_worker(settings: Settings, *options: str) -> None:
     celery_app = create_worker(Runtime(settings, create_dev_adapters(settings)))
     worker_options = ["--pool=threads", "--concurrency=4", "--without-mingle", "--without-gossip"]
-    celery_app.worker_main(["--quiet", "worker", *worker_options, "--beat", f"--schedule={schedule_path}"])
+    celery_app.worker_main(["--quiet", "worker", *worker_options, *options])
 
 
 @main.command("drop")

@@ -10,6 +10,7 @@ from snapline.adapters import Adapters, create_adapters
 from snapline.app import create_app
 from snapline.config.settings import Settings
 from snapline_dev import mailbox, plans
+from snapline_dev.drives import FakeDrives, mount_fake_drives
 from snapline_dev.sample_photos import list_sample_photos
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1)(:\d+)?"
@@ -26,6 +27,7 @@ def get_camera_frame(index: int) -> FileResponse:
 def create_dev_adapters(settings: Settings) -> Adapters:
     return replace(
         create_adapters(settings),
+        drives=FakeDrives(settings),
         mailer=mailbox.FakeMailer(settings),
     )
 
@@ -35,6 +37,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     app.include_router(router)
     app.include_router(mailbox.router)
     app.include_router(plans.router)
+    mount_fake_drives(app)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,

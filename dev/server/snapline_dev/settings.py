@@ -33,6 +33,7 @@ def load_settings(database_name: str | None = None) -> Settings:
     defaults: dict[str, Any] = {
         "public_url": f"http://localhost:{os.environ.get('API_PORT', 8000)}",
         "app_link_prefix": f"http://localhost:{os.environ.get('APP_PORT', 8081)}/",
+        "drive_return_url": "/dev/drives/return",
         "mail_from": "snapline@example.com",
         "smtp_host": "unused.invalid",
         # Test suites create all of their accounts from one address.

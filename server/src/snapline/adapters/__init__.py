@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from limits.strategies import RateLimiter
 
+from snapline.adapters.drives import Drives
 from snapline.adapters.event_bus import EventBus
 from snapline.adapters.job_queue import JobQueue
 from snapline.adapters.mailer import Mailer, SmtpMailer
@@ -17,6 +18,7 @@ from snapline.config.settings import Settings
 class Adapters:
     media_storage: MediaStorage
     job_queue: JobQueue
+    drives: Drives
     event_bus: EventBus
     mailer: Mailer
     rate_limiter: RateLimiter
@@ -27,6 +29,7 @@ def create_adapters(settings: Settings) -> Adapters:
     return Adapters(
         media_storage=MediaStorage(object_store, settings.media_keyset.get_secret_value()),
         job_queue=JobQueue(settings.redis_url, settings.redis_key_prefix),
+        drives=Drives(settings),
         event_bus=EventBus(settings.redis_url, settings.redis_key_prefix),
         mailer=SmtpMailer(settings),
         rate_limiter=create_rate_limiter(settings.redis_url, settings.redis_key_prefix),

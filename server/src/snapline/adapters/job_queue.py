@@ -8,6 +8,8 @@ from celery import Celery
 from kombu.exceptions import OperationalError
 
 RUN_JOB_TASK_NAME = "snapline.run_job"
+# The queue that a worker consumes when it has no --queues option.
+DEFAULT_QUEUE_NAME = "celery"
 
 logger = logging.getLogger(__name__)
 
@@ -24,12 +26,12 @@ class JobQueue:
         )
         self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="job-dispatch")
 
-    def dispatch_job(self, job_id: UUID) -> None:
+    def dispatch_job(self, job_id: UUID, queue_name: str) -> None:
         """Publishes from a background thread, so that an unreachable broker does not delay the caller."""
-        self._executor.submit(self._publish_message, job_id)
+        self._executor.submit(self._publish_message, job_id, queue_name)
 
-    def _publish_message(self, job_id: UUID) -> None:
+    def _publish_message(self, job_id: UUID, queue_name: str) -> None:
         try:
-            self.celery_app.send_task(RUN_JOB_TASK_NAME, args=[str(job_id)], retry=False)
+            self.celery_app.send_task(RUN_JOB_TASK_NAME, args=[str(job_id)], queue=queue_name, retry=False)
         except OperationalError as error:
             logger.warning("broker unreachable, job left for the periodic dispatch: job_id=%s, error=%s", job_id, error)

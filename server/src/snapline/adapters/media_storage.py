@@ -19,13 +19,17 @@ def generate_keyset() -> str:
     return str(tink.json_proto_keyset_format.serialize(handle, secret_key_access.TOKEN))
 
 
+def load_cipher(keyset_json: str) -> streaming_aead.StreamingAead:
+    handle = tink.json_proto_keyset_format.parse(keyset_json, secret_key_access.TOKEN)
+    return handle.primitive(streaming_aead.StreamingAead)
+
+
 class MediaStorage:
     """An object's key is its associated data, so a ciphertext copied to another key fails to decrypt."""
 
     def __init__(self, object_store: DirectoryObjectStore, keyset_json: str) -> None:
         self._object_store = object_store
-        handle = tink.json_proto_keyset_format.parse(keyset_json, secret_key_access.TOKEN)
-        self._cipher = handle.primitive(streaming_aead.StreamingAead)
+        self._cipher = load_cipher(keyset_json)
 
     @contextmanager
     def open_writer(self, key: str) -> Iterator[BinaryIO]:

@@ -5,6 +5,7 @@ from pathlib import Path
 from pydantic import Field, SecretStr
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
+from snapline.config.drive_settings import DriveSettings
 from snapline.config.mail_settings import MailSettings
 from snapline.config.sign_in_settings import SignInSettings
 
@@ -17,7 +18,7 @@ class DatabaseSettings(BaseSettings):
     database_url: str
 
 
-class Settings(DatabaseSettings, MailSettings, SignInSettings):
+class Settings(DatabaseSettings, DriveSettings, MailSettings, SignInSettings):
     redis_url: str
     # Separates deployments that share one Redis database.
     redis_key_prefix: str = "snapline:"

@@ -7,6 +7,7 @@ from celery import Celery
 from snapline.adapters.job_queue import RUN_JOB_TASK_NAME
 from snapline.services import job_outbox
 from snapline.services.context import Runtime
+from snapline.services.drives.sync_job import SYNC_DRIVE_JOB, schedule_due_syncs
 from snapline.services.mail import SEND_MAIL_JOB
 from snapline.services.media_deletion import DELETE_MEDIA_JOB
 from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
@@ -18,6 +19,7 @@ JOB_TYPES = {
         CREATE_RENDITIONS_JOB,
         RENDER_REPORT_JOB,
         SEND_MAIL_JOB,
+        SYNC_DRIVE_JOB,
         DELETE_MEDIA_JOB,
     ]
 }
@@ -35,6 +37,7 @@ def create_worker(runtime: Runtime) -> Celery:
     def dispatch_overdue_jobs() -> None:
         with runtime.begin_transaction() as context:
             job_outbox.dispatch_overdue_jobs(context)
+            schedule_due_syncs(context)
 
     celery_app.add_periodic_task(DISPATCH_INTERVAL_SECONDS, dispatch_overdue_jobs.s())
     return celery_app

@@ -12,6 +12,7 @@ class Job(Base):
     __tablename__ = "jobs"
 
     name: Mapped[str]
+    queue_name: Mapped[str]
     # The id of the row that the handler processes.
     subject_id: Mapped[UUID]
     # No worker starts the job before this time. It serves as both the lease of a running job and the retry delay.

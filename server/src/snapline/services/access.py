@@ -4,6 +4,7 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, select
+from sqlalchemy.orm import Mapped
 
 from snapline.models.membership import Membership, MembershipStatus, Role
 from snapline.models.photo import Photo
@@ -48,7 +49,7 @@ def require_permission(role: Role, permission: Permission) -> None:
         raise PermissionDeniedError("role_forbidden", f"role lacks permission: role={role}, permission={permission}")
 
 
-def build_membership_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_membership_condition(user_id: UUID | Mapped[UUID]) -> ColumnElement[bool]:
     """The join condition between Project and Membership that keeps the projects visible to `user_id`."""
     return and_(
         Membership.project_id == Project.id,

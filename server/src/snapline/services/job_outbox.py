@@ -9,6 +9,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy import delete, update
 
+from snapline.adapters.job_queue import DEFAULT_QUEUE_NAME
 from snapline.models.job import Job
 from snapline.services.context import Context, Runtime
 
@@ -26,27 +27,33 @@ class JobType:
     name: str
     handler: Callable[[Runtime, UUID], None]
     lease_duration: timedelta = timedelta(minutes=1)
+    queue_name: str = DEFAULT_QUEUE_NAME
 
 
 def enqueue_job(context: Context, job_type: JobType, subject_id: UUID) -> None:
     """Adds the job to the current transaction and dispatches it after the commit."""
     job = Job(
-        id=uuid4(), name=job_type.name, subject_id=subject_id, available_at=context.now, dispatched_at=context.now
+        id=uuid4(),
+        name=job_type.name,
+        queue_name=job_type.queue_name,
+        subject_id=subject_id,
+        available_at=context.now,
+        dispatched_at=context.now,
     )
     context.session.add(job)
-    _dispatch_after_commit(context, job.id)
+    _dispatch_after_commit(context, job)
 
 
 def dispatch_overdue_jobs(context: Context) -> None:
     """Dispatches the jobs whose message was lost, whose worker died, or whose retry delay has passed."""
-    job_ids = context.session.scalars(
+    jobs = context.session.scalars(
         update(Job)
         .where(Job.available_at <= context.now, Job.dispatched_at <= context.now - REDISPATCH_DELAY)
         .values(dispatched_at=context.now)
-        .returning(Job.id)
+        .returning(Job)
     )
-    for job_id in job_ids:
-        _dispatch_after_commit(context, job_id)
+    for job in jobs:
+        _dispatch_after_commit(context, job)
 
 
 def run_job(runtime: Runtime, job_types: Mapping[str, JobType], job_id: UUID) -> None:
@@ -71,5 +78,5 @@ def run_job(runtime: Runtime, job_types: Mapping[str, JobType], job_id: UUID) ->
             context.session.execute(delete(Job).where(Job.id == job_id))
 
 
-def _dispatch_after_commit(context: Context, job_id: UUID) -> None:
-    context.commit_callbacks.append(partial(context.adapters.job_queue.dispatch_job, job_id))
+def _dispatch_after_commit(context: Context, job: Job) -> None:
+    context.commit_callbacks.append(partial(context.adapters.job_queue.dispatch_job, job.id, job.queue_name))

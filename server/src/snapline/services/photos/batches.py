@@ -13,6 +13,7 @@ from snapline.models.project import Project
 from snapline.schemas.permissions import Permission
 from snapline.services.access import PhotoAccess, build_membership_condition, require_permission
 from snapline.services.context import Context, UserContext
+from snapline.services.drives.sync_queue import queue_photo_sync
 from snapline.services.errors import NotFoundError
 from snapline.services.live_events import publish_project_change
 from snapline.services.projects import update_project_totals
@@ -60,6 +61,7 @@ def record_added_photos(context: Context, project_id: UUID, photo_ids: list[UUID
     size_bytes = sum_storage_bytes(context, photo_ids)
     update_project_totals(context, project_id, photo_count_delta=len(photo_ids), bytes_delta=size_bytes)
     publish_project_change(context, project_id, photo_ids)
+    queue_photo_sync(context, project_id, photo_ids)
 
 
 def record_removed_photos(context: Context, project_id: UUID, photo_ids: list[UUID]) -> None:

@@ -10,6 +10,7 @@ from snapline.schemas.permissions import Permission
 from snapline.schemas.photos import PhotoCreate, PhotoResponse
 from snapline.services.access import require_project_access
 from snapline.services.context import UserContext
+from snapline.services.drives.sync_queue import queue_photo_sync
 from snapline.services.errors import ConflictError
 from snapline.services.live_events import publish_project_change
 from snapline.services.photos.history import record_upload_events
@@ -36,6 +37,7 @@ def create_photo(context: UserContext, request: PhotoCreate, content: bytes) -> 
     store_version(context, image, version_id=photo.id, photo_id=photo.id, kind=VersionKind.ORIGINAL)
     publish_project_change(context, photo.project_id)
     update_project_totals(context, photo.project_id, photo_count_delta=1, bytes_delta=len(content))
+    queue_photo_sync(context, photo.project_id, [photo.id])
     return build_photo_response(photo, access.role), True
 
 

@@ -13,6 +13,7 @@ from snapline.schemas.photos import PhotoResponse
 from snapline.schemas.versions import VersionCreate, VersionPage, VersionResponse
 from snapline.services.access import PhotoAccess, require_photo_access
 from snapline.services.context import UserContext
+from snapline.services.drives.sync_queue import queue_photo_sync
 from snapline.services.errors import NotFoundError
 from snapline.services.live_events import publish_project_change
 from snapline.services.photos.history import record_photo_event
@@ -52,6 +53,7 @@ def create_version(
     record_photo_event(context, photo.id, EVENT_KINDS[version.kind])
     update_project_totals(context, photo.project_id, photo_count_delta=0, bytes_delta=version.size_bytes)
     publish_project_change(context, photo.project_id, [photo.id])
+    queue_photo_sync(context, photo.project_id, [photo.id])
     return VersionResponse.model_validate(version), True
 
 
@@ -73,6 +75,7 @@ def set_current_version(context: UserContext, photo_id: UUID, version_id: UUID) 
         record_photo_event(context, photo_id, PhotoEventKind.REVERTED)
         publish_project_change(context, access.photo.project_id, [photo_id])
         context.session.flush()
+        queue_photo_sync(context, access.photo.project_id, [photo_id])
     return build_photo_response(access.photo, access.role)
 
 
