@@ -1,14 +1,21 @@
 """The operator's command line: `snapline --help`."""
 
 import json
+from datetime import UTC, datetime, time
 
 import click
 import uvicorn
 
+from snapline.adapters import create_adapters
 from snapline.adapters.media_storage import generate_keyset
 from snapline.app import build_api
 from snapline.config.settings import DatabaseSettings, Settings
+from snapline.config.tiers import MAX_SEAT_COUNT, Tier
 from snapline.models.database import migrate_database
+from snapline.services.accounts import find_user_by_email
+from snapline.services.context import Runtime
+from snapline.services.plans.account_plans import get_account_plan
+from snapline.services.plans.subscriptions import save_subscription
 
 
 @click.group()
@@ -33,6 +40,24 @@ def apply_migrations() -> None:
 def print_keyset() -> None:
     """Print a new value for MEDIA_KEYSET."""
     click.echo(json.dumps(json.loads(generate_keyset())))
+
+
+@main.command("set-plan")
+@click.argument("email")
+@click.argument("tier", type=click.Choice(Tier, case_sensitive=False))
+@click.option("--seats", "seat_count", type=click.IntRange(1, MAX_SEAT_COUNT), default=1, help="Includes EMAIL's own.")
+@click.option("--until", "last_day", type=click.DateTime(["%Y-%m-%d"]), help="The last day (UTC). Default: no end.")
+def set_plan(email: str, tier: Tier, seat_count: int, last_day: datetime | None) -> None:
+    """Replace the subscription of the account with EMAIL."""
+    settings = Settings()
+    expires_at = datetime.combine(last_day, time.max, UTC) if last_day else None
+    with Runtime(settings, create_adapters(settings)).begin_transaction() as context:
+        user = find_user_by_email(context, email.strip())
+        if user is None:
+            raise click.ClickException(f"no account has this email: email={email}")
+        save_subscription(context, user.id, tier=tier, seat_count=seat_count, expires_at=expires_at)
+        plan = get_account_plan(context, user)
+    click.echo(f"{user.email}: tier={plan.tier}, source={plan.source}")
 
 
 @main.command("openapi")

@@ -4,10 +4,6 @@ from dataclasses import dataclass
 from datetime import timedelta
 from enum import StrEnum
 
-from snapline.config.limits import MEGABYTE
-
-GIGABYTE = 1024 * MEGABYTE
-
 
 class Tier(StrEnum):
     """In ascending order."""
@@ -34,8 +30,8 @@ class TierLimits:
 
 
 TIER_LIMITS = {
-    Tier.FREE: TierLimits(project_count=2, storage_bytes=200 * MEGABYTE, monthly_report_count=0, has_search=False),
-    Tier.ESSENTIAL: TierLimits(project_count=3, storage_bytes=10 * GIGABYTE, monthly_report_count=10, has_search=True),
+    Tier.FREE: TierLimits(project_count=2, storage_bytes=200 * 10**6, monthly_report_count=0, has_search=False),
+    Tier.ESSENTIAL: TierLimits(project_count=3, storage_bytes=10 * 10**9, monthly_report_count=10, has_search=True),
     Tier.PRO: TierLimits(project_count=None, storage_bytes=None, monthly_report_count=None, has_search=True),
 }
 

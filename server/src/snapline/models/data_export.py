@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
@@ -7,6 +7,8 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from snapline.models.base import Base
+
+EXPORT_LIFETIME = timedelta(days=7)
 
 
 class DataExportStatus(StrEnum):

@@ -26,6 +26,10 @@ class Subscription(Base):
 
     payer: Mapped[User] = relationship()
 
+    @property
+    def is_from_store(self) -> bool:
+        return self.purchase_token is not None
+
 
 class Seat(Base):
     """Gives the subscription's tier to the account that has verified `email`."""

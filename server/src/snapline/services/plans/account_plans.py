@@ -1,15 +1,19 @@
 """Which tier an account has. It is computed on each use, so a trial or a subscription ends without a job."""
 
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import datetime, timedelta
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, or_, select
 
 from snapline.config.tiers import TIER_LIMITS, TRIAL_TIER, Tier, TierLimits
-from snapline.models.subscription import Subscription
+from snapline.models.subscription import Seat, Subscription
 from snapline.models.user import User
 from snapline.schemas.plans import PlanSource
 from snapline.services.context import Context
+
+# Covers the time between a renewal in the store and the job that reads it.
+RENEWAL_GRACE_PERIOD = timedelta(days=1)
 
 
 @dataclass(frozen=True)
@@ -35,17 +39,33 @@ def get_account_plan(context: Context, user: User) -> AccountPlan:
     return max(plans, key=lambda plan: plan.tier.rank, default=AccountPlan(Tier.FREE, PlanSource.DEFAULT))
 
 
+def find_own_subscription(context: Context, user_id: UUID) -> Subscription | None:
+    """Returns the active subscription that `user_id` pays for."""
+    return context.session.scalar(
+        select(Subscription).where(build_active_condition(context), Subscription.user_id == user_id)
+    )
+
+
 def build_active_condition(context: Context) -> ColumnElement[bool]:
-    return or_(Subscription.expires_at.is_(None), Subscription.expires_at > context.now)
+    return or_(
+        Subscription.expires_at.is_(None),
+        Subscription.expires_at > context.now,
+        Subscription.will_renew & (Subscription.expires_at > context.now - RENEWAL_GRACE_PERIOD),
+    )
 
 
 def _list_subscriptions(context: Context, user: User) -> list[Subscription]:
     """The active subscriptions in which `user` has a seat, with their own first."""
-    statement = select(Subscription).where(build_active_condition(context))
-    return list(context.session.scalars(statement.where(Subscription.user_id == user.id)))
+    own_subscription = find_own_subscription(context, user.id)
+    subscriptions = [own_subscription] if own_subscription else []
+    if user.email_verified_at:
+        subscriptions += context.session.scalars(
+            select(Subscription).join(Seat).where(build_active_condition(context), Seat.email == user.email.lower())
+        )
+    return subscriptions
 
 
 def _get_source(subscription: Subscription, user: User) -> PlanSource:
     if subscription.user_id != user.id:
         return PlanSource.SEAT
-    return PlanSource.STORE if subscription.purchase_token else PlanSource.OPERATOR
+    return PlanSource.STORE if subscription.is_from_store else PlanSource.OPERATOR

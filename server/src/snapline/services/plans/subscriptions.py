@@ -9,6 +9,7 @@ from sqlalchemy.dialects.postgresql import insert
 from snapline.config.tiers import Tier
 from snapline.models.subscription import Seat, Subscription
 from snapline.services.context import Context
+from snapline.services.plans.events import publish_plan_change
 
 
 def save_subscription(
@@ -23,6 +24,8 @@ def save_subscription(
     purchase_token: str | None = None,
 ) -> None:
     """Replaces the subscription of `user_id`; Tier.FREE deletes it. Seats beyond `seat_count` go, newest first."""
+    # Called first, so that it reaches the holders of seats that this call deletes.
+    publish_plan_change(context, user_id)
     if tier == Tier.FREE:
         context.session.execute(delete(Subscription).where(Subscription.user_id == user_id))
         return

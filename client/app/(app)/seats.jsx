@@ -1,0 +1,25 @@
+import { OfflineBanner } from "../../components/app/OfflineBanner";
+import { Screen } from "../../components/app/Screen";
+import { ScreenHeader } from "../../components/app/ScreenHeader";
+import { SeatList } from "../../components/plans/SeatList";
+import { ListSkeleton } from "../../components/ui/ListSkeleton";
+import { QueryFallback } from "../../components/ui/QueryFallback";
+import { usePlan } from "../../hooks/usePlan";
+import { useSeats } from "../../hooks/useSeats";
+
+export default function SeatsScreen() {
+  const planQuery = usePlan();
+  const seatsQuery = useSeats();
+  const unloadedQuery = [planQuery, seatsQuery].find((query) => !query.data);
+  return (
+    <Screen>
+      <ScreenHeader title="Team seats" />
+      <OfflineBanner message="You’re offline. Changing seats needs a connection." />
+      {unloadedQuery ? (
+        <QueryFallback query={unloadedQuery} subject="your seats" skeleton={<ListSkeleton label="Loading seats" />} />
+      ) : (
+        <SeatList subscription={planQuery.data.subscription} seats={seatsQuery.data} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,33 @@
+import { View } from "react-native";
+
+import { useRestoreProject } from "../../hooks/useDeletedProjects";
+import { formatShortDate } from "../../utils/dates";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { formatCount, joinDetails } from "../../utils/text";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { RowText } from "../ui/RowText";
+
+export function DeletedProjectCard({ project }) {
+  const { mutate: restoreProject, error, isPending } = useRestoreProject(project.id);
+  const description = joinDetails(
+    formatCount(project.photoCount, "photo"),
+    `Erased on ${formatShortDate(project.purgeAt)}`,
+  );
+  return (
+    <Card className="gap-3 p-3.5">
+      <View className="flex-row items-center gap-3">
+        <RowText label={project.name} description={description} />
+        <Button
+          label="Restore"
+          aria-label={`Restore ${project.name}`}
+          isCompact
+          isLoading={isPending}
+          onPress={() => restoreProject()}
+        />
+      </View>
+      {error && <Banner message={getErrorMessage(error)} />}
+    </Card>
+  );
+}

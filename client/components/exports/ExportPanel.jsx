@@ -1,0 +1,78 @@
+import { View } from "react-native";
+
+import { ExportFileCard } from "./ExportFileCard";
+import { ExportProgressCard } from "./ExportProgressCard";
+import { useDataExport, useStartExport } from "../../hooks/useDataExport";
+import { usePendingUploadCount } from "../../hooks/useUploadRecords";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { formatCount } from "../../utils/text";
+import { Banner } from "../ui/Banner";
+import { BottomBar } from "../ui/BottomBar";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { CardsSkeleton } from "../ui/CardsSkeleton";
+import { IconList } from "../ui/IconList";
+import { QueryFallback } from "../ui/QueryFallback";
+import { ScreenIntro } from "../ui/ScreenIntro";
+import { ScrollContent } from "../ui/ScrollContent";
+import { SectionTitle } from "../ui/SectionTitle";
+
+const PROJECT_CONTENTS = [
+  "Every stamped photo and version, in folders by day",
+  "Captions, tags, positions and history",
+  "Reports and their PDFs",
+  "Checksums, to check the files later",
+];
+const ACCOUNT_CONTENTS = [
+  "Your profile and every project that you own",
+  "Your own photos from other people’s projects",
+  ...PROJECT_CONTENTS,
+];
+
+/** Starts, follows and downloads the export of a project, or of the account when `projectId` is null. */
+export function ExportPanel({ projectId }) {
+  const query = useDataExport(projectId);
+  const { mutate: startExport, error, isPending } = useStartExport(projectId);
+  const pendingUploadCount = usePendingUploadCount(projectId);
+  const dataExport = query.data;
+
+  if (dataExport === undefined) {
+    return <QueryFallback query={query} subject="your export" skeleton={<CardsSkeleton label="Loading export" />} />;
+  }
+
+  const status = dataExport?.status;
+  return (
+    <>
+      <ScrollContent>
+        <ScreenIntro icon="download" title="Your records, in one ZIP" message="Included with every plan." />
+        {status === "pending" && <ExportProgressCard dataExport={dataExport} />}
+        {status === "ready" && <ExportFileCard key={dataExport.id} dataExport={dataExport} />}
+        {status === "failed" && <Banner message="The export didn’t finish. Start it again." />}
+        {pendingUploadCount > 0 && (
+          <Banner
+            tone="warning"
+            icon="time"
+            message={`An export leaves out the ${formatCount(pendingUploadCount, "photo")} that this phone hasn’t uploaded yet.`}
+          />
+        )}
+        <View className="gap-2">
+          <SectionTitle>What’s inside</SectionTitle>
+          <Card className="p-3.5">
+            <IconList lines={projectId ? PROJECT_CONTENTS : ACCOUNT_CONTENTS} />
+          </Card>
+        </View>
+      </ScrollContent>
+      {status !== "pending" && (
+        <BottomBar>
+          {error && <Banner message={getErrorMessage(error)} />}
+          <Button
+            label={status === "ready" ? "Make a new export" : "Start export"}
+            variant={status === "ready" ? "secondary" : "primary"}
+            isLoading={isPending}
+            onPress={() => startExport()}
+          />
+        </BottomBar>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { LegalLinks } from "./LegalLinks";
+import { useAdapters } from "../../hooks/useAdapters";
+import { useGoBack } from "../../hooks/useGoBack";
+import { useBillingMutation } from "../../hooks/usePlan";
+import { useToast } from "../../hooks/useToast";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { BILLING_ERROR_MESSAGES, getPaywallAction, getPlanStatus } from "../../utils/planText";
+import { Banner } from "../ui/Banner";
+import { BottomBar } from "../ui/BottomBar";
+import { Button } from "../ui/Button";
+import { Text } from "../ui/Text";
+
+/** Starts the trial or buys `offer`. While `isPriceStale`, `priceList` is for another seat count than the chosen one. */
+export function PaywallFooter({ plan, priceList, offer, isPriceStale }) {
+  const { appStore } = useAdapters();
+  const goBack = useGoBack();
+  const showToast = useToast();
+  const { mutate, error, isPending } = useBillingMutation();
+  const canPurchase = Boolean(appStore.purchases) && priceList.isPurchaseAvailable;
+  const action = getPaywallAction({ plan, priceList, offer, canPurchase });
+
+  const callBilling = (billing) =>
+    action.kind === "trial" ? billing.startTrial() : billing.purchase(offer.tier, { seatCount: priceList.seatCount });
+
+  function handleSuccess(newPlan) {
+    // A cancelled purchase leaves the Paywall as it was.
+    if (!newPlan) return;
+    showToast({ message: `Your ${getPlanStatus(newPlan).name} is active.` });
+    goBack();
+  }
+
+  return (
+    <BottomBar>
+      {error && <Banner message={getErrorMessage(error, BILLING_ERROR_MESSAGES)} />}
+      <Button
+        label={action.label}
+        isDisabled={!action.kind || isPriceStale}
+        isLoading={isPending}
+        onPress={() => mutate(callBilling, { onSuccess: handleSuccess })}
+      />
+      <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
+        {action.note}
+      </Text>
+      <LegalLinks />
+    </BottomBar>
+  );
+}

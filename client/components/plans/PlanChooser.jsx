@@ -1,0 +1,61 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { PaywallFooter } from "./PaywallFooter";
+import { SeatCountField } from "./SeatCountField";
+import { TierCard } from "./TierCard";
+import { usePlan, usePriceList } from "../../hooks/usePlan";
+import { getPaywallHeading } from "../../utils/planText";
+import { CardsSkeleton } from "../ui/CardsSkeleton";
+import { QueryFallback } from "../ui/QueryFallback";
+import { ScreenIntro } from "../ui/ScreenIntro";
+import { ScrollContent } from "../ui/ScrollContent";
+
+function getBadge(tier, plan, { trialTier, trialDayCount }) {
+  if (tier === plan.tier) return { label: plan.source === "trial" ? "On trial" : "Current" };
+  return tier === trialTier && plan.isTrialAvailable ? { label: `${trialDayCount} days free`, tone: "solid" } : null;
+}
+
+/** The body of the Paywall. `reason` is the 402 code that opened it, if any. */
+export function PlanChooser({ reason }) {
+  const [chosenTier, setChosenTier] = useState(null);
+  const [chosenSeatCount, setChosenSeatCount] = useState(null);
+  const planQuery = usePlan();
+  const plan = planQuery.data;
+  const seatCount = chosenSeatCount ?? plan?.subscription?.seatCount ?? 1;
+  const priceQuery = usePriceList(seatCount);
+  const priceList = priceQuery.data;
+
+  if (!plan || !priceList) {
+    const skeleton = <CardsSkeleton label="Loading plans" />;
+    return <QueryFallback query={plan ? priceQuery : planQuery} subject="the plans" skeleton={skeleton} />;
+  }
+
+  const isEssentialEnough = plan.tier === "free" || (plan.source === "trial" && !reason);
+  const selectedTier = chosenTier ?? (isEssentialEnough ? "essential" : "pro");
+  return (
+    <>
+      <ScrollContent>
+        <ScreenIntro {...getPaywallHeading(reason, plan)} />
+        <View role="radiogroup" aria-label="Plan" className="gap-2.5">
+          {priceList.offers.map((offer) => (
+            <TierCard
+              key={offer.tier}
+              offer={offer}
+              badge={getBadge(offer.tier, plan, priceList)}
+              isSelected={offer.tier === selectedTier}
+              onSelect={() => setChosenTier(offer.tier)}
+            />
+          ))}
+        </View>
+        <SeatCountField priceList={priceList} seatCount={seatCount} onChange={setChosenSeatCount} />
+      </ScrollContent>
+      <PaywallFooter
+        plan={plan}
+        priceList={priceList}
+        offer={priceList.offers.find(({ tier }) => tier === selectedTier)}
+        isPriceStale={priceList.seatCount !== seatCount}
+      />
+    </>
+  );
+}

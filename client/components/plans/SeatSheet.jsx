@@ -1,0 +1,43 @@
+import { object } from "yup";
+
+import { useAssignSeat } from "../../hooks/useSeats";
+import { useToast } from "../../hooks/useToast";
+import { emailSchema } from "../../utils/authSchemas";
+import { EmailField } from "../auth/EmailField";
+import { FormSheet } from "../ui/FormSheet";
+
+const SEAT_SCHEMA = object({ email: emailSchema });
+const ERROR_MESSAGES = {
+  seat_already_assigned: "That person already has one of your seats.",
+  no_free_seat: "All of your seats are in use. Add a seat, or take one back first.",
+};
+
+/** Gives a free seat to an email address, or reassigns `seat`. */
+export function SeatSheet({ seat, isOpen, onClose }) {
+  const { mutateAsync: assignSeat } = useAssignSeat();
+  const showToast = useToast();
+
+  async function handleSubmit({ email }) {
+    const assignedSeat = await assignSeat({ seatId: seat?.id, email });
+    showToast({ message: `We emailed ${assignedSeat.email} about the seat.` });
+  }
+
+  return (
+    <FormSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={seat ? "Reassign seat" : "Assign a seat"}
+      subject="this address"
+      initialValues={{ email: "" }}
+      validationSchema={SEAT_SCHEMA}
+      submitLabel="Give seat"
+      errorMessages={ERROR_MESSAGES}
+      onSubmit={handleSubmit}
+    >
+      <EmailField
+        autoComplete="off"
+        hint={seat ? `${seat.email} loses the seat and keeps their photos.` : "They don’t need an account yet."}
+      />
+    </FormSheet>
+  );
+}
