@@ -1,4 +1,5 @@
 import { appState } from "./appState";
+import { appStore } from "./appStore";
 import { backButton } from "./backButton";
 import { camera } from "./camera";
 import { clipboard } from "./clipboard";
@@ -8,16 +9,19 @@ import { files } from "./files";
 import { haptics } from "./haptics";
 import { imageCache } from "./imageCache";
 import { imageFonts } from "./imageFonts";
+import { imagePicker } from "./imagePicker";
 import { keyValueStorage } from "./keyValueStorage";
 import { location } from "./location";
 import { network } from "./network";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
+import { webPages } from "./webPages";
 
 /** The app's interfaces to the phone. Only an entry point imports them. */
 export const deviceAdapters = {
   appState,
+  appStore,
   backButton,
   camera,
   clipboard,
@@ -27,10 +31,12 @@ export const deviceAdapters = {
   haptics,
   imageCache,
   imageFonts,
+  imagePicker,
   keyValueStorage,
   location,
   network,
   secureStorage,
   sharing,
   systemSettings,
+  webPages,
 };

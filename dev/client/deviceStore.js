@@ -24,7 +24,13 @@ export function createDeviceStore() {
       position: POSITIONS["Alder Street"],
       headingDeg: 47,
       freeBytes: 20e9,
+      // "success", "cancel", "failure", or "unavailable" for a build without a billing library.
+      purchaseOutcome: "success",
+      // What Restore purchases finds: { tier, seatCount }, or null.
+      storeSubscription: null,
+      pickedImageUrl: "/dev/sample-logo",
       // What the app has done to the phone.
+      openedPageUrl: null,
       clipboardText: null,
       sharedItems: [],
       settingsOpenCount: 0,

@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 
+import { createFakeAppStore } from "./fakes/appStore";
 import { createFakeNetwork } from "./fakes/network";
 import { createFakePermission } from "./fakes/permissions";
 import { createFakeCompass, createFakeLocation } from "./fakes/sensors";
@@ -8,6 +9,7 @@ import { deviceAdapters } from "../../client/adapters";
 /** The phone's real adapters. The dev panel can take them offline, and replace the permissions and sensor readings. */
 export function preparePhoneHost(deviceStore) {
   const { hostname } = new URL(`http://${Constants.expoConfig.hostUri}`);
+  const apiUrl = `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
   const { camera, compass, location, network } = deviceAdapters;
 
   function overrideWhileSimulating(adapter, fake) {
@@ -22,9 +24,10 @@ export function preparePhoneHost(deviceStore) {
   network.subscribe((isOnline) => deviceStore.setState({ isOnline }));
 
   return {
-    apiUrl: `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`,
+    apiUrl,
     adapters: {
       ...deviceAdapters,
+      appStore: createFakeAppStore(deviceStore, apiUrl),
       camera: overrideWhileSimulating(camera, createFakePermission(deviceStore, "cameraPermission")),
       compass: overrideWhileSimulating(compass, createFakeCompass(deviceStore)),
       location: overrideWhileSimulating(location, createFakeLocation(deviceStore)),

@@ -14,7 +14,11 @@ const ANDROID_PERMISSIONS = [
   "INTERNET",
   "VIBRATE",
 ];
-const IOS_USAGE_DESCRIPTIONS = ["NSCameraUsageDescription", "NSLocationWhenInUseUsageDescription"];
+const IOS_USAGE_DESCRIPTIONS = [
+  "NSCameraUsageDescription",
+  "NSLocationWhenInUseUsageDescription",
+  "NSPhotoLibraryUsageDescription",
+];
 const OUTPUT_DIRECTORY = resolveFromRoot("client/dist");
 const EXPO_OPTIONS = {
   cwd: resolveFromRoot("client"),

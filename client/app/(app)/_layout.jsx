@@ -9,6 +9,7 @@ export default function AppLayout() {
       <Stack.Screen name="(tabs)" />
       {/* A native modal would cover the sheets and toasts of the root layout. */}
       <Stack.Screen name="camera" options={{ animation: "slide_from_bottom", gestureEnabled: false }} />
+      <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
     </Stack>
   );
 }

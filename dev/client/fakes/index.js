@@ -1,10 +1,13 @@
+import { createFakeAppStore } from "./appStore";
 import { createFakeCamera } from "./camera";
 import { createFakeFiles } from "./files";
+import { createFakeImagePicker } from "./imagePicker";
 import { createFakeNetwork } from "./network";
 import { createFakeCompass, createFakeLocation } from "./sensors";
 import { createFakeSharing } from "./sharing";
 import { createFakeStorage } from "./storage";
 import { createFakeAppState, createFakeBackButton, createFakeClipboard, createFakeSystemSettings } from "./system";
+import { createFakeWebPages } from "./webPages";
 import { formatHex } from "../../../client/utils/text";
 
 /**
@@ -19,6 +22,7 @@ import { formatHex } from "../../../client/utils/text";
 export function createFakeAdapters({ deviceStore, apiUrl, host }) {
   return {
     appState: createFakeAppState(deviceStore),
+    appStore: createFakeAppStore(deviceStore, apiUrl),
     backButton: createFakeBackButton(deviceStore),
     camera: createFakeCamera(deviceStore, apiUrl),
     clipboard: createFakeClipboard(deviceStore),
@@ -31,11 +35,13 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
     haptics: { playShutter() {}, playError() {} },
     imageCache: { async clearImages() {} },
     imageFonts: { readFontFiles: host.readFontFiles },
+    imagePicker: createFakeImagePicker(deviceStore, apiUrl),
     keyValueStorage: createFakeStorage(host.keyValueMap),
     location: createFakeLocation(deviceStore),
     network: createFakeNetwork(deviceStore, host.httpTransport),
     secureStorage: createFakeStorage(host.secureMap),
     sharing: createFakeSharing(deviceStore),
     systemSettings: createFakeSystemSettings(deviceStore),
+    webPages: createFakeWebPages(deviceStore),
   };
 }

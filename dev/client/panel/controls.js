@@ -15,6 +15,16 @@ export const PANEL_CONTROLS = [
     isVisible: () => Platform.OS === "web",
   },
   {
+    label: "Store",
+    stateKey: "purchaseOutcome",
+    options: { Succeeds: "success", Cancelled: "cancel", Fails: "failure", Unavailable: "unavailable" },
+  },
+  {
+    label: "Plan to restore",
+    stateKey: "storeSubscription",
+    options: { None: null, Essential: { tier: "essential", seatCount: 1 }, Pro: { tier: "pro", seatCount: 1 } },
+  },
+  {
     label: "Permissions and sensors",
     stateKey: "isSimulatingSensors",
     options: { Real: false, Simulated: true },

@@ -9,7 +9,7 @@ from fastapi.responses import FileResponse
 from snapline.adapters import Adapters, create_adapters
 from snapline.app import create_app
 from snapline.config.settings import Settings
-from snapline_dev import mailbox, plans
+from snapline_dev import fake_store, mailbox, plans, sample_logo
 from snapline_dev.drives import FakeDrives, mount_fake_drives
 from snapline_dev.sample_photos import list_sample_photos
 
@@ -29,6 +29,7 @@ def create_dev_adapters(settings: Settings) -> Adapters:
         create_adapters(settings),
         drives=FakeDrives(settings),
         mailer=mailbox.FakeMailer(settings),
+        purchase_verifier=fake_store.FakeStore(settings),
     )
 
 
@@ -38,6 +39,8 @@ def create_dev_app(settings: Settings) -> FastAPI:
     app.include_router(mailbox.router)
     app.include_router(plans.router)
     mount_fake_drives(app)
+    app.include_router(fake_store.router)
+    app.include_router(sample_logo.router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=LOOPBACK_ORIGIN_PATTERN,

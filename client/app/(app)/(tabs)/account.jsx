@@ -1,7 +1,10 @@
+import { CompanyRows } from "../../../components/account/CompanyRows";
+import { DataRows } from "../../../components/account/DataRows";
 import { ProfileCard } from "../../../components/account/ProfileCard";
 import { SignOutRow } from "../../../components/account/SignOutRow";
 import { OfflineBanner } from "../../../components/app/OfflineBanner";
 import { Screen } from "../../../components/app/Screen";
+import { LegalLinks } from "../../../components/plans/LegalLinks";
 import { PageHeader } from "../../../components/ui/PageHeader";
 import { RowGroup } from "../../../components/ui/RowGroup";
 import { ScrollContent } from "../../../components/ui/ScrollContent";
@@ -13,9 +16,12 @@ export default function AccountScreen() {
       <PageHeader title="Account" />
       <ScrollContent>
         <ProfileCard />
+        <CompanyRows />
+        <DataRows />
         <RowGroup title="This phone">
           <SignOutRow />
         </RowGroup>
+        <LegalLinks />
       </ScrollContent>
     </Screen>
   );

@@ -20,7 +20,8 @@ from snapline.services.photos.upload import create_photo
 from snapline.services.plans.subscriptions import save_subscription
 from snapline.services.projects import create_project
 from snapline_dev.demo.captures import DemoCapture, plan_captures, stamp_captures
-from snapline_dev.demo.data import DEMO_PASSWORD, DEMO_PROJECTS, DEMO_USERS, DemoProject, DemoUser
+from snapline_dev.demo.company import seed_company
+from snapline_dev.demo.data import DEMO_PASSWORD, DEMO_PROJECTS, DEMO_USERS, MARIA, DemoProject, DemoUser
 
 UPLOAD_DELAY = timedelta(seconds=4)
 
@@ -35,6 +36,7 @@ def seed_demo_data(runtime: Runtime) -> None:
         stamped_files = stamp_captures(captures, Path(output_directory))
 
         contexts = {user: _create_user(context, user) for user in DEMO_USERS}
+        seed_company(contexts[MARIA])
         project_ids = {project.name: _create_project(contexts, project) for project in DEMO_PROJECTS}
         for capture, (path, stamp_text) in zip(captures, stamped_files, strict=True):
             _upload_photo(contexts[capture.author], project_ids[capture.project.name], capture, path, stamp_text)

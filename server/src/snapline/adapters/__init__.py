@@ -10,6 +10,7 @@ from snapline.adapters.job_queue import JobQueue
 from snapline.adapters.mailer import Mailer, SmtpMailer
 from snapline.adapters.media_storage import MediaStorage
 from snapline.adapters.object_store import DirectoryObjectStore
+from snapline.adapters.purchase_verifier import PurchaseVerifier
 from snapline.adapters.rate_limiter import create_rate_limiter
 from snapline.config.settings import Settings
 
@@ -22,6 +23,8 @@ class Adapters:
     event_bus: EventBus
     mailer: Mailer
     rate_limiter: RateLimiter
+    # None refuses every purchase.
+    purchase_verifier: PurchaseVerifier | None
 
 
 def create_adapters(settings: Settings) -> Adapters:
@@ -31,6 +34,7 @@ def create_adapters(settings: Settings) -> Adapters:
         job_queue=JobQueue(settings.redis_url, settings.redis_key_prefix),
         drives=Drives(settings),
         event_bus=EventBus(settings.redis_url, settings.redis_key_prefix),
+        purchase_verifier=None,
         mailer=SmtpMailer(settings),
         rate_limiter=create_rate_limiter(settings.redis_url, settings.redis_key_prefix),
     )

@@ -31,3 +31,6 @@ class Settings(DatabaseSettings, DriveSettings, MailSettings, SignInSettings):
     access_token_ttl_seconds: int = 15 * 60
     refresh_token_ttl_days: int = 180
     bcrypt_rounds: int = 12
+    # US cents per seat and month.
+    essential_price_cents: int = Field(1200, gt=0)
+    pro_price_cents: int = Field(2900, gt=0)

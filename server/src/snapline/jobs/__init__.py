@@ -3,14 +3,19 @@
 from uuid import UUID
 
 from celery import Celery
+from celery.schedules import crontab
 
 from snapline.adapters.job_queue import RUN_JOB_TASK_NAME
-from snapline.services import job_outbox
+from snapline.services import job_outbox, maintenance
 from snapline.services.context import Runtime
 from snapline.services.drives.sync_job import SYNC_DRIVE_JOB, schedule_due_syncs
+from snapline.services.exports.generation import GENERATE_EXPORT_JOB
 from snapline.services.mail import SEND_MAIL_JOB
 from snapline.services.media_deletion import DELETE_MEDIA_JOB
 from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
+from snapline.services.plans.billing import REFRESH_SUBSCRIPTION_JOB
+from snapline.services.purge.accounts import PURGE_ACCOUNT_JOB
+from snapline.services.purge.projects import PURGE_PROJECT_JOB
 from snapline.services.reports.generation import RENDER_REPORT_JOB
 
 JOB_TYPES = {
@@ -21,6 +26,10 @@ JOB_TYPES = {
         SEND_MAIL_JOB,
         SYNC_DRIVE_JOB,
         DELETE_MEDIA_JOB,
+        GENERATE_EXPORT_JOB,
+        REFRESH_SUBSCRIPTION_JOB,
+        PURGE_PROJECT_JOB,
+        PURGE_ACCOUNT_JOB,
     ]
 }
 DISPATCH_INTERVAL_SECONDS = 10
@@ -39,5 +48,11 @@ def create_worker(runtime: Runtime) -> Celery:
             job_outbox.dispatch_overdue_jobs(context)
             schedule_due_syncs(context)
 
+    @celery_app.task(name="snapline.run_maintenance", shared=False)
+    def run_maintenance() -> None:
+        with runtime.begin_transaction() as context:
+            maintenance.run_maintenance(context)
+
+    celery_app.add_periodic_task(crontab(minute="0"), run_maintenance.s())
     celery_app.add_periodic_task(DISPATCH_INTERVAL_SECONDS, dispatch_overdue_jobs.s())
     return celery_app

@@ -15,5 +15,6 @@ class Permission(StrEnum):
     MANAGE_SYNC = "manageSync"
     # Change, share and revoke any report, and create and revoke gallery links.
     MANAGE_SHARING = "manageSharing"
+    EXPORT_PROJECT = "exportProject"
     DELETE_PROJECT = "deleteProject"
     TRANSFER_OWNERSHIP = "transferOwnership"

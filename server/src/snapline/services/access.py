@@ -22,6 +22,7 @@ _ADMIN = [
     Permission.MANAGE_MEMBERS,
     Permission.MANAGE_SYNC,
     Permission.MANAGE_SHARING,
+    Permission.EXPORT_PROJECT,
 ]
 _OWNER = [*_ADMIN, Permission.DELETE_PROJECT, Permission.TRANSFER_OWNERSHIP]
 

@@ -44,7 +44,7 @@ def render_renditions(content: bytes) -> dict[Rendition, bytes]:
         image.draft(None, preview_size)
         preview = image.resize(preview_size, Image.Resampling.HAMMING)
     ImageOps.exif_transpose(preview, in_place=True)
-    preview = _convert_to_srgb(preview)
+    preview = convert_to_srgb(preview)
     thumbnail = preview.resize(_fit_size(preview.size, THUMBNAIL_LONG_EDGE_PX), Image.Resampling.HAMMING)
     return {Rendition.PREVIEW: _encode_jpeg(preview), Rendition.THUMBNAIL: _encode_jpeg(thumbnail)}
 
@@ -54,7 +54,7 @@ def _fit_size(size: tuple[int, int], long_edge_px: int) -> tuple[int, int]:
     return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
 
 
-def _convert_to_srgb(image: Image.Image) -> Image.Image:
+def convert_to_srgb(image: Image.Image) -> Image.Image:
     icc_profile = image.info.get("icc_profile")
     transform = _build_srgb_transform(icc_profile, image.mode) if icc_profile else None
     return transform.apply(image) if transform else image.convert("RGB")

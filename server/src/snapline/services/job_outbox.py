@@ -56,6 +56,15 @@ def dispatch_overdue_jobs(context: Context) -> None:
         _dispatch_after_commit(context, job)
 
 
+def renew_job_lease(context: Context, job_type: JobType, subject_id: UUID) -> None:
+    """A handler that can outlast its lease calls this as it makes progress."""
+    context.session.execute(
+        update(Job)
+        .filter_by(name=job_type.name, subject_id=subject_id)
+        .values(available_at=context.now + job_type.lease_duration)
+    )
+
+
 def run_job(runtime: Runtime, job_types: Mapping[str, JobType], job_id: UUID) -> None:
     """Does nothing when the job has finished, is leased to another worker, or is waiting for a retry."""
     with runtime.begin_transaction() as context:
