@@ -1,7 +1,7 @@
 from datetime import date, datetime, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, Computed, ForeignKey, Index, Text, text
+from sqlalchemy import BigInteger, CheckConstraint, Computed, ForeignKey, Index, Text, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -59,6 +59,9 @@ class Photo(Base):
     accuracy_m: Mapped[float | None]
     heading_deg: Mapped[float | None]
     altitude_m: Mapped[float | None]
+    is_location_mocked: Mapped[bool] = mapped_column(server_default=text("false"))
+    # The phone's clock minus the server's.
+    clock_skew_seconds: Mapped[int | None] = mapped_column(BigInteger)
     stamp_text: Mapped[str | None]
     caption: Mapped[str | None]
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text))

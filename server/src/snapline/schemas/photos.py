@@ -42,11 +42,13 @@ class PhotoCreate(Schema):
     project_id: UUID
     sha256: Sha256
     captured_at: DeviceTime = Field(description="The phone's clock, with its UTC offset.")
+    sent_at: DeviceTime | None = Field(None, description="The phone's clock at the start of this request.")
     lat: Latitude | None = None
     lng: Longitude | None = None
     accuracy_m: float | None = Field(None, ge=0)
     heading_deg: float | None = Field(None, ge=0, le=360)
     altitude_m: float | None = None
+    is_location_mocked: bool = False
     stamp_text: Annotated[str | None, Field(max_length=400), SINGLE_LINE, EMPTY_AS_NONE] = None
     caption: Caption = None
     tags: Tags = Field([], description="One form field per tag.")
@@ -89,6 +91,9 @@ class PhotoResponse(Schema):
     accuracy_m: float | None
     heading_deg: float | None
     altitude_m: float | None
+    is_location_mocked: bool
+    clock_skew_seconds: int | None = Field(description="The phone's clock minus the server's.")
+    is_clock_wrong: bool
     stamp_text: str | None
     caption: str | None
     tags: list[str]

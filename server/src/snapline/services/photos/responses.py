@@ -3,6 +3,7 @@ from snapline.models.photo import Photo
 from snapline.schemas.permissions import Permission
 from snapline.schemas.photos import PhotoResponse
 from snapline.services.access import has_permission
+from snapline.services.photos.clock_skew import is_clock_wrong
 
 
 def build_photo_response(photo: Photo, role: Role) -> PhotoResponse:
@@ -20,6 +21,9 @@ def build_photo_response(photo: Photo, role: Role) -> PhotoResponse:
         accuracy_m=photo.accuracy_m,
         heading_deg=photo.heading_deg,
         altitude_m=photo.altitude_m,
+        is_location_mocked=photo.is_location_mocked,
+        clock_skew_seconds=photo.clock_skew_seconds,
+        is_clock_wrong=is_clock_wrong(photo.clock_skew_seconds),
         stamp_text=photo.stamp_text,
         caption=photo.caption,
         tags=photo.tags,

@@ -11,9 +11,10 @@ from snapline.schemas.photos import PhotoCreate, PhotoResponse
 from snapline.services.access import require_project_access
 from snapline.services.context import UserContext
 from snapline.services.drives.sync_queue import queue_photo_sync
-from snapline.services.errors import ConflictError
 from snapline.services.live_events import publish_project_change
+from snapline.services.photos.clock_skew import measure_clock_skew_seconds
 from snapline.services.photos.history import record_upload_events
+from snapline.services.photos.replay import build_replay_response
 from snapline.services.photos.responses import build_photo_response
 from snapline.services.photos.version_storage import store_version, verify_image
 from snapline.services.plans.entitlements import require_storage
@@ -28,9 +29,9 @@ def create_photo(context: UserContext, request: PhotoCreate, content: bytes) -> 
     access = require_project_access(context, request.project_id, Permission.CAPTURE)
     image = verify_image(content, request.sha256)
 
-    photo = _insert_photo(context, request)
+    photo = _insert_photo(context, request, len(content))
     if photo is None:
-        return build_photo_response(_get_replayed_photo(context, request), access.role), False
+        return build_replay_response(context, request), False
 
     require_storage(context, photo.project_id, len(content))
     record_upload_events(context, photo)
@@ -41,13 +42,14 @@ def create_photo(context: UserContext, request: PhotoCreate, content: bytes) -> 
     return build_photo_response(photo, access.role), True
 
 
-def _insert_photo(context: UserContext, request: PhotoCreate) -> Photo | None:
+def _insert_photo(context: UserContext, request: PhotoCreate, size_bytes: int) -> Photo | None:
     """Returns None when the id exists. A concurrent insert of the same id waits here for the first one to end."""
     utc_offset = request.captured_at.utcoffset() or timedelta()
     return context.session.scalar(
         insert(Photo)
         .values(
-            **request.model_dump(include=set(PhotoCreate.model_fields)),
+            **request.model_dump(include=set(PhotoCreate.model_fields) - {"sent_at"}),
+            clock_skew_seconds=measure_clock_skew_seconds(request, context.now, size_bytes),
             uploader_id=context.user.id,
             utc_offset_minutes=utc_offset // timedelta(minutes=1),
             local_date=request.captured_at.date(),
@@ -57,12 +59,3 @@ def _insert_photo(context: UserContext, request: PhotoCreate) -> Photo | None:
         .on_conflict_do_nothing()
         .returning(Photo)
     )
-
-
-def _get_replayed_photo(context: UserContext, request: PhotoCreate) -> Photo:
-    photo = context.session.get_one(Photo, request.id)
-    if photo.sha256 != request.sha256 or photo.uploader_id != context.user.id or photo.project_id != request.project_id:
-        raise ConflictError(
-            "photo_id_conflict", f"photo id exists with a different sha256, uploader or project: id={request.id}"
-        )
-    return photo
