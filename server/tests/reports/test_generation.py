@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from snapline.models.media_deletion import MediaDeletion
+from tests.support.companies import put_logo, set_company
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import list_jobs, run_jobs
 from tests.support.photos import compute_sha256, create_jpeg, decode_image, list_media_files, upload_photo
@@ -19,7 +20,6 @@ from tests.support.reports import (
     parse_pdf,
     post_pdf,
     put_report,
-    set_company,
 )
 from tests.support.responses import get_error
 from tests.support.versions import upload_version
@@ -90,6 +90,16 @@ def test_pdf_has_the_metadata_as_the_stamp_shows_it(owner, project):
     assert f"2026-11-23 16:09 -08:00 0.00000, -122.67648 (±4 m) 0° N 53 m Maria Reyes SHA-256 {photo['sha256']}" in text
 
 
+@pytest.mark.parametrize(
+    ("fields", "expected_note"),
+    [({"capturedAt": "2199-01-01T00:00:00Z"}, "clock was wrong"), ({"isLocationMocked": True}, "mock location app")],
+)
+def test_pdf_notes_an_unreliable_reading(owner, project, fields, expected_note):
+    report = generate_report(owner, project, [upload_photo(owner, project, **fields)])
+
+    assert expected_note in extract_text(download_pdf(owner, report))
+
+
 def test_pdf_has_the_date_range_and_the_author(owner, project):
     photos = [upload_photo(owner, project, capturedAt=f"2026-11-{day}T16:09:00-08:00") for day in (23, 20)]
 
@@ -101,8 +111,9 @@ def test_pdf_has_the_date_range_and_the_author(owner, project):
 def test_pdf_has_the_letterhead_of_the_project_owner(app, owner):
     project = create_project(owner, address="418 Alder St")
     editor = add_member(app, project, "editor")
-    set_company(owner, "Reyes Builders", logo_size=(120, 40))
-    set_company(editor, "Nguyen Electric")
+    set_company(owner, name="Reyes Builders", contactLine="503-555-0142")
+    put_logo(owner, create_jpeg((120, 40)))
+    set_company(editor, name="Nguyen Electric")
 
     content = download_pdf(editor, generate_report(editor, project, [upload_photo(editor, project)]))
 

@@ -1,10 +1,8 @@
 from io import BytesIO
 
-from PIL import Image
 from pypdf import PdfReader
 
 from tests.support.jobs import run_jobs
-from tests.support.photos import encode_image
 
 
 def build_report_body(photos, **fields):
@@ -61,13 +59,6 @@ def list_report_pages(user, report):
 
 def create_gallery_link(user, project, **fields):
     return user.post(f"/projects/{project['id']}/gallery-links", json=fields).raise_for_status().json()
-
-
-def set_company(user, name, logo_size=None):
-    user.put("/me/company", json={"name": name, "contactLine": "503-555-0142"}).raise_for_status()
-    if logo_size:
-        logo_png = encode_image(Image.new("RGBA", logo_size, "navy"), "PNG")
-        user.put("/me/company/logo", files={"file": ("logo.png", logo_png)}).raise_for_status()
 
 
 def parse_pdf(content):

@@ -18,6 +18,7 @@ class VerifiedFile(Schema):
     kind: VerifiedFileKind
     received_at: datetime = Field(description="When the server received the photo or generated the report.")
     captured_at: datetime | None = Field(None, description="The capture time that the phone reported.")
+    is_clock_wrong: bool = Field(False, description="Whether the phone's clock disagreed with the server's.")
 
 
 class VerificationResponse(Schema):

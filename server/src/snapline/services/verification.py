@@ -7,6 +7,7 @@ from snapline.models.photo_version import PhotoVersion, VersionKind
 from snapline.models.report import ReportPdf
 from snapline.schemas.verification import VerificationResponse, VerifiedFile, VerifiedFileKind
 from snapline.services.context import Context
+from snapline.services.photos.clock_skew import is_clock_wrong
 from snapline.services.rate_limits import RateLimit, consume_rate_limit
 
 VERIFICATION_LIMIT = RateLimit("verification", "300/minute")
@@ -30,7 +31,12 @@ def _find_photo_version(context: Context, sha256: str) -> VerifiedFile | None:
         return None
     version, photo = row
     kind = VerifiedFileKind.ORIGINAL if version.kind == VersionKind.ORIGINAL else VerifiedFileKind.EDITED
-    return VerifiedFile(kind=kind, received_at=version.created_at, captured_at=photo.local_captured_at)
+    return VerifiedFile(
+        kind=kind,
+        received_at=version.created_at,
+        captured_at=photo.local_captured_at,
+        is_clock_wrong=is_clock_wrong(photo.clock_skew_seconds),
+    )
 
 
 def _find_report_pdf(context: Context, sha256: str) -> VerifiedFile | None:

@@ -2,12 +2,12 @@ from datetime import timedelta
 
 from snapline.services.tokens import TokenAudience, decode_token, encode_token
 from tests.access.table import OK, AccessRow, Audience, Call, ForeignIdRow
+from tests.support.companies import put_logo
 from tests.support.reports import (
     build_report_body,
     create_gallery_link,
     create_report,
     generate_report,
-    set_company,
     share_report,
 )
 
@@ -44,7 +44,7 @@ def build_gallery_call(scene, *path_values):
 
 
 def build_gallery_logo_call(scene):
-    set_company(scene.owner, "Reyes Builders", logo_size=(40, 40))
+    put_logo(scene.owner)
     return build_gallery_call(scene)
 
 

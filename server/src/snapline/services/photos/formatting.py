@@ -1,9 +1,10 @@
 """A photo's metadata as text for reports and public pages. The values are rounded as in the stamp."""
 
 import math
-from datetime import date, datetime
+from datetime import UTC, date, datetime
 
 from snapline.models.photo import Photo
+from snapline.services.photos.clock_skew import is_clock_wrong
 
 COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"]
 
@@ -16,6 +17,7 @@ def format_photo_metadata(photo: Photo) -> dict[str, str]:
         "Heading": None if photo.heading_deg is None else _format_heading(photo.heading_deg),
         "Elevation": None if photo.altitude_m is None else f"{_round_half_up(photo.altitude_m)} m",
         "Photographer": photo.uploader.display_name,
+        "Note": _format_warnings(photo),
     }
     return {label: value for label, value in values_by_label.items() if value}
 
@@ -43,6 +45,15 @@ def _format_position(photo: Photo) -> str:
         return "Location unavailable"
     coordinates = f"{photo.lat:.5f}, {photo.lng:.5f}"
     return coordinates if photo.accuracy_m is None else f"{coordinates} (±{math.ceil(photo.accuracy_m)} m)"
+
+
+def _format_warnings(photo: Photo) -> str:
+    warnings = []
+    if is_clock_wrong(photo.clock_skew_seconds):
+        warnings.append(f"The phone’s clock was wrong. Received {format_timestamp(photo.created_at.astimezone(UTC))}.")
+    if photo.is_location_mocked:
+        warnings.append("The position came from a mock location app.")
+    return " ".join(warnings)
 
 
 def _format_heading(heading_deg: float) -> str:

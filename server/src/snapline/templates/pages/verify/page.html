@@ -14,6 +14,7 @@
       {% if has_capture_time %}
       <dt>Taken, according to the phone</dt>
       <dd data-field="capturedAt"></dd>
+      <dd class="warning" data-field="clockWarning"></dd>
       {% endif %}
       {% if tone != "neutral" %}
       <dt>SHA-256 fingerprint</dt>

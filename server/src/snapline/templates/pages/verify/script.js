@@ -32,6 +32,7 @@ async function verifyFile(file) {
     sha256,
     receivedAt: formatTimestamp(match.receivedAt),
     capturedAt: match.capturedAt && formatTimestamp(match.capturedAt),
+    clockWarning: match.isClockWrong ? "The phone’s clock was wrong, so rely on the time received." : "",
   };
 }
 

@@ -80,6 +80,9 @@ main {
   margin: 0;
   font-weight: 600;
 }
+.result .warning {
+  color: var(--accent-text);
+}
 .result code {
   font-size: 13px;
   font-weight: 400;

@@ -1,0 +1,55 @@
+import { useRouter } from "expo-router";
+
+import { useDraftActions, useItemUploadCounts, useReportDraftState } from "../../hooks/useReportDrafts";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { formatCount } from "../../utils/text";
+import { Banner } from "../ui/Banner";
+import { BottomBar } from "../ui/BottomBar";
+import { Button } from "../ui/Button";
+
+function UploadBanner({ pendingCount, failedCount }) {
+  const router = useRouter();
+  if (failedCount > 0) {
+    const action = { label: "Uploads", onPress: () => router.dismissTo("/uploads") };
+    return <Banner message={`${formatCount(failedCount, "photo")} in this report didn’t upload.`} action={action} />;
+  }
+  const message = `Waiting for ${formatCount(pendingCount, "photo")} to upload. Then you can generate the PDF.`;
+  return <Banner tone="warning" icon="time" message={message} />;
+}
+
+function SubmissionBanner({ draft, submission: { error, unavailablePhotoIds, clearError } }) {
+  const { removePhotos } = useDraftActions();
+
+  function handleRemove() {
+    removePhotos(draft.id, unavailablePhotoIds);
+    clearError();
+  }
+
+  if (unavailablePhotoIds.length > 0) {
+    const message = `This report has ${formatCount(unavailablePhotoIds.length, "deleted or moved photo")}.`;
+    return <Banner message={message} action={{ label: "Remove", onPress: handleRemove }} />;
+  }
+  return error && <Banner message={getErrorMessage(error)} />;
+}
+
+/** The Generate PDF button, under whatever stands in its way. `submission` is a result of useSubmitDraft. */
+export function GenerateBar({ draft, submission, onGenerate }) {
+  const uploadCounts = useItemUploadCounts(draft.items);
+  const hasSaveError = useReportDraftState((state) => state.hasSaveError);
+  const isUploading = uploadCounts.pendingCount > 0;
+
+  return (
+    <BottomBar>
+      {hasSaveError && <Banner message="This draft couldn’t be saved. Free some space on your phone." />}
+      {isUploading && <UploadBanner {...uploadCounts} />}
+      <SubmissionBanner draft={draft} submission={submission} />
+      <Button
+        label="Generate PDF"
+        icon="document-text"
+        isDisabled={isUploading || draft.items.length === 0}
+        isLoading={submission.isSubmitting}
+        onPress={onGenerate}
+      />
+    </BottomBar>
+  );
+}

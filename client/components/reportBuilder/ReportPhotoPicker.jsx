@@ -1,0 +1,91 @@
+import { useEffect, useMemo, useState } from "react";
+import { View } from "react-native";
+
+import { useGalleryPhotos } from "../../hooks/useGalleryPhotos";
+import { useGoBack } from "../../hooks/useGoBack";
+import { usePhotoSelection } from "../../hooks/usePhotoSelection";
+import { useDraftActions } from "../../hooks/useReportDrafts";
+import { MAX_ITEM_COUNT } from "../../utils/reportItems";
+import { formatCount } from "../../utils/text";
+import { OfflineBanner } from "../app/OfflineBanner";
+import { ScreenHeader } from "../app/ScreenHeader";
+import { GallerySkeleton } from "../gallery/GallerySkeleton";
+import { PhotoGrid } from "../gallery/PhotoGrid";
+import { Banner } from "../ui/Banner";
+import { BottomBar } from "../ui/BottomBar";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { PagedListFooter } from "../ui/PagedListFooter";
+import { QueryFallback } from "../ui/QueryFallback";
+
+function PickerGrid({ gallery: { query, dayCounts, loadNextPage }, photos, selection }) {
+  // Every loaded photo can be in the draft already, which leaves no list end to scroll to.
+  const needsNextPage = photos.length === 0 && query.hasNextPage && query.fetchStatus === "idle" && !query.isError;
+  useEffect(() => {
+    if (needsNextPage) loadNextPage();
+  }, [needsNextPage, loadNextPage]);
+
+  if (photos.length > 0) {
+    return (
+      <PhotoGrid
+        photos={photos}
+        dayCounts={dayCounts}
+        selection={selection}
+        formatDayDetail={() => ""}
+        ListFooterComponent={<PagedListFooter query={query} errorMessage="Some photos couldn’t be loaded." />}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1.5}
+      />
+    );
+  }
+  if (!query.data || query.hasNextPage)
+    return <QueryFallback query={query} subject="the photos" skeleton={<GallerySkeleton />} />;
+  return (
+    <EmptyState
+      icon="images-outline"
+      title="No photos to add"
+      message="Photos that are already in the report aren’t shown here."
+    />
+  );
+}
+
+/** The project's photos that `draft` does not have yet, to choose from. */
+export function ReportPhotoPicker({ draft }) {
+  const goBack = useGoBack();
+  const { addPhotos } = useDraftActions();
+  const gallery = useGalleryPhotos(draft.projectId);
+  // The grid must not change while the screen animates out after adding.
+  const [includedVersionIds] = useState(() => new Set(draft.items.map((item) => item.versionId)));
+  const photos = useMemo(
+    () => gallery.photos.filter((photo) => !includedVersionIds.has(photo.currentVersionId)),
+    [gallery.photos, includedVersionIds],
+  );
+  const selection = usePhotoSelection({ ...gallery, photos, isAlwaysActive: true });
+  const selectedCount = selection.photos.length;
+  const freeCount = MAX_ITEM_COUNT - includedVersionIds.size;
+
+  function handleAdd() {
+    addPhotos(draft.id, selection.photos);
+    goBack();
+  }
+
+  return (
+    <>
+      <ScreenHeader title="Add photos" subtitle={`Room for ${formatCount(freeCount, "more photo")}`} />
+      <OfflineBanner />
+      <View className="flex-1">
+        <PickerGrid gallery={gallery} photos={photos} selection={selection} />
+      </View>
+      <BottomBar>
+        {selectedCount > freeCount && (
+          <Banner tone="warning" message={`That’s ${formatCount(selectedCount - freeCount, "photo")} too many.`} />
+        )}
+        <Button
+          label={selectedCount > 0 ? `Add ${formatCount(selectedCount, "photo")}` : "Select photos"}
+          isDisabled={selectedCount === 0 || selectedCount > freeCount}
+          onPress={handleAdd}
+        />
+      </BottomBar>
+    </>
+  );
+}

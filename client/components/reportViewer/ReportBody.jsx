@@ -1,0 +1,46 @@
+import { View } from "react-native";
+
+import { GenerationProgress } from "./GenerationProgress";
+import { ReportPages } from "./ReportPages";
+import { ReportShareBar } from "./ReportShareBar";
+import { Banner } from "../ui/Banner";
+import { EmptyState } from "../ui/EmptyState";
+
+const TEXTS_BY_STATUS = {
+  draft: {
+    icon: "document-outline",
+    title: "No PDF yet",
+    message: "This report is saved, but its PDF hasn’t been generated.",
+    outdatedPdfMessage: "This PDF doesn’t have the latest changes.",
+    actionLabel: "Generate PDF",
+  },
+  failed: {
+    icon: "alert-circle-outline",
+    title: "Couldn’t generate the PDF",
+    message: "The report is saved, and this didn’t count toward the plan’s reports.",
+    outdatedPdfMessage: "The new PDF couldn’t be generated. This is the previous one.",
+    actionLabel: "Retry",
+  },
+};
+
+/** The Report Viewer below its header: the pages and the ways to share them, or why there are none. */
+export function ReportBody({ report, isRequesting, onGenerate }) {
+  if (report.status === "generating" || isRequesting) return <GenerationProgress report={report} />;
+
+  const { outdatedPdfMessage, actionLabel, ...emptyStateProps } = TEXTS_BY_STATUS[report.status] ?? {};
+  const action = report.canManage ? { label: actionLabel, onPress: onGenerate } : undefined;
+  if (!report.pdf) return <EmptyState {...emptyStateProps} action={action} />;
+  return (
+    <>
+      {outdatedPdfMessage && (
+        <View className="px-4 pb-2">
+          <Banner tone="warning" message={outdatedPdfMessage} action={action} />
+        </View>
+      )}
+      <View className="flex-1 overflow-hidden">
+        <ReportPages report={report} />
+      </View>
+      <ReportShareBar report={report} />
+    </>
+  );
+}

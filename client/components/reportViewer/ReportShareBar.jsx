@@ -1,0 +1,51 @@
+import { View } from "react-native";
+
+import { ReportLinkStatus } from "./ReportLinkStatus";
+import { useAdapters } from "../../hooks/useAdapters";
+import { useCopyLink, useShareReport } from "../../hooks/useShareLinks";
+import { useSharePdf } from "../../hooks/useSharePdf";
+import { useToast } from "../../hooks/useToast";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { ActionBarItem } from "../ui/ActionBar";
+import { BottomBar } from "../ui/BottomBar";
+import { Button } from "../ui/Button";
+import { ProgressBar } from "../ui/ProgressBar";
+
+/** Every member can send the PDF as a file. Only those who manage the report handle its link. */
+export function ReportShareBar({ report }) {
+  const { sharing } = useAdapters();
+  const showToast = useToast();
+  const copyLink = useCopyLink();
+  const shareReport = useShareReport(report);
+  const sharePdf = useSharePdf(report);
+
+  const onError = (error) => showToast({ message: getErrorMessage(error), isError: true });
+  const sendLinkTo = (handleUrl) =>
+    shareReport.mutate(null, { onSuccess: (link) => handleUrl(link.shareUrl), onError });
+
+  return (
+    <BottomBar>
+      {sharePdf.isPending && <ProgressBar label="Downloading the PDF" progress={sharePdf.progress} />}
+      {report.canManage && <ReportLinkStatus report={report} />}
+      <View className="-my-1 flex-row">
+        {report.canManage && (
+          <ActionBarItem icon="copy-outline" label="Copy link" onPress={() => sendLinkTo(copyLink)} />
+        )}
+        <ActionBarItem
+          icon="share-outline"
+          label="Share PDF"
+          isDisabled={sharePdf.isPending}
+          onPress={() => sharePdf.mutate(null, { onError })}
+        />
+      </View>
+      {report.canManage && (
+        <Button
+          label="Share link"
+          icon="link"
+          isLoading={shareReport.isPending}
+          onPress={() => sendLinkTo(sharing.shareLink)}
+        />
+      )}
+    </BottomBar>
+  );
+}

@@ -1,0 +1,44 @@
+import { ReportBody } from "./ReportBody";
+import { ReportMenu } from "./ReportMenu";
+import { ReportPageSkeleton } from "./ReportPages";
+import { useGenerateReport, useReport } from "../../hooks/useReports";
+import { useToast } from "../../hooks/useToast";
+import { formatBytes } from "../../utils/byteSizes";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { hasPermission } from "../../utils/permissions";
+import { formatCount, joinDetails } from "../../utils/text";
+import { OfflineBanner } from "../app/OfflineBanner";
+import { ScreenHeader } from "../app/ScreenHeader";
+import { QueryFallback } from "../ui/QueryFallback";
+
+const formatSubtitle = ({ pdf, authorName }) =>
+  joinDetails(pdf && formatCount(pdf.pageCount, "page"), pdf && formatBytes(pdf.sizeBytes), authorName);
+
+function LoadedReport({ project, report }) {
+  const showToast = useToast();
+  const { mutate: generateReport, isPending } = useGenerateReport(report);
+  const handleGenerate = () =>
+    generateReport(null, { onError: (error) => showToast({ message: getErrorMessage(error), isError: true }) });
+
+  return (
+    <>
+      <ScreenHeader title={report.title} subtitle={formatSubtitle(report)}>
+        {hasPermission(project, "buildReports") && <ReportMenu report={report} onGenerate={handleGenerate} />}
+      </ScreenHeader>
+      <OfflineBanner message="You’re offline. Sharing needs a connection." />
+      <ReportBody report={report} isRequesting={isPending} onGenerate={handleGenerate} />
+    </>
+  );
+}
+
+export function ReportViewer({ project, reportId }) {
+  const query = useReport(project.id, reportId);
+
+  if (query.data && query.error?.status !== 404) return <LoadedReport project={project} report={query.data} />;
+  return (
+    <>
+      <ScreenHeader title="Report" />
+      <QueryFallback query={query} subject="this report" skeleton={<ReportPageSkeleton />} />
+    </>
+  );
+}

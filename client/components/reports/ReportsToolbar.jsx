@@ -1,0 +1,35 @@
+import { format } from "date-fns";
+import { View } from "react-native";
+
+import { useEntitlements } from "../../hooks/useEntitlements";
+import { useStartDayReport, useStartReport } from "../../hooks/useStartReport";
+import { formatCount } from "../../utils/text";
+import { Button } from "../ui/Button";
+import { Text } from "../ui/Text";
+
+export function ReportsToolbar({ project }) {
+  const { startReport } = useStartReport(project.id);
+  const startDayReport = useStartDayReport(project.id);
+  const { hasReports, remainingReportCount } = useEntitlements(project.id).data ?? {};
+
+  return (
+    <View className="w-full max-w-content self-center px-4 py-2">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
+        <Button
+          label="Today’s report"
+          icon="today-outline"
+          variant="secondary"
+          isCompact
+          isLoading={startDayReport.isPending}
+          onPress={() => startDayReport.mutate(format(new Date(), "yyyy-MM-dd"))}
+        />
+        <Button label="New report" icon="add" isCompact onPress={() => startReport()} />
+      </View>
+      {hasReports && remainingReportCount !== null && (
+        <Text variant="secondary" color="muted">
+          {formatCount(remainingReportCount, "report")} left this month
+        </Text>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { View } from "react-native";
+
+import { useAdapters } from "../../hooks/useAdapters";
+import { useCopyLink } from "../../hooks/useShareLinks";
+import { formatLinkDetails } from "../../utils/shareLinks";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Text } from "../ui/Text";
+
+/** A sheet's content for a live link: its address and the ways to send it. `children` are further buttons. */
+export function LinkActions({ link, children }) {
+  const { sharing } = useAdapters();
+  const copyLink = useCopyLink();
+  return (
+    <>
+      <Card className="gap-1 p-3">
+        <Text weight="medium" selectable>
+          {link.shareUrl}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {formatLinkDetails(link)}
+        </Text>
+      </Card>
+      <View className="gap-2">
+        <Button label="Share link" icon="share-outline" onPress={() => sharing.shareLink(link.shareUrl)} />
+        <Button label="Copy link" icon="copy-outline" variant="secondary" onPress={() => copyLink(link.shareUrl)} />
+        {children}
+      </View>
+    </>
+  );
+}

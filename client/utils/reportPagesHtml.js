@@ -1,0 +1,25 @@
+const escapeAttribute = (text) => text.replace(/[&"<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+
+// The size attributes reserve each page's space, so that only pages near the viewport are requested.
+const buildPageImage = ({ imageUrl, widthPt, heightPt, text }) =>
+  `<img loading="lazy" width="${Math.round(widthPt)}" height="${Math.round(heightPt)}" ` +
+  `src="${escapeAttribute(imageUrl)}" alt="${escapeAttribute(text)}">`;
+
+/** The Report Viewer's document: one column of page images. It runs no script and loads nothing else. */
+export function buildReportPagesHtml(pages, backgroundColor) {
+  return `<!doctype html>
+<html lang="en">
+<meta charset="utf-8">
+<meta name="viewport" content="width=device-width, initial-scale=1, minimum-scale=1, maximum-scale=5">
+<meta http-equiv="Content-Security-Policy" content="default-src 'none'; img-src *; style-src 'unsafe-inline'">
+<title>Report pages</title>
+<style>
+  body { max-width: 820px; margin: 0 auto; padding: 0 12px; background: ${backgroundColor}; }
+  img {
+    display: block; width: 100%; height: auto; margin: 12px 0; border-radius: 2px; background: white;
+    box-shadow: 0 1px 4px rgba(0, 0, 0, 0.25); font: 12px system-ui; -webkit-touch-callout: none;
+  }
+</style>
+<main>${pages.map(buildPageImage).join("")}</main>
+</html>`;
+}
