@@ -17,6 +17,7 @@ import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
 import { webPages } from "./webPages";
+import { webView } from "./webView";
 
 /** The app's interfaces to the phone. Only an entry point imports them. */
 export const deviceAdapters = {
@@ -39,4 +40,5 @@ export const deviceAdapters = {
   sharing,
   systemSettings,
   webPages,
+  webView,
 };

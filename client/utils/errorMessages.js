@@ -9,6 +9,10 @@ const COMMON_MESSAGES_BY_CODE = {
   project_not_found: "This project was deleted, or you’re no longer on it.",
   photo_not_found: "This photo was deleted, or you’re no longer on its project.",
   file_not_found: "This file was deleted, or you’re no longer on its project.",
+  report_not_found: "This report was deleted, or you’re no longer on its project.",
+  report_empty: "All of this report’s photos were deleted. Edit it to add others.",
+  photo_unavailable: "A photo in this report was deleted or moved. Remove it from the report first.",
+  version_unavailable: "A marked-up photo in this report never uploaded. Remove it and add it again.",
   role_forbidden: "Your role on this project doesn’t allow that. Ask an Admin to change it.",
   invalid_input: "Some of what you entered isn’t valid. Check it and try again.",
 };

@@ -8,6 +8,7 @@ import { createFakeSharing } from "./sharing";
 import { createFakeStorage } from "./storage";
 import { createFakeAppState, createFakeBackButton, createFakeClipboard, createFakeSystemSettings } from "./system";
 import { createFakeWebPages } from "./webPages";
+import { fakeWebView } from "./webView";
 import { formatHex } from "../../../client/utils/text";
 
 /**
@@ -43,5 +44,6 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
     sharing: createFakeSharing(deviceStore),
     systemSettings: createFakeSystemSettings(deviceStore),
     webPages: createFakeWebPages(deviceStore),
+    webView: fakeWebView,
   };
 }
