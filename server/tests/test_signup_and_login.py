@@ -2,13 +2,10 @@ import unicodedata
 
 import pytest
 
-from tests.support.accounts import PASSWORD, create_test_user, generate_email, post_signup
+from tests.support.accounts import create_test_user, generate_email, post_signup
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error
-
-
-def post_login(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+from tests.support.sign_in import post_login
 
 
 def test_signup_returns_an_access_token_for_the_new_user(app):

@@ -10,11 +10,11 @@ from sqlalchemy import delete, select, update
 from snapline.models.auth_session import AuthSession
 from snapline.models.user import User
 from snapline.schemas.auth import AuthResponse, TokenPair
-from snapline.schemas.users import UserResponse
 from snapline.services.context import Context, Runtime, UserContext
 from snapline.services.errors import AuthenticationError
 from snapline.services.live_events import publish_user_change
 from snapline.services.tokens import TokenAudience, TokenClaims, create_token_pair, decode_token
+from snapline.services.users import build_user_response
 
 
 def start_session(context: Context, user: User) -> AuthResponse:
@@ -22,7 +22,7 @@ def start_session(context: Context, user: User) -> AuthResponse:
     context.session.add(auth_session)
     context.session.flush()
     tokens = create_token_pair(context.settings, TokenClaims(user.id, auth_session.id, generation=0))
-    return AuthResponse(**tokens.model_dump(), user=UserResponse.model_validate(user))
+    return AuthResponse(**tokens.model_dump(), user=build_user_response(context, user))
 
 
 @contextmanager
