@@ -9,7 +9,7 @@ from fastapi.responses import FileResponse
 from snapline.adapters import Adapters, create_adapters
 from snapline.app import create_app
 from snapline.config.settings import Settings
-from snapline_dev import fake_store, mailbox, plans, sample_logo
+from snapline_dev import fake_store, identity_providers, mailbox, plans, sample_logo
 from snapline_dev.drives import FakeDrives, mount_fake_drives
 from snapline_dev.sample_photos import list_sample_photos
 
@@ -28,6 +28,7 @@ def create_dev_adapters(settings: Settings) -> Adapters:
     return replace(
         create_adapters(settings),
         drives=FakeDrives(settings),
+        identity_providers=identity_providers.create_fake_identity_providers(),
         mailer=mailbox.FakeMailer(settings),
         purchase_verifier=fake_store.FakeStore(settings),
     )
@@ -36,6 +37,7 @@ def create_dev_adapters(settings: Settings) -> Adapters:
 def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, create_dev_adapters(settings))
     app.include_router(router)
+    app.include_router(identity_providers.router)
     app.include_router(mailbox.router)
     app.include_router(plans.router)
     mount_fake_drives(app)

@@ -49,6 +49,7 @@ def _create_user(context: Context, demo_user: DemoUser) -> UserContext:
         email=demo_user.email,
         display_name=demo_user.display_name,
         password_hash=hash_password(context.settings, DEMO_PASSWORD),
+        email_verified_at=context.now,
     )
     context.session.add(user)
     context.session.flush()

@@ -6,6 +6,7 @@ from limits.strategies import RateLimiter
 
 from snapline.adapters.drives import Drives
 from snapline.adapters.event_bus import EventBus
+from snapline.adapters.identity import IdentityProviders, create_identity_providers
 from snapline.adapters.job_queue import JobQueue
 from snapline.adapters.mailer import Mailer, SmtpMailer
 from snapline.adapters.media_storage import MediaStorage
@@ -22,6 +23,7 @@ class Adapters:
     drives: Drives
     event_bus: EventBus
     mailer: Mailer
+    identity_providers: IdentityProviders
     rate_limiter: RateLimiter
     # None refuses every purchase.
     purchase_verifier: PurchaseVerifier | None
@@ -36,5 +38,6 @@ def create_adapters(settings: Settings) -> Adapters:
         event_bus=EventBus(settings.redis_url, settings.redis_key_prefix),
         purchase_verifier=None,
         mailer=SmtpMailer(settings),
+        identity_providers=create_identity_providers(settings),
         rate_limiter=create_rate_limiter(settings.redis_url, settings.redis_key_prefix),
     )

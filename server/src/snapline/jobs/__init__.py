@@ -14,6 +14,7 @@ from snapline.services.mail import SEND_MAIL_JOB
 from snapline.services.media_deletion import DELETE_MEDIA_JOB
 from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
 from snapline.services.plans.billing import REFRESH_SUBSCRIPTION_JOB
+from snapline.services.platform_auth.apple_grants import REVOKE_APPLE_GRANT_JOB
 from snapline.services.purge.accounts import PURGE_ACCOUNT_JOB
 from snapline.services.purge.projects import PURGE_PROJECT_JOB
 from snapline.services.reports.generation import RENDER_REPORT_JOB
@@ -25,6 +26,7 @@ JOB_TYPES = {
         RENDER_REPORT_JOB,
         SEND_MAIL_JOB,
         SYNC_DRIVE_JOB,
+        REVOKE_APPLE_GRANT_JOB,
         DELETE_MEDIA_JOB,
         GENERATE_EXPORT_JOB,
         REFRESH_SUBSCRIPTION_JOB,

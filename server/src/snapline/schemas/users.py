@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from snapline.models.platform_identity import PlatformProvider
 from snapline.schemas.base import Schema
 from snapline.schemas.fields import SINGLE_LINE
 
@@ -15,3 +16,10 @@ class UserResponse(Schema):
     email: str
     display_name: str
     created_at: datetime
+    is_email_verified: bool
+    has_password: bool
+    platform_providers: list[PlatformProvider]
+
+
+class UserUpdate(Schema):
+    display_name: DisplayName
