@@ -1,4 +1,4 @@
-/** @import { ProjectCreate, ProjectResponse } from "./schema" */
+/** @import { ProjectCreate, ProjectResponse, ProjectUpdate } from "./schema" */
 
 /** @returns {Promise<ProjectResponse[]>} */
 export async function listProjects(http) {
@@ -11,4 +11,16 @@ export async function listProjects(http) {
  */
 export async function createProject(http, body) {
   return (await http.post("/projects", body)).data;
+}
+
+/**
+ * @param {ProjectUpdate} changes
+ * @returns {Promise<ProjectResponse>}
+ */
+export async function updateProject(http, projectId, changes) {
+  return (await http.patch(`/projects/${projectId}`, changes)).data;
+}
+
+export async function deleteProject(http, projectId) {
+  await http.delete(`/projects/${projectId}`);
 }

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { useSession } from "./useSession";
-import { logIn, signUp } from "../api/auth";
+import { logIn, resetPassword, sendResetMail, signUp } from "../api/auth";
 
 /** A mutation that signs in with the AuthResponse of `requestAuthentication(http, values)`. */
 export function useAuthentication(requestAuthentication) {
@@ -15,3 +15,9 @@ export function useAuthentication(requestAuthentication) {
 
 export const useSignIn = () => useAuthentication(logIn);
 export const useSignUp = () => useAuthentication(signUp);
+export const useResetPassword = () => useAuthentication(resetPassword);
+
+export function useSendResetMail() {
+  const { anonymousHttp } = useSession();
+  return useMutation({ mutationFn: (email) => sendResetMail(anonymousHttp, email) });
+}

@@ -28,3 +28,20 @@ export const newPasswordSchema = string()
 export const signInSchema = object({ email: emailSchema, password: string().required("Enter your password.") });
 
 export const signUpSchema = object({ displayName: displayNameSchema, email: emailSchema, password: newPasswordSchema });
+
+const mailedCodeSchema = string()
+  .required("Enter the code from the email.")
+  .matches(/^[\s-]*(\d[\s-]*){6}$/, { message: "The code has 6 digits.", excludeEmptyString: true });
+
+export const MAILED_CODE_ERROR_MESSAGES = {
+  wrong_code: "That code isn’t right. Use the one in the newest email.",
+  code_expired: "That code has expired. Send a new one.",
+};
+
+export const profileSchema = object({ displayName: displayNameSchema });
+export const verificationSchema = object({ code: mailedCodeSchema });
+export const resetRequestSchema = object({ email: emailSchema });
+export const passwordResetSchema = object({ code: mailedCodeSchema, newPassword: newPasswordSchema });
+export const currentPasswordSchema = signInSchema.pick(["password"]);
+export const firstPasswordSchema = object({ newPassword: newPasswordSchema });
+export const passwordChangeSchema = currentPasswordSchema.concat(firstPasswordSchema);

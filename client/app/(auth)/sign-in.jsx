@@ -4,9 +4,11 @@ import { FormikProvider, useFormik } from "formik";
 import { AuthScreen } from "../../components/auth/AuthScreen";
 import { AuthSwitchLink } from "../../components/auth/AuthSwitchLink";
 import { EmailField } from "../../components/auth/EmailField";
+import { PasswordField } from "../../components/auth/PasswordField";
+import { PlatformSignIn } from "../../components/auth/PlatformSignIn";
+import { PendingInvitationNotice } from "../../components/invitations/PendingInvitationNotice";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
-import { FormField } from "../../components/ui/FormField";
 import { useSignIn } from "../../hooks/useAuthentication";
 import { useNextField } from "../../hooks/useNextField";
 import { useSessionState } from "../../hooks/useSession";
@@ -35,21 +37,22 @@ export default function SignInScreen() {
           message="You’ve been signed out. Photos that haven’t uploaded are still on this phone."
         />
       )}
+      <PendingInvitationNotice />
       <FormikProvider value={form}>
         <EmailField {...focusPasswordProps} />
-        <FormField
-          ref={passwordRef}
-          name="password"
-          label="Password"
-          icon="lock-closed-outline"
-          isPassword
-          autoComplete="current-password"
-          enterKeyHint="go"
-          onSubmitEditing={form.submitForm}
-        />
+        <PasswordField ref={passwordRef} />
       </FormikProvider>
+      <Button
+        role="link"
+        label="Forgot password?"
+        variant="link"
+        isCompact
+        className="-my-3 self-end"
+        onPress={() => router.navigate({ pathname: "/forgot-password", params: { email: form.values.email } })}
+      />
       {signIn.error && <Banner message={getErrorMessage(signIn.error, ERROR_MESSAGES)} />}
-      <Button label="Sign in" isLoading={signIn.isPending} className="mt-2" onPress={form.submitForm} />
+      <Button label="Sign in" isLoading={signIn.isPending} onPress={form.submitForm} />
+      <PlatformSignIn />
       <AuthSwitchLink question="New here?" label="Create an account" onPress={() => router.navigate("/sign-up")} />
     </AuthScreen>
   );

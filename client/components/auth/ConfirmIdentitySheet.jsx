@@ -1,0 +1,69 @@
+import { useMutation } from "@tanstack/react-query";
+import { FormikProvider, useFormik } from "formik";
+
+import { PasswordField } from "./PasswordField";
+import { PlatformButtons } from "./PlatformButtons";
+import { useCurrentUser } from "../../hooks/useCurrentUser";
+import { useLinkedProviders, useRequestPlatformCredential } from "../../hooks/usePlatformSignIn";
+import { currentPasswordSchema } from "../../utils/authSchemas";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { IDENTITY_ERROR_MESSAGES } from "../../utils/platformProviders";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
+
+function IdentityForm({ confirmLabel, isDestructive, errorMessages, onConfirm, onClose }) {
+  const { hasPassword = true } = useCurrentUser();
+  const providers = useLinkedProviders();
+  const requestCredential = useRequestPlatformCredential();
+  const confirmation = useMutation({
+    mutationFn: async ({ provider, password }) =>
+      onConfirm(provider ? { platform: await requestCredential(provider) } : { password }),
+    onSuccess: () => onClose(),
+    // The mutation's variables include the password.
+    gcTime: 0,
+  });
+  const form = useFormik({
+    initialValues: { password: "" },
+    validationSchema: currentPasswordSchema,
+    onSubmit: (values) => confirmation.mutate(values),
+  });
+  const { error, isPending, variables } = confirmation;
+
+  return (
+    <FormikProvider value={form}>
+      {hasPassword && <PasswordField />}
+      {error && <Banner message={getErrorMessage(error, { ...IDENTITY_ERROR_MESSAGES, ...errorMessages })} />}
+      {hasPassword && (
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? "destructive" : "primary"}
+          isLoading={isPending}
+          onPress={form.submitForm}
+        />
+      )}
+      {!hasPassword && providers.length === 0 && (
+        <Banner tone="warning" message="We can’t reach your sign-in service. Check your connection and try again." />
+      )}
+      {providers.length > 0 && (
+        <PlatformButtons
+          providers={providers}
+          verb="Confirm"
+          pendingProvider={isPending && variables.provider}
+          onPress={(provider) => confirmation.mutate({ provider })}
+        />
+      )}
+    </FormikProvider>
+  );
+}
+
+/** Asks for the password or a platform sign-in, and closes when the promise of `onConfirm(identityProof)` resolves. */
+export function ConfirmIdentitySheet({ isOpen, onClose, title, message, ...formProps }) {
+  return (
+    <Sheet isOpen={isOpen} title={title} onClose={onClose}>
+      <Text color="text-secondary">{message}</Text>
+      <IdentityForm {...formProps} onClose={onClose} />
+    </Sheet>
+  );
+}

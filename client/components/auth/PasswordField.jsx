@@ -1,0 +1,22 @@
+import { useFormikContext } from "formik";
+
+import { NEW_PASSWORD_HINT } from "../../utils/authSchemas";
+import { FormField } from "../ui/FormField";
+
+/** Its return key submits the form, unless `fieldProps` say otherwise. */
+export function PasswordField({ isNew, ...fieldProps }) {
+  const { submitForm } = useFormikContext();
+  return (
+    <FormField
+      name="password"
+      label="Password"
+      icon="lock-closed-outline"
+      hint={isNew ? NEW_PASSWORD_HINT : undefined}
+      isPassword
+      autoComplete={isNew ? "new-password" : "current-password"}
+      enterKeyHint="go"
+      onSubmitEditing={submitForm}
+      {...fieldProps}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import { useRemoveMember } from "../../hooks/useMembers";
+import { useToast } from "../../hooks/useToast";
+import { MEMBER_ERROR_MESSAGES } from "../../utils/members";
+import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
+
+function getRemovalTexts({ status, role, email, displayName }) {
+  if (status === "invited")
+    return {
+      title: "Cancel this invitation?",
+      message: `The link and code sent to ${email} stop working.`,
+      confirmLabel: "Yes, cancel it",
+      cancelLabel: "Keep invitation",
+      resultMessage: "Invitation cancelled",
+    };
+  const invitationNote = role === "admin" ? " Any open invitations they sent are cancelled." : "";
+  return {
+    title: `Remove ${displayName}?`,
+    message: `They lose access right away. The photos they uploaded stay in the project, under their name.${invitationNote}`,
+    confirmLabel: "Remove",
+    resultMessage: `${displayName} was removed`,
+  };
+}
+
+export function RemoveMemberSheet({ member, isOpen, onClose }) {
+  const removeMember = useRemoveMember(member);
+  const showToast = useToast();
+  const { resultMessage, ...texts } = getRemovalTexts(member);
+
+  async function handleConfirm() {
+    await removeMember.mutateAsync();
+    showToast({ message: resultMessage });
+  }
+
+  return (
+    <ConfirmRequestSheet
+      {...texts}
+      isOpen={isOpen}
+      isDestructive
+      errorMessages={MEMBER_ERROR_MESSAGES}
+      onConfirm={handleConfirm}
+      onClose={onClose}
+    />
+  );
+}

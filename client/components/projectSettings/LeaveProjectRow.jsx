@@ -1,0 +1,18 @@
+import { ConfirmedActionRow } from "./ConfirmedActionRow";
+import { usePendingUploadNote } from "../../hooks/usePendingUploadNote";
+import { useLeaveProject } from "../../hooks/useProjectSettings";
+
+export function LeaveProjectRow({ project }) {
+  const leaveProject = useLeaveProject(project);
+  const pendingUploadNote = usePendingUploadNote(project.id);
+  return (
+    <ConfirmedActionRow
+      icon="exit-outline"
+      label="Leave project"
+      title={`Leave ${project.name}?`}
+      message={`You’ll need a new invitation to come back. The photos you uploaded stay with the team.${pendingUploadNote}`}
+      confirmLabel="Yes, leave"
+      onConfirm={leaveProject.mutateAsync}
+    />
+  );
+}

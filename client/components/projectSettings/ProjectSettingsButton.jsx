@@ -1,0 +1,14 @@
+import { useRouter } from "expo-router";
+
+import { IconButton } from "../ui/IconButton";
+
+export function ProjectSettingsButton({ project }) {
+  const router = useRouter();
+  return (
+    <IconButton
+      icon="settings-outline"
+      label="Project settings"
+      onPress={() => router.navigate(`/project-settings/${project.id}`)}
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import { useQuery } from "@tanstack/react-query";
+
+import { useAdapters } from "./useAdapters";
+import { useAuthentication } from "./useAuthentication";
+import { useCurrentUser } from "./useCurrentUser";
+import { useSession } from "./useSession";
+import { listPlatformProviders, signInWithPlatform } from "../api/auth";
+import { requestPlatformCredential } from "../services/platformCredentials";
+
+/** The providers that the server has configured and this phone supports. It is empty until the server has answered. */
+export function useAvailableProviders() {
+  const { platformSignIn } = useAdapters();
+  const { anonymousHttp } = useSession();
+
+  async function listAvailableProviders() {
+    const providers = await listPlatformProviders(anonymousHttp);
+    const availabilities = await Promise.all(providers.map((provider) => platformSignIn[provider].isAvailable()));
+    return providers.filter((_provider, index) => availabilities[index]);
+  }
+
+  return useQuery({ queryKey: ["platformProviders"], queryFn: listAvailableProviders }).data ?? [];
+}
+
+/** The available providers that sign in as the current user. */
+export function useLinkedProviders() {
+  const { platformProviders = [] } = useCurrentUser();
+  return useAvailableProviders().filter((provider) => platformProviders.includes(provider));
+}
+
+/** Returns `requestCredential(provider)`. */
+export function useRequestPlatformCredential() {
+  const { platformSignIn } = useAdapters();
+  const { anonymousHttp } = useSession();
+  return (provider) => requestPlatformCredential({ http: anonymousHttp, platformSignIn }, provider);
+}
+
+export function usePlatformSignIn() {
+  const { keyValueStorage } = useAdapters();
+  const requestCredential = useRequestPlatformCredential();
+  return useAuthentication(async (http, provider) => {
+    const credential = await requestCredential(provider);
+    // Apple provides the name only once, so it is stored until the server has received it.
+    const nameKey = `platformDisplayName/${provider}`;
+    if (credential.displayName) await keyValueStorage.setValue(nameKey, credential.displayName);
+    const displayName = await keyValueStorage.getValue(nameKey);
+    const authResponse = await signInWithPlatform(http, { ...credential, displayName });
+    await keyValueStorage.deleteValue(nameKey);
+    return authResponse;
+  });
+}

@@ -1,0 +1,40 @@
+import { hashKey, partialMatchKey } from "@tanstack/react-query";
+
+const MIN_BATCH_INTERVAL_MS = 1000;
+
+/**
+ * Invalidates queries in batches, one at a time. Invalidating on every event would restart the running request each
+ * time, so on a slow connection nothing would load while a crew uploads.
+ */
+export function createQueryRefresher(queryClient) {
+  const pendingKeys = new Map();
+  let isBatchActive = false;
+  let isStopped = false;
+  let timer = null;
+
+  async function runBatch() {
+    const keys = [...pendingKeys.values()];
+    pendingKeys.clear();
+    isBatchActive = keys.length > 0;
+    if (!isBatchActive) return;
+
+    const predicate = ({ queryKey }) => keys.some((key) => partialMatchKey(queryKey, key));
+    // This waits for the running requests. They may have read their data before the change, so they are repeated too.
+    await queryClient.refetchQueries({ predicate, fetchStatus: "fetching" }, { cancelRefetch: false });
+    await queryClient.invalidateQueries({ predicate });
+    if (!isStopped) timer = setTimeout(runBatch, MIN_BATCH_INTERVAL_MS);
+  }
+
+  return {
+    /** Each of `queryKeys` matches the queries whose key starts with it. */
+    scheduleRefresh(queryKeys) {
+      queryKeys.forEach((key) => pendingKeys.set(hashKey(key), key));
+      if (!isBatchActive) runBatch();
+    },
+
+    stop() {
+      isStopped = true;
+      clearTimeout(timer);
+    },
+  };
+}
