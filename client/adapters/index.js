@@ -13,6 +13,7 @@ import { imagePicker } from "./imagePicker";
 import { keyValueStorage } from "./keyValueStorage";
 import { location } from "./location";
 import { network } from "./network";
+import { platformSignIn } from "./platformSignIn";
 import { secureStorage } from "./secureStorage";
 import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
@@ -36,6 +37,7 @@ export const deviceAdapters = {
   keyValueStorage,
   location,
   network,
+  platformSignIn,
   secureStorage,
   sharing,
   systemSettings,

@@ -4,6 +4,7 @@ import { createTokenManager } from "./tokenManager";
 import { createUserServices } from "./userServices";
 import { logOut, refreshTokens } from "../api/auth";
 import { createHttpClient } from "../api/httpClient";
+import { createPendingInvitationStore } from "../store/pendingInvitationStore";
 import { createSessionStore } from "../store/sessionStore";
 
 const CREDENTIALS_KEY = "credentials";
@@ -16,6 +17,7 @@ export function createSession({ adapters, apiUrl }) {
   const httpOptions = { apiUrl, transport: network.httpTransport };
   const anonymousHttp = createHttpClient(httpOptions);
   const store = createSessionStore();
+  const pendingInvitationStore = createPendingInvitationStore(adapters.keyValueStorage);
 
   // Services and hooks read the connection and foreground state from these two managers.
   onlineManager.setEventListener(network.subscribe);
@@ -43,9 +45,11 @@ export function createSession({ adapters, apiUrl }) {
   return {
     store,
     anonymousHttp,
+    pendingInvitationStore,
 
     /** Resumes the stored session. It makes no request, so it works offline. */
     async restore() {
+      await pendingInvitationStore.getState().loadCode();
       const credentials = await secureStorage.getValue(CREDENTIALS_KEY);
       if (credentials) await startUserServices(credentials);
       else store.setState({ status: "signedOut" });

@@ -14,6 +14,7 @@ const COMMON_MESSAGES_BY_CODE = {
   photo_unavailable: "A photo in this report was deleted or moved. Remove it from the report first.",
   version_unavailable: "A marked-up photo in this report never uploaded. Remove it and add it again.",
   role_forbidden: "Your role on this project doesn’t allow that. Ask an Admin to change it.",
+  rate_limited: "That’s too many tries for now. Wait a while, then try again.",
   invalid_input: "Some of what you entered isn’t valid. Check it and try again.",
 };
 

@@ -9,6 +9,12 @@ export const POSITIONS = {
   "No fix": null,
 };
 
+export const PLATFORM_ACCOUNTS = {
+  "New person": { email: "sam.ortiz@example.com", displayName: "Sam Ortiz" },
+  Maria: { email: "maria@example.com", displayName: "Maria Reyes" },
+  Cancels: null,
+};
+
 /** The state of the simulated phone. The fakes read it; the dev panel and the tests write it. */
 export function createDeviceStore() {
   return createStore(
@@ -23,6 +29,8 @@ export function createDeviceStore() {
       locationPermission: "granted",
       position: POSITIONS["Alder Street"],
       headingDeg: 47,
+      platformProviders: ["apple", "google"],
+      platformAccount: PLATFORM_ACCOUNTS["New person"],
       freeBytes: 20e9,
       // "success", "cancel", "failure", or "unavailable" for a build without a billing library.
       purchaseOutcome: "success",

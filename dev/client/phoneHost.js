@@ -3,6 +3,7 @@ import Constants from "expo-constants";
 import { createFakeAppStore } from "./fakes/appStore";
 import { createFakeNetwork } from "./fakes/network";
 import { createFakePermission } from "./fakes/permissions";
+import { createFakePlatformSignIn } from "./fakes/platformSignIn";
 import { createFakeCompass, createFakeLocation } from "./fakes/sensors";
 import { deviceAdapters } from "../../client/adapters";
 
@@ -32,6 +33,7 @@ export function preparePhoneHost(deviceStore) {
       compass: overrideWhileSimulating(compass, createFakeCompass(deviceStore)),
       location: overrideWhileSimulating(location, createFakeLocation(deviceStore)),
       network: createFakeNetwork(deviceStore, network.httpTransport),
+      platformSignIn: createFakePlatformSignIn(deviceStore, apiUrl),
     },
   };
 }

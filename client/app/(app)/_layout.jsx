@@ -1,15 +1,20 @@
 import { Stack } from "expo-router";
 
+import { PendingInvitationSheet } from "../../components/invitations/PendingInvitationSheet";
+
 export const unstable_settings = { anchor: "(tabs)" };
 
 /** The screens of a user who is signed in. Those outside (tabs) cover the tab bar. */
 export default function AppLayout() {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="(tabs)" />
-      {/* A native modal would cover the sheets and toasts of the root layout. */}
-      <Stack.Screen name="camera" options={{ animation: "slide_from_bottom", gestureEnabled: false }} />
-      <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        {/* A native modal would cover the sheets and toasts of the root layout. */}
+        <Stack.Screen name="camera" options={{ animation: "slide_from_bottom", gestureEnabled: false }} />
+        <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
+      </Stack>
+      <PendingInvitationSheet />
+    </>
   );
 }

@@ -1,10 +1,13 @@
 import { usePendingUploadCount } from "../../hooks/useUploadRecords";
 import { formatCount, joinDetails } from "../../utils/text";
 import { ScreenHeader } from "../app/ScreenHeader";
+import { ProjectSettingsButton } from "../projectSettings/ProjectSettingsButton";
 
 export function ProjectHeader({ project }) {
   const photoCount = project.photoCount + usePendingUploadCount(project.id);
   return (
-    <ScreenHeader title={project.name} subtitle={joinDetails(project.address, formatCount(photoCount, "photo"))} />
+    <ScreenHeader title={project.name} subtitle={joinDetails(project.address, formatCount(photoCount, "photo"))}>
+      <ProjectSettingsButton project={project} />
+    </ScreenHeader>
   );
 }

@@ -3,10 +3,12 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { hasPermission } from "../../utils/permissions";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ProjectGallery } from "../gallery/ProjectGallery";
+import { ProjectMembers } from "../members/ProjectMembers";
 import { SubTabs } from "../ui/SubTabs";
 
 const PROJECT_TABS = [
   { name: "photos", label: "Photos", icon: "images-outline", permission: "view", Content: ProjectGallery },
+  { name: "members", label: "Members", icon: "people-outline", permission: "manageMembers", Content: ProjectMembers },
 ];
 
 /** The sub-tabs that the user's role has. The route's `tab` parameter selects one. */

@@ -3,6 +3,7 @@ import { createFakeCamera } from "./camera";
 import { createFakeFiles } from "./files";
 import { createFakeImagePicker } from "./imagePicker";
 import { createFakeNetwork } from "./network";
+import { createFakePlatformSignIn } from "./platformSignIn";
 import { createFakeCompass, createFakeLocation } from "./sensors";
 import { createFakeSharing } from "./sharing";
 import { createFakeStorage } from "./storage";
@@ -40,6 +41,7 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
     keyValueStorage: createFakeStorage(host.keyValueMap),
     location: createFakeLocation(deviceStore),
     network: createFakeNetwork(deviceStore, host.httpTransport),
+    platformSignIn: createFakePlatformSignIn(deviceStore, apiUrl),
     secureStorage: createFakeStorage(host.secureMap),
     sharing: createFakeSharing(deviceStore),
     systemSettings: createFakeSystemSettings(deviceStore),

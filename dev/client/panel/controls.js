@@ -1,6 +1,6 @@
 import { Platform } from "react-native";
 
-import { POSITIONS } from "../deviceStore";
+import { PLATFORM_ACCOUNTS, POSITIONS } from "../deviceStore";
 
 const PERMISSIONS = { Granted: "granted", "Not asked": "undetermined", Denied: "denied", Blocked: "blocked" };
 const isSimulatingSensors = (state) => state.isSimulatingSensors;
@@ -8,6 +8,7 @@ const isSimulatingSensors = (state) => state.isSimulatingSensors;
 /** Each control sets the device store's `stateKey` to one of its `options`. */
 export const PANEL_CONTROLS = [
   { label: "Network", stateKey: "isOnline", options: { Online: true, Offline: false } },
+  { label: "Apple and Google sign-in", stateKey: "platformAccount", options: PLATFORM_ACCOUNTS },
   {
     label: "App",
     stateKey: "isForeground",

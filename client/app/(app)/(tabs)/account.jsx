@@ -1,6 +1,7 @@
 import { CompanyRows } from "../../../components/account/CompanyRows";
 import { DataRows } from "../../../components/account/DataRows";
 import { ProfileCard } from "../../../components/account/ProfileCard";
+import { ProfileRow } from "../../../components/account/ProfileRow";
 import { SignOutRow } from "../../../components/account/SignOutRow";
 import { OfflineBanner } from "../../../components/app/OfflineBanner";
 import { Screen } from "../../../components/app/Screen";
@@ -16,6 +17,9 @@ export default function AccountScreen() {
       <PageHeader title="Account" />
       <ScrollContent>
         <ProfileCard />
+        <RowGroup>
+          <ProfileRow />
+        </RowGroup>
         <CompanyRows />
         <DataRows />
         <RowGroup title="This phone">

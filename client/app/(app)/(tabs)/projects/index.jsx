@@ -4,6 +4,8 @@ import { View } from "react-native";
 
 import { OfflineBanner } from "../../../../components/app/OfflineBanner";
 import { Screen } from "../../../../components/app/Screen";
+import { JoinWithCodeButton } from "../../../../components/invitations/JoinWithCodeButton";
+import { OwnInvitations } from "../../../../components/invitations/OwnInvitations";
 import { ProjectCard } from "../../../../components/projects/ProjectCard";
 import { Button } from "../../../../components/ui/Button";
 import { EmptyState } from "../../../../components/ui/EmptyState";
@@ -34,6 +36,7 @@ export default function ProjectsScreen() {
       {!projects && (
         <QueryFallback query={query} subject="your projects" skeleton={<ListSkeleton label="Loading projects" />} />
       )}
+      {isEmpty && <OwnInvitations />}
       {isEmpty && (
         <EmptyState
           icon="business-outline"
@@ -42,10 +45,13 @@ export default function ProjectsScreen() {
           action={newProjectAction}
         />
       )}
+      {isEmpty && <JoinWithCodeButton />}
       {projects?.length > 0 && (
         <FlashList
           data={projects}
           renderItem={renderProject}
+          ListHeaderComponent={OwnInvitations}
+          ListFooterComponent={JoinWithCodeButton}
           keyExtractor={(project) => project.id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingVertical: 8 }}
