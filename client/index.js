@@ -2,8 +2,12 @@ import { registerRootComponent } from "expo";
 
 import { deviceAdapters } from "./adapters";
 import { App } from "./App";
+import { runBackgroundSync } from "./services/backgroundSync";
 import { createSession } from "./services/session";
 
+deviceAdapters.crashReporter.startReporting(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY);
+
 const session = createSession({ adapters: deviceAdapters, apiUrl: process.env.EXPO_PUBLIC_API_URL });
+deviceAdapters.backgroundTasks.registerSyncTask(() => runBackgroundSync(session));
 
 registerRootComponent(() => <App adapters={deviceAdapters} session={session} />);

@@ -1,6 +1,9 @@
 import * as Haptics from "expo-haptics";
 
+// A phone without haptics still takes photos.
+const ignoreError = () => {};
+
 export const haptics = {
-  playShutter: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium),
-  playError: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+  playShutter: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Medium).catch(ignoreError),
+  playError: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error).catch(ignoreError),
 };

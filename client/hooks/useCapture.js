@@ -3,24 +3,29 @@ import { useMutation } from "@tanstack/react-query";
 import { useAdapters } from "./useAdapters";
 import { useUserServices } from "./useSession";
 import { useToast } from "./useToast";
+import { LOW_SPACE_BYTES } from "../config/constants";
 
-/** A mutation that takes a picture with the preview in `cameraRef` and saves it to the project that it is given. */
-export function useCapture({ cameraRef, readSample }) {
-  const { haptics } = useAdapters();
+/** A mutation that takes `{ project, tags }`, takes a picture with the preview in `cameraRef` and saves it. */
+export function useCapture({ cameraRef, readSample, onSaved }) {
+  const { files, haptics } = useAdapters();
   const { capturePipeline, preferencesStore } = useUserServices();
   const showToast = useToast();
 
   return useMutation({
-    async mutationFn(project) {
-      const sample = readSample();
+    mutationFn({ project, tags }) {
+      const { isFullResolution } = preferencesStore.getState();
+      const { takePicture } = cameraRef.current;
       haptics.playShutter();
-      const frameUri = await cameraRef.current.takePicture();
-      await capturePipeline.saveCapture({ frameUri, project, ...sample });
-      preferencesStore.setState({ lastProjectId: project.id });
+      return capturePipeline.capturePhoto({ takePicture, project, tags, isFullResolution, ...readSample() });
+    },
+    onSuccess(record) {
+      preferencesStore.setState({ lastProjectId: record.projectId });
+      onSaved(record);
     },
     onError() {
+      const advice = files.getFreeBytes() < LOW_SPACE_BYTES ? "Free up space on this phone first." : "Take it again.";
       haptics.playError();
-      showToast({ message: "That photo wasn’t saved. Take it again.", isError: true });
+      showToast({ message: `That photo wasn’t saved. ${advice}`, isError: true });
     },
   });
 }

@@ -1,22 +1,21 @@
 import { useState } from "react";
-import { useStore } from "zustand";
 
-import { useUserServices } from "./useSession";
+import { usePreference } from "./usePreference";
 import { findSiteProject } from "../utils/projectSites";
 
 /**
- * The project that the next photo goes to: the user's choice, else the site that contains `position`, else the project
- * from which the camera was opened, else the last one used.
+ * The project that the next photo goes to: the user's choice, else the site that contains `position`, else
+ * `recentProjectId`, else the last one used.
  */
-export function useCaptureProject({ projects, position, initialProjectId, viewedProjectId }) {
-  const lastProjectId = useStore(useUserServices().preferencesStore, (state) => state.lastProjectId);
+export function useCaptureProject({ projects, position, initialProjectId, recentProjectId }) {
+  const [lastProjectId] = usePreference("lastProjectId");
   const [selectedProjectId, selectProject] = useState(initialProjectId);
   const findProject = (projectId) => projects.find(({ id }) => id === projectId);
 
   const project =
     findProject(selectedProjectId) ??
     findSiteProject(projects, position) ??
-    findProject(viewedProjectId) ??
+    findProject(recentProjectId) ??
     findProject(lastProjectId) ??
     projects[0];
   return { project, selectProject };

@@ -1,7 +1,8 @@
 import { useMutation } from "@tanstack/react-query";
 
 import { useAdapters } from "./useAdapters";
-import { MAX_POSITION_AGE_MS, MAX_SITE_CENTER_ERROR_M } from "../config/constants";
+import { canBeSiteCenter } from "../utils/projectSites";
+import { isFreshPosition } from "../utils/sensorReadings";
 
 const POSITION_TIMEOUT_MS = 15_000;
 
@@ -11,8 +12,7 @@ function waitForAccuratePosition(location) {
   return new Promise((resolve) => {
     timer = setTimeout(() => resolve(null), POSITION_TIMEOUT_MS);
     stopWatching = location.watchPosition((position) => {
-      const isAccurate = position.accuracyM !== null && position.accuracyM <= MAX_SITE_CENTER_ERROR_M;
-      if (isAccurate && Date.now() - position.timestampMs <= MAX_POSITION_AGE_MS) resolve(position);
+      if (canBeSiteCenter(position) && isFreshPosition(position, Date.now())) resolve(position);
     });
   }).finally(() => {
     clearTimeout(timer);

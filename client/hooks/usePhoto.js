@@ -1,18 +1,22 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { useCurrentUser } from "./useCurrentUser";
+import { usePendingEdits } from "./usePendingEdits";
 import { useUserServices } from "./useSession";
 import { useUploadRecord } from "./useUploadRecords";
-import { getPhoto, updatePhoto } from "../api/photos";
+import { getPhoto } from "../api/photos";
 import { getPhotoKey } from "../api/queryKeys";
-import { findCachedPhoto, updateCachedPhoto } from "../services/queryCache";
+import { findCachedPhoto } from "../services/queryCache";
 import { toLocalPhoto } from "../utils/galleryItems";
+import { applyPendingUpdates } from "../utils/pendingEdits";
+import { isStamped } from "../utils/uploadRecords";
 
 /** `photo` comes from the server, else from a cached list, else from the upload queue. It is undefined without any. */
 export function usePhoto(photoId) {
   const { http, queryClient } = useUserServices();
   const user = useCurrentUser();
   const record = useUploadRecord(photoId);
+  const edits = usePendingEdits();
   const query = useQuery({
     queryKey: getPhotoKey(photoId),
     queryFn: () => getPhoto(http, photoId),
@@ -22,13 +26,12 @@ export function usePhoto(photoId) {
   });
 
   if (query.error?.status === 404) return { query, photo: undefined };
-  return { query, photo: query.data ?? (record && toLocalPhoto(record, user)) };
+  const photo = query.data ?? (record && isStamped(record) ? toLocalPhoto(record, user) : undefined);
+  return { query, photo: photo && applyPendingUpdates(photo, edits) };
 }
 
+/** A mutation that takes a caption, tags or both. It works offline, and on a photo that is not uploaded yet. */
 export function useUpdatePhoto(photoId) {
-  const { http, queryClient } = useUserServices();
-  return useMutation({
-    mutationFn: (changes) => updatePhoto(http, photoId, changes),
-    onSuccess: (photo) => updateCachedPhoto(queryClient, photo),
-  });
+  const { editQueue } = useUserServices();
+  return useMutation({ mutationFn: (changes) => editQueue.submitPhotoEdit(photoId, changes) });
 }

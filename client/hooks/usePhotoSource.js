@@ -5,20 +5,23 @@ import { useAdapters } from "./useAdapters";
 import { useUserServices } from "./useSession";
 import { useUploadRecord } from "./useUploadRecords";
 import { getPhotoFileUrl } from "../api/photos";
+import { getCurrentPath } from "../utils/uploadRecords";
 
-/** The expo-image source of a version: its file on this phone if there is one, else the server's `rendition`. */
-export function usePhotoSource({ photoId, versionId, rendition }) {
+/** The expo-image source of a version: its file on this phone, else `fileUrl`, else the server's `rendition`. */
+export function usePhotoSource({ photoId, versionId, rendition, fileUrl }) {
   const { files } = useAdapters();
-  const { http, tokenManager } = useUserServices();
+  const { http, offlineCache, tokenManager } = useUserServices();
   const accessToken = useStore(tokenManager.store, (state) => state.accessToken);
-  const localPath = useUploadRecord(versionId)?.localPath;
+  const record = useUploadRecord(versionId);
+  const thumbnailPath = rendition === "thumbnail" ? offlineCache.findThumbnailPath(versionId) : null;
+  const localPath = record ? getCurrentPath(record) : thumbnailPath;
 
   return useMemo(() => {
     if (localPath) return { uri: files.getUri(localPath) };
     return {
-      uri: getPhotoFileUrl(http, photoId, { versionId, rendition }),
+      uri: fileUrl ?? getPhotoFileUrl(http, photoId, { versionId, rendition }),
       headers: { Authorization: `Bearer ${accessToken}` },
       cacheKey: `${versionId}/${rendition ?? "full"}`,
     };
-  }, [accessToken, files, http, localPath, photoId, rendition, versionId]);
+  }, [accessToken, files, fileUrl, http, localPath, photoId, rendition, versionId]);
 }

@@ -2,34 +2,53 @@ import { useMutation, useQuery } from "@tanstack/react-query";
 import { useState } from "react";
 
 import { useAdapters } from "./useAdapters";
+import { usePlanLimitHandler } from "./usePaywall";
+import { usePendingEdits } from "./usePendingEdits";
 import { useUserServices } from "./useSession";
-import { createProject, listProjects } from "../api/projects";
+import { listProjects } from "../api/projects";
 import { PROJECT_LIST_KEY } from "../api/queryKeys";
+import { applyProjectEdits } from "../utils/pendingEdits";
+import { hasPermission } from "../utils/permissions";
 
-export function useProjects({ select } = {}) {
-  const { http } = useUserServices();
-  return useQuery({ queryKey: PROJECT_LIST_KEY, queryFn: () => listProjects(http), select });
+/** The user's projects, including those that were created on this phone and are not on the server yet. */
+export function useProjects({ select = (projects) => projects } = {}) {
+  const { http, user } = useUserServices();
+  const edits = usePendingEdits();
+  return useQuery({
+    queryKey: PROJECT_LIST_KEY,
+    queryFn: () => listProjects(http),
+    placeholderData: edits.some(({ type }) => type === "createProject") ? [] : undefined,
+    select: (projects) => select(applyProjectEdits(projects, edits, user.id)),
+  });
 }
+
+export const useCaptureProjects = () =>
+  useProjects({ select: (projects) => projects.filter((project) => hasPermission(project, "capture")) });
 
 /** `data` is null when the user is not a member of the project. */
 export function useProject(projectId) {
   return useProjects({ select: (projects) => projects.find((project) => project.id === projectId) ?? null });
 }
 
+/** It works offline. Online, a plan limit opens the Paywall and creates nothing. */
 export function useCreateProject() {
   const { crypto } = useAdapters();
-  const { http, queryClient } = useUserServices();
-  // Every attempt from one form has the same id, so a retry after a lost response creates no second project.
+  const { editQueue } = useUserServices();
   const [id] = useState(crypto.generateUuid);
 
   return useMutation({
-    mutationFn: (fields) => createProject(http, { id, ...fields }),
-    onSuccess(project) {
-      queryClient.setQueryData(PROJECT_LIST_KEY, (projects = []) => [
-        project,
-        ...projects.filter((item) => item.id !== id),
-      ]);
-      queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
+    async mutationFn(fields) {
+      await editQueue.submitNewProject({ id, ...fields });
+      return { id };
     },
+    onError: usePlanLimitHandler(),
+  });
+}
+
+/** A mutation that takes a position. It works offline. */
+export function useSetSiteCenter(projectId) {
+  const { editQueue } = useUserServices();
+  return useMutation({
+    mutationFn: ({ lat, lng }) => editQueue.submitProjectEdit(projectId, { centerLat: lat, centerLng: lng }),
   });
 }

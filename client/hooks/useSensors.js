@@ -1,44 +1,43 @@
-import { useCallback, useEffect, useRef, useState } from "react";
+import { useCallback, useEffect, useRef } from "react";
 
 import { useAdapters } from "./useAdapters";
 import { useIsScreenActive } from "./useDeviceState";
+import { usePolledValue } from "./usePolledValue";
 import { formatCapturedAt } from "../utils/dates";
 import { getSensorReadings } from "../utils/sensorReadings";
 
 const DISPLAY_INTERVAL_MS = 500;
-const NO_SENSOR_VALUES = { position: null, headingDeg: null };
+const NO_SENSOR_VALUES = { position: null, orientation: null };
 
-function createSample(sensorValues) {
+function createSample(sensorValues, facing) {
   const now = new Date();
-  return { capturedAt: formatCapturedAt(now), readings: getSensorReadings({ ...sensorValues, nowMs: now.getTime() }) };
+  const readings = getSensorReadings({ ...sensorValues, facing, nowMs: now.getTime() });
+  return { capturedAt: formatCapturedAt(now), readings };
 }
 
 /** `readSample()` returns the time and readings of this instant. `displayedSample` follows it at a fixed interval. */
-export function useSensors({ hasLocationPermission }) {
+export function useSensors({ isLocationAvailable, facing }) {
   const { compass, location } = useAdapters();
   const isScreenActive = useIsScreenActive();
   const sensorValuesRef = useRef(NO_SENSOR_VALUES);
-  const [displayedSample, setDisplayedSample] = useState(() => createSample(NO_SENSOR_VALUES));
-  const readSample = useCallback(() => createSample(sensorValuesRef.current), []);
+  const readSample = useCallback(() => createSample(sensorValuesRef.current, facing), [facing]);
 
   useEffect(() => {
-    if (!isScreenActive || !hasLocationPermission) return undefined;
+    if (!isScreenActive || !isLocationAvailable) return undefined;
     const updateValues = (values) => (sensorValuesRef.current = { ...sensorValuesRef.current, ...values });
     const stopFunctions = [
       location.watchPosition((position) => updateValues({ position })),
-      compass.watchHeading((headingDeg) => updateValues({ headingDeg })),
+      compass.watchOrientation((orientation) => updateValues({ orientation })),
     ];
     return () => {
       stopFunctions.forEach((stopWatching) => stopWatching());
       sensorValuesRef.current = NO_SENSOR_VALUES;
     };
-  }, [compass, location, hasLocationPermission, isScreenActive]);
+  }, [compass, location, isLocationAvailable, isScreenActive]);
 
-  useEffect(() => {
-    if (!isScreenActive) return undefined;
-    const timer = setInterval(() => setDisplayedSample(readSample()), DISPLAY_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [isScreenActive, readSample]);
-
+  const displayedSample = usePolledValue(readSample, {
+    intervalMs: DISPLAY_INTERVAL_MS,
+    initialValue: () => createSample(NO_SENSOR_VALUES, facing),
+  });
   return { displayedSample, readSample };
 }

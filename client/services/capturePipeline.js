@@ -1,52 +1,38 @@
-import { createFontSet } from "./imageText";
-import { renderStampedPhoto } from "./stampRenderer";
-import { PHOTO_LONG_EDGE_PX } from "../config/constants";
+import { createStampWorker } from "./stampWorker";
 import { formatStampText } from "../utils/stampText";
 
-/** Turns a camera frame into a stamped file in private storage and a record in the upload queue. */
-export function createCapturePipeline({ adapters: { crypto, files, imageFonts }, userId, uploadQueueStore }) {
-  let fontSet;
+/** Saves camera frames with their readings, and stamps them afterwards. */
+export function createCapturePipeline({ adapters, uploadQueue, uploadQueueStore }) {
+  let activeCaptureCount = 0;
+  const shouldDefer = () => activeCaptureCount > 0;
+  const stampWorker = createStampWorker({ adapters, uploadQueue, uploadQueueStore, shouldDefer });
 
   return {
-    /** `readings` is the result of getSensorReadings at the moment of `capturedAt`. */
-    async saveCapture({ frameUri, project, capturedAt, readings }) {
-      const id = crypto.generateUuid();
-      const localPath = `users/${userId}/projects/${project.id}/${id}.jpg`;
-      const framePath = `${localPath}.frame`;
-      const stampText = formatStampText({ capturedAt, ...readings, projectName: project.name });
+    start: stampWorker.start,
+    isIdle: stampWorker.isIdle,
 
-      await files.importFile(frameUri, framePath);
-      fontSet ??= createFontSet(await imageFonts.readFontFiles());
-      const frameBytes = await files.readBytes(framePath);
-      const { bytes, width, height } = renderStampedPhoto({
-        frameBytes,
-        stampText,
-        fontSet,
-        maxLongEdgePx: PHOTO_LONG_EDGE_PX,
-      });
-      await files.writeFile(localPath, bytes);
-
-      await uploadQueueStore.getState().saveRecord({
-        id,
+    /**
+     * Resolves to the record as soon as the frame of `takePicture()` is stored, before it is stamped.
+     * `readings` is the result of getSensorReadings at the moment of `capturedAt`.
+     */
+    async capturePhoto({ takePicture, project, capturedAt, readings, tags = [], isFullResolution = false }) {
+      const photoFields = {
         projectId: project.id,
-        state: "queued",
+        projectName: project.name,
         capturedAt,
         ...readings,
-        stampText,
+        stampText: formatStampText({ capturedAt, ...readings, projectName: project.name }),
         caption: null,
-        tags: [],
-        localPath,
-        sha256: await crypto.computeSha256(bytes),
-        sizeBytes: bytes.length,
-        width,
-        height,
-        attemptCount: 0,
-        nextAttemptAtMs: 0,
-        errorCode: null,
-        uploadedAtMs: null,
-      });
-      await files.deleteFile(framePath);
-      return id;
+        tags,
+        isFullResolution,
+      };
+      activeCaptureCount += 1;
+      try {
+        return await uploadQueue.enqueueFrame(photoFields, await takePicture());
+      } finally {
+        activeCaptureCount -= 1;
+        stampWorker.scheduleStamp();
+      }
     },
   };
 }

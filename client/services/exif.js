@@ -1,9 +1,9 @@
 import piexif from "piexifjs";
 
 import { getLocalDate, getUtcOffset } from "../utils/dates";
+import { insertSegments } from "../utils/jpegSegments";
 
 const { ExifIFD, GPSHelper, GPSIFD, ImageIFD, TAGS } = piexif;
-const APP0_MARKER = 0xe0;
 const APP1_MARKER = 0xe1;
 const RATIONAL_DENOMINATOR = 100;
 
@@ -52,13 +52,14 @@ export function writeExif(jpegBytes, photo) {
     GPS: buildGpsTags(photo),
   });
   const length = exifText.length + 2;
-  const segment = [0xff, APP1_MARKER, length >> 8, length & 0xff, ...Array.from(exifText, (c) => c.charCodeAt(0))];
+  const segment = [
+    0xff,
+    APP1_MARKER,
+    length >> 8,
+    length & 0xff,
+    ...Array.from(exifText, (character) => character.charCodeAt(0)),
+  ];
 
-  // piexif.insert would convert the whole image to a string. EXIF follows the start marker and any JFIF segment.
-  const offset = jpegBytes[3] === APP0_MARKER ? 4 + (jpegBytes[4] << 8) + jpegBytes[5] : 2;
-  const outputBytes = new Uint8Array(jpegBytes.length + segment.length);
-  outputBytes.set(jpegBytes.subarray(0, offset));
-  outputBytes.set(segment, offset);
-  outputBytes.set(jpegBytes.subarray(offset), offset + segment.length);
-  return outputBytes;
+  // piexif.insert would convert the whole image to a string.
+  return insertSegments(jpegBytes, segment);
 }

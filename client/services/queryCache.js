@@ -3,11 +3,17 @@ import { QueryClient } from "@tanstack/react-query";
 import { getPhotoKey, getProjectKey, isPhotoListKey, PROJECT_LIST_KEY } from "../api/queryKeys";
 
 const STALE_TIME_MS = 30_000;
+// What leaves memory also leaves the offline cache.
+const GC_TIME_MS = 14 * 24 * 60 * 60 * 1000;
 
 export function createQueryClient() {
   return new QueryClient({
     defaultOptions: {
-      queries: { staleTime: STALE_TIME_MS, retry: (failureCount, error) => failureCount < 1 && error.isTransient },
+      queries: {
+        staleTime: STALE_TIME_MS,
+        gcTime: GC_TIME_MS,
+        retry: (failureCount, error) => failureCount < 1 && error.isTransient,
+      },
       // The default would pause a mutation while offline, with its button showing progress indefinitely.
       mutations: { networkMode: "always" },
     },
@@ -20,6 +26,18 @@ export function invalidateProject(queryClient, projectId) {
     queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY }),
     queryClient.invalidateQueries({ queryKey: getProjectKey(projectId) }),
   ]);
+}
+
+/** Adds `project` to the cached project list, or replaces it there. */
+export async function updateCachedProject(queryClient, project) {
+  // The response to an earlier request would undo the change.
+  await queryClient.cancelQueries({ queryKey: PROJECT_LIST_KEY });
+  queryClient.setQueryData(PROJECT_LIST_KEY, (projects = []) =>
+    projects.some(({ id }) => id === project.id)
+      ? projects.map((item) => (item.id === project.id ? project : item))
+      : [project, ...projects],
+  );
+  invalidateProject(queryClient, project.id);
 }
 
 /** Replaces `photo` in its own query and in every cached photo list. */

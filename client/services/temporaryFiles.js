@@ -6,18 +6,21 @@ export function createTemporaryFiles({ adapters: { crypto, files }, userId, down
   const directory = `${getUserDirectory(userId)}/temporary`;
   const generatePath = (fileName) => `${directory}/${crypto.generateUuid()}/${sanitizeFileName(fileName)}`;
 
+  async function writeFile(bytes, fileName) {
+    const path = generatePath(fileName);
+    await files.writeFile(path, bytes);
+    return path;
+  }
+
+  // Each function that creates a file resolves to its path.
   return {
-    /** Resolves to the path of the downloaded file. `onProgress` receives a fraction from 0 to 1. */
+    write: writeFile,
+    copy: async (sourcePath, fileName) => writeFile(await files.readBytes(sourcePath), fileName),
+
+    /** `onProgress` receives a fraction from 0 to 1. */
     async download({ url, fileName, onProgress, signal }) {
       const path = generatePath(fileName);
       await downloadFile({ url, path, onProgress, signal });
-      return path;
-    },
-
-    /** Resolves to the path of the copy. */
-    async copy(sourcePath, fileName) {
-      const path = generatePath(fileName);
-      await files.writeFile(path, await files.readBytes(sourcePath));
       return path;
     },
 

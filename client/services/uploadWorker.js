@@ -1,105 +1,146 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
+import { createStore } from "zustand";
 
-import { ApiError } from "../api/ApiError";
-import { uploadPhoto } from "../api/photos";
+import { getRetryDelayMs } from "../utils/retryPolicy";
+import { createKeyedTimers } from "../utils/scheduling";
+import { getRetryChanges, isOriginal } from "../utils/uploadRecords";
 
 const MAX_CONCURRENT_UPLOADS = 2;
 const MAX_ATTEMPT_COUNT = 10;
-const RETRY_DELAYS_MS = [5_000, 30_000, 120_000, 600_000];
-const UPLOAD_FIELD_NAMES = [
-  "id",
-  "projectId",
-  "sha256",
-  "capturedAt",
-  "lat",
-  "lng",
-  "accuracyM",
-  "headingDeg",
-  "altitudeM",
-  "stampText",
-  "caption",
-  "tags",
-];
-
-const getRetryDelayMs = (attemptCount) => RETRY_DELAYS_MS[Math.min(attemptCount, RETRY_DELAYS_MS.length) - 1];
+const FILE_ERROR_CODES = ["file_unreadable", "file_damaged"];
 
 /** Uploads the queue's records while the phone is connected, and retries failures with backoff. */
-export function createUploadWorker({ http, files, uploadQueueStore, onUploaded }) {
-  const { updateRecord } = uploadQueueStore.getState();
-  const activeIds = new Set();
+export function createUploadWorker({
+  uploadQueue,
+  uploadQueueStore,
+  editQueueStore,
+  sendRecord,
+  onUploaded,
+  onAttemptsExhausted,
+}) {
+  const { records, pendingRecords, putRecords } = uploadQueueStore.getState();
+  /** The fraction that has been sent of each active upload, by id. */
+  const progressStore = createStore(() => ({}));
+  const abortControllersById = new Map();
+  const retryTimers = createKeyedTimers(startUploads);
   let isRunning = false;
-  let retryTimer;
 
-  function processQueue() {
-    clearTimeout(retryTimer);
-    if (!isRunning || !onlineManager.isOnline()) return;
+  function findNextRecord() {
+    const { edits } = editQueueStore.getState();
+    const pendingProjectIds = edits.filter(({ type }) => type === "createProject").map((edit) => edit.subjectId);
+    // The last version to arrive becomes the current one, so the images of a photo are sent in order.
+    const busyPhotoIds = new Set();
 
-    // An "uploading" record that is not active was interrupted when the app was terminated.
-    const pendingRecords = Object.values(uploadQueueStore.getState().records)
-      .filter(({ id, state }) => (state === "queued" || state === "uploading") && !activeIds.has(id))
-      .sort((a, b) => a.nextAttemptAtMs - b.nextAttemptAtMs);
+    for (const record of pendingRecords.values()) {
+      const { id, photoId, projectId, state, errorCode } = record;
+      // An "uploading" record that is not active was interrupted by a termination of the app.
+      const isWaiting = (state === "queued" || state === "uploading") && !abortControllersById.has(id);
+      const isBlocked = isOriginal(record)
+        ? pendingProjectIds.includes(projectId)
+        : pendingRecords.has(photoId) || busyPhotoIds.has(photoId);
+      if (isWaiting && !isBlocked && !retryTimers.hasTimer(id)) return record;
+      if (!isOriginal(record) && !FILE_ERROR_CODES.includes(errorCode)) busyPhotoIds.add(photoId);
+    }
+    return null;
+  }
 
-    for (const record of pendingRecords.slice(0, MAX_CONCURRENT_UPLOADS - activeIds.size)) {
-      const delayMs = record.nextAttemptAtMs - Date.now();
-      if (delayMs > 0) {
-        retryTimer = setTimeout(processQueue, delayMs);
-        return;
-      }
+  function startUploads() {
+    while (isRunning && onlineManager.isOnline() && abortControllersById.size < MAX_CONCURRENT_UPLOADS) {
+      const record = findNextRecord();
+      if (!record) return;
       attemptUpload(record);
     }
   }
 
   async function attemptUpload(record) {
-    activeIds.add(record.id);
-    try {
-      await updateRecord(record.id, { state: "uploading" });
-      const photo = await sendRecord(record);
-      await updateRecord(record.id, { state: "uploaded", errorCode: null, uploadedAtMs: Date.now() });
-      onUploaded(photo);
-    } catch (error) {
-      await updateRecord(record.id, getFailureChanges(record, error));
-    } finally {
-      activeIds.delete(record.id);
-    }
-    processQueue();
+    const { id } = record;
+    const abortController = new AbortController();
+    const { signal } = abortController;
+    abortControllersById.set(id, abortController);
+    putRecords([{ ...record, state: "uploading" }]);
+
+    const onProgress = (progress) => progressStore.setState({ [id]: progress });
+    const changes = await sendRecord(record, { signal, onProgress }).then(
+      () => ({ state: "uploaded", errorCode: null, uploadedAtMs: Date.now() }),
+      // An attempt is aborted, and does not count, when the phone disconnects or the user signs out.
+      (error) => (signal.aborted ? { state: "queued" } : handleFailure(record, error)),
+    );
+    await saveOutcome(record, changes);
+    if (isRunning && records[id]?.state === "uploaded") onUploaded(records[id]);
+
+    abortControllersById.delete(id);
+    progressStore.setState(({ [id]: _progress, ...otherProgress }) => otherProgress, true);
+    startUploads();
   }
 
-  async function sendRecord(record) {
-    const fields = Object.fromEntries(UPLOAD_FIELD_NAMES.map((name) => [name, record[name]]));
-    const photo = await uploadPhoto(http, fields, files.getUploadPart(record.localPath));
-    if (photo.sha256 !== record.sha256) {
-      const detail = `sha256 mismatch: expected=${record.sha256}, actual=${photo.sha256}`;
-      throw new ApiError({ code: "unexpected_response", detail });
-    }
-    return photo;
-  }
-
-  function getFailureChanges(record, error) {
-    // An attempt counts only when the phone was connected and the user was signed in.
-    if (!isRunning || !onlineManager.isOnline()) return { state: "queued" };
+  function handleFailure(record, error) {
     const attemptCount = record.attemptCount + 1;
-    return {
-      state: error.isTransient && attemptCount < MAX_ATTEMPT_COUNT ? "queued" : "failed",
-      attemptCount,
-      nextAttemptAtMs: Date.now() + getRetryDelayMs(attemptCount),
-      errorCode: error.code ?? null,
-    };
+    const isErrorTransient = Boolean(error.isTransient);
+    const willRetry = isErrorTransient && attemptCount < MAX_ATTEMPT_COUNT;
+    if (willRetry) retryTimers.startTimer(record.id, getRetryDelayMs(attemptCount));
+    else if (isErrorTransient) onAttemptsExhausted(record, error);
+    return { state: willRetry ? "queued" : "failed", attemptCount, errorCode: error.code ?? null, isErrorTransient };
+  }
+
+  async function saveOutcome({ id, projectId }, changes) {
+    // A record that was moved during the attempt must be sent again.
+    const getChanges = (record) => (record.projectId === projectId ? changes : {});
+    try {
+      await uploadQueue.updateRecord(id, getChanges);
+    } catch {
+      // Uploads continue on a full disk. After a restart the record is sent again, which changes nothing.
+      if (records[id]) putRecords([{ ...records[id], ...getChanges(records[id]) }]);
+    }
+  }
+
+  /** Ends a backoff, and requeues a failed record. That change is stored with the outcome of the next attempt. */
+  function retryRecords(retriedRecords) {
+    retriedRecords.forEach(({ id }) => retryTimers.cancelTimer(id));
+    const failedRecords = retriedRecords.filter(({ state }) => state === "failed");
+    putRecords(failedRecords.map((record) => ({ ...record, ...getRetryChanges(record) })));
+  }
+
+  /** Retries the records whose last attempt met a network error or a 5xx. */
+  function resumeUploads() {
+    retryRecords([...pendingRecords.values()].filter((record) => record.isErrorTransient));
+  }
+
+  function abortUploads(shouldAbort = () => true) {
+    abortControllersById.forEach((abortController, id) => shouldAbort(id) && abortController.abort());
+  }
+
+  function handleDeviceChange() {
+    if (onlineManager.isOnline()) resumeUploads();
+    else abortUploads();
+  }
+
+  function handleQueueChange() {
+    abortUploads((id) => !records[id]);
+    startUploads();
   }
 
   return {
-    retryUpload: (id) => updateRecord(id, { state: "queued", attemptCount: 0, nextAttemptAtMs: 0 }),
+    progressStore,
+    isIdle: () => abortControllersById.size === 0,
+    resumeUploads,
+    retryUpload: (id) => retryRecords([records[id]]),
+    retryAllUploads: () => retryRecords([...pendingRecords.values()]),
 
     /** Returns a stop function. */
     start() {
       isRunning = true;
-      const unsubscribeFunctions = [uploadQueueStore, onlineManager, focusManager].map((source) =>
-        source.subscribe(processQueue),
-      );
-      processQueue();
+      const unsubscribeFunctions = [
+        uploadQueueStore.subscribe(handleQueueChange),
+        editQueueStore.subscribe(startUploads),
+        onlineManager.subscribe(handleDeviceChange),
+        focusManager.subscribe((isForeground) => isForeground && handleDeviceChange()),
+      ];
+      handleDeviceChange();
       return () => {
         isRunning = false;
-        clearTimeout(retryTimer);
         unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+        retryTimers.cancelAllTimers();
+        abortUploads();
       };
     },
   };

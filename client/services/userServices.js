@@ -1,29 +1,35 @@
-import { createCapturePipeline } from "./capturePipeline";
 import { createFileDownloader } from "./fileDownloader";
-import { createQueryClient, invalidateProject } from "./queryCache";
+import { startLocalCleanup } from "./localCleanup";
+import { createOfflineCache } from "./offlineCache";
+import { createProjectRefresher } from "./projectRefresher";
+import { createQueryClient } from "./queryCache";
 import { createTemporaryFiles } from "./temporaryFiles";
-import { createUploadWorker } from "./uploadWorker";
+import { createUploadServices } from "./uploadServices";
+import { getPhotoKey } from "../api/queryKeys";
 import { createPreferencesStore } from "../store/preferencesStore";
 import { createReportDraftStore } from "../store/reportDraftStore";
-import { createUploadQueueStore } from "../store/uploadQueueStore";
+import { getUserDirectory } from "../utils/storagePaths";
 
 /** Everything that belongs to one signed-in user. No instance is shared, so one account never sees another's data. */
 export function createUserServices({ adapters, user, http, tokenManager }) {
-  const storeOptions = { keyValueStorage: adapters.keyValueStorage, userId: user.id };
+  const { files, keyValueStorage } = adapters;
+  const userId = user.id;
+  const storeOptions = { keyValueStorage, userId };
   const preferencesStore = createPreferencesStore(storeOptions);
-  const uploadQueueStore = createUploadQueueStore(storeOptions);
-  const reportDraftStore = createReportDraftStore({ files: adapters.files, userId: user.id });
+  const reportDraftStore = createReportDraftStore({ files, userId });
   const queryClient = createQueryClient();
-  const capturePipeline = createCapturePipeline({ adapters, userId: user.id, uploadQueueStore });
-  const uploadWorker = createUploadWorker({
-    http,
-    files: adapters.files,
-    uploadQueueStore,
-    onUploaded: (photo) => invalidateProject(queryClient, photo.projectId),
-  });
-  const downloadFile = createFileDownloader({ files: adapters.files, tokenManager });
-  const temporaryFiles = createTemporaryFiles({ adapters, userId: user.id, downloadFile });
+  const projectRefresher = createProjectRefresher(queryClient);
+  const downloadFile = createFileDownloader({ files, tokenManager });
+  const temporaryFiles = createTemporaryFiles({ adapters, userId, downloadFile });
+  const uploadServices = createUploadServices({ adapters, userId, http, queryClient, onUploaded: handleUploaded });
+  const { capturePipeline, editQueue, editQueueStore, uploadQueue, uploadWorker } = uploadServices;
+  const offlineCache = createOfflineCache({ adapters, userId, http, queryClient, downloadFile, ...uploadServices });
   let stopFunctions = [];
+
+  function handleUploaded(record) {
+    queryClient.invalidateQueries({ queryKey: getPhotoKey(record.photoId) });
+    projectRefresher.refreshProject(record.projectId);
+  }
 
   return {
     user,
@@ -32,23 +38,42 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
     queryClient,
     preferencesStore,
     reportDraftStore,
-    uploadQueueStore,
-    capturePipeline,
-    uploadWorker,
+    ...uploadServices,
+    offlineCache,
     temporaryFiles,
 
     async start() {
       await Promise.all([
         preferencesStore.persist.rehydrate(),
         reportDraftStore.getState().loadDrafts(),
-        uploadQueueStore.getState().loadRecords(),
+        uploadQueue.loadRecords(),
+        editQueueStore.getState().loadEdits(),
+        offlineCache.loadCache(),
+        temporaryFiles.deleteAll(),
       ]);
-      stopFunctions = [tokenManager.start(), uploadWorker.start()];
+      stopFunctions = [
+        tokenManager.start(),
+        offlineCache.start(),
+        capturePipeline.start(),
+        editQueue.start(),
+        uploadWorker.start(),
+        startLocalCleanup(uploadQueue),
+        projectRefresher.stop,
+      ];
     },
 
     stop() {
       stopFunctions.forEach((stopService) => stopService());
       queryClient.clear();
+    },
+
+    /** Deletes what the phone has downloaded from the server. Captures and edits stay. */
+    deleteCachedData: () => Promise.allSettled([offlineCache.deleteCache(), temporaryFiles.deleteAll()]),
+
+    /** Deletes everything of the user's on this phone, including pending uploads. */
+    async deleteLocalData() {
+      await keyValueStorage.deleteValues(`${getUserDirectory(userId)}/`);
+      await files.deleteDirectory(getUserDirectory(userId));
     },
   };
 }

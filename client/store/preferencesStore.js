@@ -1,7 +1,13 @@
 import { createStore } from "zustand";
 import { persist } from "zustand/middleware";
 
-const DEFAULT_PREFERENCES = { lastProjectId: null, reportPageSize: null };
+const DEFAULT_PREFERENCES = {
+  lastProjectId: null,
+  captureTags: null,
+  flashMode: "off",
+  isFullResolution: false,
+  reportPageSize: null,
+};
 
 /** One user's preferences on this phone. `setState` saves them; `persist.rehydrate()` loads them. */
 export function createPreferencesStore({ keyValueStorage, userId }) {

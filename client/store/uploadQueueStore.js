@@ -1,45 +1,53 @@
 import { createStore } from "zustand";
 
+import { isOriginal, isPending } from "../utils/uploadRecords";
+
 /**
- * A photo that was taken on this phone. It also has the sensor fields of a photo: lat, lng, accuracyM, headingDeg and
- * altitudeM.
- * @typedef {object} UploadRecord
- * @property {string} id
- * @property {string} projectId
- * @property {"queued" | "uploading" | "uploaded" | "failed"} state
- * @property {string} capturedAt
- * @property {string} stampText
- * @property {?string} caption
- * @property {string[]} tags
- * @property {string} localPath Relative to the private storage directory.
- * @property {string} sha256
- * @property {number} sizeBytes
- * @property {number} width
- * @property {number} height
- * @property {number} attemptCount The number of failed upload attempts.
- * @property {number} nextAttemptAtMs
- * @property {?string} errorCode The ApiError code of the last failed attempt.
- * @property {?number} uploadedAtMs
+ * One user's upload records in memory; services/uploadQueue.js keeps them in storage.
+ *
+ * The three collections are mutated in place, so that a change costs the same in a queue of any length, and `revision`
+ * notifies subscribers. Select a record or a derived value, never a collection. Records themselves are immutable.
  */
+export function createUploadQueueStore() {
+  /** @type {Record<string, import("../utils/uploadRecords").UploadRecord>} */
+  const records = {};
+  /** The records that are not uploaded, by id, oldest first. */
+  const pendingRecords = new Map();
+  /** The number of originals that are not uploaded, by project id. */
+  const pendingPhotoCounts = {};
 
-/** One user's upload records by id. Each has its own storage key, so a write does not grow with the queue. */
-export function createUploadQueueStore({ keyValueStorage, userId }) {
-  const keyPrefix = `users/${userId}/uploads/`;
+  function adjustPhotoCount(record, delta) {
+    if (!record || !isOriginal(record) || !isPending(record)) return;
+    pendingPhotoCounts[record.projectId] = (pendingPhotoCounts[record.projectId] ?? 0) + delta;
+  }
 
-  return createStore((set, get) => ({
-    records: {},
+  function putRecord(record) {
+    adjustPhotoCount(records[record.id], -1);
+    adjustPhotoCount(record, 1);
+    records[record.id] = record;
+    if (isPending(record)) pendingRecords.set(record.id, record);
+    else pendingRecords.delete(record.id);
+  }
 
-    async loadRecords() {
-      const records = await keyValueStorage.listValues(keyPrefix);
-      set({ records: Object.fromEntries(records.map((record) => [record.id, record])) });
-    },
+  return createStore((set) => {
+    const notifySubscribers = () => set(({ revision }) => ({ revision: revision + 1 }));
+    return {
+      records,
+      pendingRecords,
+      pendingPhotoCounts,
+      revision: 0,
 
-    /** The record becomes visible only after it is stored. */
-    async saveRecord(record) {
-      await keyValueStorage.setValue(keyPrefix + record.id, record);
-      set(({ records }) => ({ records: { ...records, [record.id]: record } }));
-    },
+      putRecords(changedRecords) {
+        changedRecords.forEach(putRecord);
+        notifySubscribers();
+      },
 
-    updateRecord: (id, changes) => get().saveRecord({ ...get().records[id], ...changes }),
-  }));
+      removeRecord(id) {
+        adjustPhotoCount(records[id], -1);
+        delete records[id];
+        pendingRecords.delete(id);
+        notifySubscribers();
+      },
+    };
+  });
 }

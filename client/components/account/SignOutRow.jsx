@@ -1,5 +1,6 @@
 import { useState } from "react";
 
+import { usePendingEditCount } from "../../hooks/usePendingEdits";
 import { useSession } from "../../hooks/useSession";
 import { usePendingUploadCount } from "../../hooks/useUploadRecords";
 import { formatCount } from "../../utils/text";
@@ -8,11 +9,14 @@ import { SettingsRow } from "../ui/SettingsRow";
 
 export function SignOutRow() {
   const session = useSession();
-  const pendingCount = usePendingUploadCount();
+  const photoCount = usePendingUploadCount();
+  const editCount = usePendingEditCount();
+  const pendingCount = photoCount + editCount;
+  const pendingItems = [photoCount && formatCount(photoCount, "photo"), editCount && formatCount(editCount, "change")];
   const [isConfirming, setIsConfirming] = useState(false);
   const message =
     pendingCount > 0
-      ? `This phone has the only copy of ${formatCount(pendingCount, "photo")}. Uploading stops until you sign in here again.`
+      ? `This phone has the only copy of ${pendingItems.filter(Boolean).join(" and ")}. Uploading stops until you sign in here again.`
       : "Your photos are all uploaded. You’ll need a connection to sign in again.";
 
   return (

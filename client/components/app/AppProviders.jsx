@@ -6,12 +6,14 @@ import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { QueryClientProvider } from "@tanstack/react-query";
 import { useFonts } from "expo-font";
 import * as SplashScreen from "expo-splash-screen";
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { useColorScheme } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { useStore } from "zustand";
 
+import { CrashBoundary } from "./CrashBoundary";
+import { RecoveryScreen } from "./RecoveryScreen";
 import { AdaptersContext } from "../../hooks/useAdapters";
 import { SessionContext } from "../../hooks/useSession";
 import { createQueryClient } from "../../services/queryCache";
@@ -25,11 +27,17 @@ export function AppProviders({ adapters, session, children }) {
   const [anonymousQueryClient] = useState(createQueryClient);
   const { status, userServices } = useStore(session.store);
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
-  const isReady = (areFontsLoaded || Boolean(fontError)) && status !== "restoring";
+  const [hasRestoreFailed, setHasRestoreFailed] = useState(false);
+  const isReady = (areFontsLoaded || Boolean(fontError)) && (status !== "restoring" || hasRestoreFailed);
 
-  useEffect(() => {
-    session.restore();
-  }, [session]);
+  const restoreSession = useCallback(() => {
+    session.restore().catch((error) => {
+      adapters.crashReporter.reportError(error);
+      setHasRestoreFailed(true);
+    });
+  }, [adapters, session]);
+
+  useEffect(restoreSession, [restoreSession]);
 
   useEffect(() => {
     if (isReady) SplashScreen.hide();
@@ -43,7 +51,9 @@ export function AppProviders({ adapters, session, children }) {
           <GestureHandlerRootView>
             <KeyboardProvider>
               <ThemeScope scheme={scheme} className="flex-1">
-                {children}
+                <CrashBoundary crashReporter={adapters.crashReporter}>
+                  {status === "restoring" ? <RecoveryScreen onRestart={restoreSession} /> : children}
+                </CrashBoundary>
               </ThemeScope>
             </KeyboardProvider>
           </GestureHandlerRootView>

@@ -2,63 +2,71 @@ import { useIsFocused, useLocalSearchParams } from "expo-router";
 import { useRef, useState } from "react";
 
 import { CameraHeader } from "./CameraHeader";
+import { CaptureTags } from "./CaptureTags";
+import { LightModeButton } from "./LightModeButton";
+import { LivePreview } from "./LivePreview";
+import { LowSpaceBanner } from "./LowSpaceBanner";
 import { ProjectPicker } from "./ProjectPicker";
 import { SensorBadges } from "./SensorBadges";
 import { ShutterBar } from "./ShutterBar";
+import { SiteCenterPrompt } from "./SiteCenterPrompt";
 import { Viewfinder } from "./Viewfinder";
-import { useAdapters } from "../../hooks/useAdapters";
+import { useCameraSettings } from "../../hooks/useCameraSettings";
 import { useCapture } from "../../hooks/useCapture";
 import { useCaptureProject } from "../../hooks/useCaptureProject";
-import { useDevicePermission } from "../../hooks/useDevicePermission";
+import { useCaptureTags } from "../../hooks/useCaptureTags";
 import { useSensors } from "../../hooks/useSensors";
+import { getLocalDate } from "../../utils/dates";
 import { getSiteStatus } from "../../utils/projectSites";
 import { formatStampText } from "../../utils/stampText";
 import { Banner } from "../ui/Banner";
 
 /** The live camera. `projects` are those in which the user may capture; there is at least one. */
-export function CaptureView({ projects }) {
-  const { camera, location, systemSettings } = useAdapters();
+export function CaptureView({ projects, locationAccess }) {
   const { selectedProjectId: initialProjectId, viewedProjectId } = useLocalSearchParams();
   const isFocused = useIsFocused();
   const cameraRef = useRef(null);
-  const [cameraStatus, setCameraStatus] = useState("starting");
-  const locationPermission = useDevicePermission(location, { shouldRequest: true });
-  const { displayedSample, readSample } = useSensors({ hasLocationPermission: locationPermission.isGranted });
+  const [cameraStatus, setCameraStatus] = useState("stopped");
+  const [lastPhoto, setLastPhoto] = useState(null);
+  const { settings, changeZoom, selectNextLightMode, switchFacing } = useCameraSettings();
+  const { displayedSample, readSample } = useSensors({
+    isLocationAvailable: locationAccess.isAvailable,
+    facing: settings.facing,
+  });
   const { capturedAt, readings } = displayedSample;
   const { project, selectProject } = useCaptureProject({
     projects,
     position: readings,
     initialProjectId,
-    viewedProjectId,
+    // Losing the position between two photos must not change the project.
+    recentProjectId: lastPhoto?.projectId ?? viewedProjectId,
   });
-  const capture = useCapture({ cameraRef, readSample });
-  const enableLocation =
-    locationPermission.status === "blocked" ? systemSettings.openAppSettings : locationPermission.requestPermission;
+  const [tags, setTags] = useCaptureTags({ projectId: project.id, localDate: getLocalDate(capturedAt) });
+  const capture = useCapture({ cameraRef, readSample, onSaved: setLastPhoto });
 
   return (
     <>
-      <CameraHeader>
+      <CameraHeader action={<LightModeButton lightMode={settings.lightMode} onPress={selectNextLightMode} />}>
         <ProjectPicker projects={projects} project={project} position={readings} onSelect={selectProject} />
       </CameraHeader>
       <Viewfinder
         preview={
           isFocused && (
-            <camera.Preview
-              ref={cameraRef}
-              onReady={() => setCameraStatus("ready")}
-              onError={() => setCameraStatus("failed")}
-            />
+            <LivePreview key={settings.facing} ref={cameraRef} {...settings} onStatusChange={setCameraStatus} />
           )
         }
         stampText={formatStampText({ capturedAt, ...readings, projectName: project.name })}
+        zoom={settings.zoom}
+        onZoomChange={changeZoom}
       >
-        {locationPermission.isGranted && <SensorBadges readings={readings} />}
-        {locationPermission.isRefused && (
+        {locationAccess.isAvailable ? (
+          <SensorBadges readings={readings} />
+        ) : (
           <Banner
             tone="overlay"
             icon="location-outline"
             message="Location is off, so photos won’t say where they were taken."
-            action={{ label: "Turn on", onPress: enableLocation }}
+            action={{ label: "Turn on", onPress: locationAccess.enableLocation }}
           />
         )}
         {getSiteStatus(project, readings) === "outside" && (
@@ -67,11 +75,17 @@ export function CaptureView({ projects }) {
         {cameraStatus === "failed" && (
           <Banner message="The camera didn’t start. Close other apps that use it, then open it again." />
         )}
+        <LowSpaceBanner />
+        <SiteCenterPrompt project={project} lastPhoto={lastPhoto} />
       </Viewfinder>
+      <CaptureTags projectId={project.id} tags={tags} onChange={setTags} />
       <ShutterBar
         projectId={project.id}
+        facing={settings.facing}
         isReady={cameraStatus === "ready" && !capture.isPending}
-        onCapture={() => capture.mutate(project)}
+        isCapturing={capture.isPending}
+        onCapture={() => capture.mutate({ project, tags })}
+        onSwitchFacing={switchFacing}
       />
     </>
   );

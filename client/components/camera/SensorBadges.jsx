@@ -9,7 +9,7 @@ function getPositionLabel({ lat, accuracyM }) {
 }
 
 export function SensorBadges({ readings }) {
-  const { lat, headingDeg, altitudeM } = readings;
+  const { lat, headingDeg, altitudeM, isLocationMocked } = readings;
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Badge
@@ -20,6 +20,7 @@ export function SensorBadges({ readings }) {
       />
       {headingDeg !== null && <Badge tone="overlay" icon="compass-outline" label={formatHeading(headingDeg)} />}
       {altitudeM !== null && <Badge tone="overlay" icon="trending-up" label={formatElevation(altitudeM)} />}
+      {isLocationMocked && <Badge tone="warning" icon="warning" label="Mock location" />}
     </View>
   );
 }

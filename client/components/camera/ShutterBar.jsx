@@ -1,21 +1,23 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
-import { usePendingUploadCount, useUploadRecords } from "../../hooks/useUploadRecords";
-import { compareNewestFirst } from "../../utils/galleryItems";
+import { useLastCaptureRecord, usePendingUploadCount } from "../../hooks/useUploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { CountBadge } from "../ui/CountBadge";
+import { IconButton } from "../ui/IconButton";
 import { Touchable } from "../ui/Touchable";
 
 function LastPhotoButton({ projectId }) {
   const router = useRouter();
-  const [record] = [...useUploadRecords(projectId)].sort(compareNewestFirst);
+  const record = useLastCaptureRecord(projectId);
   const pendingCount = usePendingUploadCount(projectId);
   if (!record) return null;
   return (
     <Touchable
       aria-label={pendingCount > 0 ? `Last photo, ${pendingCount} pending` : "Last photo"}
-      onPress={() => router.navigate(`/photos/${record.id}`)}
+      onPress={() =>
+        record.state === "failed" ? router.dismissTo("/uploads") : router.navigate(`/photos/${record.id}`)
+      }
     >
       <PhotoThumbnail
         photo={record}
@@ -27,9 +29,9 @@ function LastPhotoButton({ projectId }) {
   );
 }
 
-export function ShutterBar({ projectId, isReady, onCapture }) {
+export function ShutterBar({ projectId, facing, isReady, isCapturing, onCapture, onSwitchFacing }) {
   return (
-    <View className="w-full max-w-content flex-row items-center self-center pb-6 pt-4">
+    <View className="w-full max-w-content flex-row items-center self-center pb-4 pt-2">
       <View className="flex-1 items-center">
         <LastPhotoButton projectId={projectId} />
       </View>
@@ -41,7 +43,15 @@ export function ShutterBar({ projectId, isReady, onCapture }) {
       >
         <View className={`flex-1 rounded-full bg-on-media ${isReady ? "" : "opacity-50"}`} />
       </Touchable>
-      <View className="flex-1" />
+      <View className="flex-1 items-center">
+        <IconButton
+          icon="camera-reverse-outline"
+          label={facing === "back" ? "Use the front camera" : "Use the back camera"}
+          isDisabled={isCapturing}
+          className="bg-control"
+          onPress={onSwitchFacing}
+        />
+      </View>
     </View>
   );
 }

@@ -6,8 +6,8 @@ import { usePhotoSource } from "../../hooks/usePhotoSource";
 const FADE_DURATION_MS = 150;
 
 /** Fills its parent with a version of `photo`. Without a `rendition`, it shows the full image. */
-export function PhotoImage({ photo, versionId = photo.currentVersionId, rendition, ...imageProps }) {
-  const source = usePhotoSource({ photoId: photo.id, versionId, rendition });
+export function PhotoImage({ photo, versionId = photo.currentVersionId, rendition, fileUrl, ...imageProps }) {
+  const source = usePhotoSource({ photoId: photo.id, versionId, rendition, fileUrl });
   return (
     <Image
       source={source}

@@ -3,12 +3,14 @@ import { Image, StyleSheet } from "react-native";
 
 import { createFakePermission } from "./permissions";
 
+const MAX_MAGNIFICATION = 8;
+
 /** A camera whose frames are the development server's sample photos, in turn. */
 export function createFakeCamera(deviceStore, apiUrl) {
   let frameIndex = 0;
   const getFrameUri = () => `${apiUrl}/dev/camera-frames/${frameIndex}`;
 
-  function FakeCameraPreview({ ref, onReady }) {
+  function FakeCameraPreview({ ref, facing, zoom, onReady }) {
     const [previewUri, setPreviewUri] = useState(getFrameUri);
     const handleMount = useEffectEvent(onReady);
 
@@ -23,7 +25,10 @@ export function createFakeCamera(deviceStore, apiUrl) {
       },
     }));
 
-    return <Image source={{ uri: previewUri }} style={StyleSheet.absoluteFill} />;
+    const transform = [{ scale: MAX_MAGNIFICATION ** zoom }, { scaleX: facing === "front" ? -1 : 1 }];
+    return (
+      <Image testID="camera-preview" source={{ uri: previewUri }} style={[StyleSheet.absoluteFill, { transform }]} />
+    );
   }
 
   return { Preview: FakeCameraPreview, ...createFakePermission(deviceStore, "cameraPermission") };

@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { ScrollView, View } from "react-native";
+
+import { TagEditorSheet } from "../tags/TagEditorSheet";
+import { Chip } from "../ui/Chip";
+
+/** The tags that the next photos get. */
+export function CaptureTags({ projectId, tags, onChange }) {
+  const [isEditing, setIsEditing] = useState(false);
+  const openEditor = () => setIsEditing(true);
+
+  return (
+    <View className="pt-1">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow justify-center gap-2 px-4"
+      >
+        {tags.map((tag) => (
+          <Chip key={tag} label={tag} aria-label={`Tag: ${tag}`} icon="pricetag" isSelected onPress={openEditor} />
+        ))}
+        <Chip label="Tag" aria-label="Tag the next photos" icon="add" onPress={openEditor} />
+      </ScrollView>
+      <TagEditorSheet
+        isOpen={isEditing}
+        title="Tag the next photos"
+        projectId={projectId}
+        tags={tags}
+        onSubmit={onChange}
+        onClose={() => setIsEditing(false)}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,44 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { useSetSiteCenter } from "../../hooks/useProjects";
+import { useToast } from "../../hooks/useToast";
+import { getErrorMessage } from "../../utils/errorMessages";
+import { hasPermission } from "../../utils/permissions";
+import { canBeSiteCenter } from "../../utils/projectSites";
+import { Button } from "../ui/Button";
+import { Text } from "../ui/Text";
+
+/** Offers to make the position of `lastPhoto` the center of a project that has none. */
+export function SiteCenterPrompt({ project, lastPhoto }) {
+  const showToast = useToast();
+  const [answeredProjectIds, setAnsweredProjectIds] = useState([]);
+  const setSiteCenter = useSetSiteCenter(project.id);
+  const canSetCenter = project.centerLat === null && (project.isPending || hasPermission(project, "editProject"));
+  const hasPosition = lastPhoto?.projectId === project.id && canBeSiteCenter(lastPhoto);
+  const closePrompt = () => setAnsweredProjectIds([...answeredProjectIds, project.id]);
+
+  function handleConfirm() {
+    closePrompt();
+    setSiteCenter.mutate(lastPhoto, {
+      onSuccess: () => showToast({ message: "Site saved" }),
+      onError: (error) => showToast({ message: getErrorMessage(error), isError: true }),
+    });
+  }
+
+  if (!canSetCenter || !hasPosition || answeredProjectIds.includes(project.id)) return null;
+  return (
+    <View role="alert" className="rounded-xl bg-background px-3.5 pb-1.5 pt-3">
+      <Text variant="cardTitle" maxFontSizeMultiplier={1.3}>
+        Is this the site?
+      </Text>
+      <Text variant="secondary" color="text-secondary" maxFontSizeMultiplier={1.3}>
+        The camera will pick this project whenever your crew is here.
+      </Text>
+      <View className="mt-1 flex-row flex-wrap gap-x-2">
+        <Button label="Yes, it is" isCompact onPress={handleConfirm} />
+        <Button label="Not now" variant="secondary" isCompact onPress={closePrompt} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,39 @@
+import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
+
+import { CurrentSiteCard } from "./CurrentSiteCard";
+import { ProjectCard } from "./ProjectCard";
+import { useSiteProject } from "../../hooks/useSiteProject";
+import { SectionTitle } from "../ui/SectionTitle";
+
+const ITEM_CLASS_NAME = "w-full max-w-content gap-4 self-center px-4 pb-3";
+
+const renderProject = ({ item }) => (
+  <View className={ITEM_CLASS_NAME}>
+    <ProjectCard project={item} />
+  </View>
+);
+
+/** The user's projects, with the site that they are on first. Other props go to the list. */
+export function ProjectList({ projects, ...listProps }) {
+  const siteProject = useSiteProject(projects);
+  const otherProjects = projects.filter((project) => project !== siteProject);
+  const header = siteProject && (
+    <View className={ITEM_CLASS_NAME}>
+      <CurrentSiteCard project={siteProject} />
+      {otherProjects.length > 0 && <SectionTitle>Other projects</SectionTitle>}
+    </View>
+  );
+
+  return (
+    <FlashList
+      data={otherProjects}
+      renderItem={renderProject}
+      keyExtractor={(project) => project.id}
+      ListHeaderComponent={header}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingVertical: 8 }}
+      {...listProps}
+    />
+  );
+}

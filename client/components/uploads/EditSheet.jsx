@@ -1,0 +1,35 @@
+import { FailureReason } from "./FailureReason";
+import { useUserServices } from "../../hooks/useSession";
+import { describeEdit } from "../../utils/uploadListItems";
+import { Button } from "../ui/Button";
+import { Card } from "../ui/Card";
+import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
+
+/** An edit that the server does not have yet, with the text that the user entered. */
+export function EditSheet({ edit, isOpen, onClose }) {
+  const { editQueue } = useUserServices();
+  const { name, text } = describeEdit(edit);
+  const isProject = edit.type === "createProject";
+
+  function handleDiscard() {
+    onClose();
+    editQueue.discardEdit(edit);
+  }
+
+  return (
+    <Sheet isOpen={isOpen} title={name} onClose={onClose}>
+      <Card className="p-3">
+        <Text selectable>{text}</Text>
+      </Card>
+      <FailureReason errorCode={edit.errorCode} onCloseSheet={onClose} />
+      {!edit.errorCode && (
+        <Text color="text-secondary">This is saved on your phone, and syncs when you have signal.</Text>
+      )}
+      {isProject && (
+        <Text color="text-secondary">If you discard the project, its photos stay here for you to move or share.</Text>
+      )}
+      <Button label={isProject ? "Discard project" : "Discard change"} variant="secondary" onPress={handleDiscard} />
+    </Sheet>
+  );
+}

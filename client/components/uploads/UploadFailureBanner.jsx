@@ -1,0 +1,28 @@
+import { useState } from "react";
+
+import { UploadSheet } from "./UploadSheet";
+import { usePendingEdits } from "../../hooks/usePendingEdits";
+import { useFilteredRecords } from "../../hooks/useUploadRecords";
+import { describeFailure, getBlockingErrorCode } from "../../utils/uploadFailures";
+import { isOriginal } from "../../utils/uploadRecords";
+import { Banner } from "../ui/Banner";
+
+/** Says in Photo Detail that the photo, or one of its versions, needs attention. */
+export function UploadFailureBanner({ photoId }) {
+  const edits = usePendingEdits();
+  const [record] = useFilteredRecords((item) => item.photoId === photoId && getBlockingErrorCode(item, edits));
+  const errorCode = record && getBlockingErrorCode(record, edits);
+  const [sheetProps, setSheetProps] = useState(null);
+
+  return (
+    <>
+      {record && (
+        <Banner
+          message={`${isOriginal(record) ? "This photo" : "A version"} didn’t upload. ${describeFailure(errorCode).summary}.`}
+          action={{ label: "Options", onPress: () => setSheetProps({ record, errorCode, isOpen: true }) }}
+        />
+      )}
+      {sheetProps && <UploadSheet {...sheetProps} onClose={() => setSheetProps({ ...sheetProps, isOpen: false })} />}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { FlashList } from "@shopify/flash-list";
+import { View } from "react-native";
+
+import { EditRow } from "./EditRow";
+import { UploadRow } from "./UploadRow";
+import { UploadSummary } from "./UploadSummary";
+import { useProjects } from "../../hooks/useProjects";
+import { useRetryUploads } from "../../hooks/useUploadActions";
+import { buildUploadListItems } from "../../utils/uploadListItems";
+import { Button } from "../ui/Button";
+import { SectionTitle } from "../ui/SectionTitle";
+
+const CenteredItem = ({ children }) => <View className="w-full max-w-content self-center px-4">{children}</View>;
+
+function SectionHeader({ item: { title, canRetryAll } }) {
+  const retryUploads = useRetryUploads();
+  return (
+    <View className="min-h-11 flex-row items-center justify-between pt-1.5">
+      <SectionTitle className="shrink">{title}</SectionTitle>
+      {canRetryAll && <Button label="Retry all" variant="link" isCompact onPress={() => retryUploads()} />}
+    </View>
+  );
+}
+
+/** `rowGroups` is the result of groupUploadRows. `onRowSelect(row)` is called for a row that has a sheet. */
+export function UploadList({ rowGroups, onRowSelect }) {
+  const projects = useProjects().data;
+
+  const renderItem = ({ item }) => (
+    <CenteredItem>
+      {item.type === "header" && <SectionHeader item={item} />}
+      {item.type === "record" && <UploadRow item={item} projects={projects} onResolve={() => onRowSelect(item)} />}
+      {item.type === "edit" && <EditRow item={item} onPress={() => onRowSelect(item)} />}
+    </CenteredItem>
+  );
+
+  return (
+    <FlashList
+      data={buildUploadListItems(rowGroups)}
+      renderItem={renderItem}
+      keyExtractor={(item) => item.key}
+      getItemType={(item) => item.type}
+      ListHeaderComponent={
+        <CenteredItem>
+          <UploadSummary rowGroups={rowGroups} />
+        </CenteredItem>
+      }
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingTop: 4, paddingBottom: 24 }}
+    />
+  );
+}

@@ -1,0 +1,81 @@
+import { useState } from "react";
+
+import { FailureReason } from "./FailureReason";
+import { MoveUploadsForm } from "./MoveUploadsForm";
+import { useToast } from "../../hooks/useToast";
+import { useDiscardUpload, useRetryUploads, useShareUpload } from "../../hooks/useUploadActions";
+import { isOriginal } from "../../utils/uploadRecords";
+import { PhotoThumbnail } from "../photo/PhotoThumbnail";
+import { Banner } from "../ui/Banner";
+import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { RowGroup } from "../ui/RowGroup";
+import { SettingsRow } from "../ui/SettingsRow";
+import { Sheet } from "../ui/Sheet";
+
+/** Why a record did not upload, and every way out. */
+export function UploadSheet({ record, errorCode, isOpen, onClose }) {
+  const showToast = useToast();
+  const retryUploads = useRetryUploads();
+  const shareUpload = useShareUpload();
+  const discardUpload = useDiscardUpload();
+  const [nextSheetName, setNextSheetName] = useState(null);
+  const closeNextSheet = () => setNextSheetName(null);
+  const noun = isOriginal(record) ? "photo" : "version";
+
+  function openNextSheet(name) {
+    onClose();
+    setNextSheetName(name);
+  }
+
+  function handleRetry() {
+    onClose();
+    retryUploads(record);
+  }
+
+  function handleDiscarded() {
+    closeNextSheet();
+    showToast({ message: "Deleted from this phone" });
+  }
+
+  return (
+    <>
+      <Sheet isOpen={isOpen} title={`This ${noun} didn’t upload`} onClose={onClose}>
+        <PhotoThumbnail photo={record} versionId={record.id} className="h-36 rounded-lg" />
+        <FailureReason errorCode={errorCode} onCloseSheet={onClose} />
+        {shareUpload.isError && shareUpload.variables.id === record.id && (
+          <Banner message="The file couldn’t be shared." />
+        )}
+        <RowGroup>
+          <SettingsRow icon="refresh" label="Retry now" onPress={handleRetry} />
+          {isOriginal(record) && (
+            <SettingsRow
+              icon="arrow-redo-outline"
+              label="Move to another project"
+              onPress={() => openNextSheet("move")}
+            />
+          )}
+          <SettingsRow
+            icon="share-outline"
+            label="Share the file"
+            onPress={() => !shareUpload.isPending && shareUpload.mutate(record)}
+          />
+          <SettingsRow icon="trash-outline" label="Delete from this phone" onPress={() => openNextSheet("delete")} />
+        </RowGroup>
+      </Sheet>
+      <Sheet isOpen={nextSheetName === "move"} title="Move to another project" onClose={closeNextSheet}>
+        <MoveUploadsForm record={record} onDone={closeNextSheet} />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={nextSheetName === "delete"}
+        title={`Delete this ${noun}?`}
+        message="This phone has the only copy, so it can’t be brought back."
+        errorMessage={discardUpload.isError ? "It couldn’t be deleted. Try again." : null}
+        confirmLabel={`Delete ${noun}`}
+        isDestructive
+        isLoading={discardUpload.isPending}
+        onConfirm={() => discardUpload.mutate(record, { onSuccess: handleDiscarded })}
+        onClose={closeNextSheet}
+      />
+    </>
+  );
+}

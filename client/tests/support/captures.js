@@ -1,0 +1,72 @@
+import { AxiosError } from "axios";
+
+import { createTestImage } from "./images";
+import { interceptRequests } from "./testPhone";
+import { formatCapturedAt } from "../../utils/dates";
+
+export const READINGS = { lat: 45.52306, lng: -122.67648, accuracyM: 4, altitudeM: 52, headingDeg: 47 };
+
+const WAIT_TIMEOUT_MS = 20_000;
+const { setTimeout: setRealTimeout } = globalThis;
+
+/** Fakes only timers and the date, so that HTTP requests still work. */
+export function installFakeTimers() {
+  jest.useFakeTimers({ doNotFake: ["hrtime", "nextTick", "performance", "queueMicrotask", "setImmediate"] });
+}
+
+/** Polls on the real clock. With fake timers, it runs those that are due without advancing the time. */
+export async function waitUntil(isSatisfied) {
+  const deadlineMs = performance.now() + WAIT_TIMEOUT_MS;
+  while (!(await isSatisfied())) {
+    if (performance.now() > deadlineMs) throw new Error(`condition was not met: ${isSatisfied}`);
+    if (globalThis.setTimeout !== setRealTimeout) jest.advanceTimersByTime(0);
+    await new Promise((resolve) => setRealTimeout(resolve, 5));
+  }
+}
+
+export const toFrameUri = (bytes) => `data:image/jpeg;base64,${Buffer.from(bytes).toString("base64")}`;
+
+export const getRecord = (services, id) => services.uploadQueueStore.getState().records[id];
+
+/** Resolves to the record once it has `state`. */
+export async function waitForState(services, { id }, state) {
+  await waitUntil(() => getRecord(services, id)?.state === state);
+  return getRecord(services, id);
+}
+
+/** Presses the shutter, and resolves to the unstamped record. */
+export async function capturePhoto(services, project, { frameBytes, ...options } = {}) {
+  const frameUri = toFrameUri(frameBytes ?? (await createTestImage({ width: 64, height: 48 })));
+  return services.capturePipeline.capturePhoto({
+    takePicture: async () => frameUri,
+    project,
+    capturedAt: formatCapturedAt(new Date()),
+    readings: READINGS,
+    ...options,
+  });
+}
+
+/** Resolves to the stamped records of `photoCount` captures. The phone must be offline. */
+export async function queuePhotos(services, project, photoCount = 1) {
+  const records = [];
+  for (let index = 0; index < photoCount; index++) records.push(await capturePhoto(services, project));
+  return Promise.all(records.map((record) => waitForState(services, record, "queued")));
+}
+
+/** Like interceptRequests, for POST /photos alone. Returns the list of the intercepted requests. */
+export function interceptUploads(phone, intercept) {
+  const requests = [];
+  interceptRequests(phone, (config, sendRequest) => {
+    if (config.url !== "/photos") return sendRequest(config);
+    requests.push(config);
+    return intercept(config, sendRequest, requests.length);
+  });
+  return requests;
+}
+
+export function createResponseError(config, status, code) {
+  const response = { status, data: { code, detail: "simulated" }, headers: {}, config };
+  return new AxiosError("simulated response", AxiosError.ERR_BAD_RESPONSE, config, null, response);
+}
+
+export const createPortalResponse = (config) => ({ status: 200, data: "<html>Sign in</html>", headers: {}, config });
