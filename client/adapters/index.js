@@ -1,9 +1,11 @@
 import { appState } from "./appState";
 import { appStore } from "./appStore";
 import { backButton } from "./backButton";
+import { backgroundTasks } from "./backgroundTasks";
 import { camera } from "./camera";
 import { clipboard } from "./clipboard";
 import { compass } from "./compass";
+import { crashReporter } from "./crashReporter";
 import { crypto } from "./crypto";
 import { files } from "./files";
 import { haptics } from "./haptics";
@@ -25,9 +27,11 @@ export const deviceAdapters = {
   appState,
   appStore,
   backButton,
+  backgroundTasks,
   camera,
   clipboard,
   compass,
+  crashReporter,
   crypto,
   files,
   haptics,

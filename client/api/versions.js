@@ -10,9 +10,11 @@ export async function listVersions(http, photoId) {
  * @param {Omit<VersionUploadForm, "file">} fields
  * @returns {Promise<VersionResponse>}
  */
-export async function uploadVersion(http, photoId, fields, filePart) {
+export async function uploadVersion(http, photoId, fields, filePart, transferOptions) {
   const formData = buildFormData(fields, filePart);
-  return (await sendWithStallTimeout((config) => http.post(`/photos/${photoId}/versions`, formData, config))).data;
+  return (
+    await sendWithStallTimeout((config) => http.post(`/photos/${photoId}/versions`, formData, config), transferOptions)
+  ).data;
 }
 
 /** @returns {Promise<PhotoResponse>} */

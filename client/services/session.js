@@ -18,6 +18,7 @@ export function createSession({ adapters, apiUrl }) {
   const anonymousHttp = createHttpClient(httpOptions);
   const store = createSessionStore();
   const pendingInvitationStore = createPendingInvitationStore(adapters.keyValueStorage);
+  let restoration;
 
   // Services and hooks read the connection and foreground state from these two managers.
   onlineManager.setEventListener(network.subscribe);
@@ -37,9 +38,18 @@ export function createSession({ adapters, apiUrl }) {
   }
 
   async function endSession({ isExpired }) {
-    store.getState().userServices.stop();
+    const { userServices } = store.getState();
+    userServices.stop();
     await secureStorage.deleteValue(CREDENTIALS_KEY);
+    await userServices.deleteCachedData();
     store.setState({ status: "signedOut", isExpired });
+  }
+
+  async function restoreSession() {
+    await pendingInvitationStore.getState().loadCode();
+    const credentials = await secureStorage.getValue(CREDENTIALS_KEY);
+    if (credentials) await startUserServices(credentials);
+    else store.setState({ status: "signedOut" });
   }
 
   return {
@@ -47,12 +57,13 @@ export function createSession({ adapters, apiUrl }) {
     anonymousHttp,
     pendingInvitationStore,
 
-    /** Resumes the stored session. It makes no request, so it works offline. */
-    async restore() {
-      await pendingInvitationStore.getState().loadCode();
-      const credentials = await secureStorage.getValue(CREDENTIALS_KEY);
-      if (credentials) await startUserServices(credentials);
-      else store.setState({ status: "signedOut" });
+    /** Resumes the stored session once, for the screens and the background task. It works offline. */
+    restore() {
+      restoration ??= restoreSession().catch((error) => {
+        restoration = null;
+        throw error;
+      });
+      return restoration;
     },
 
     /** @param {import("../api/schema").AuthResponse} authResponse */

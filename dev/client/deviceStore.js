@@ -6,6 +6,7 @@ export const POSITIONS = {
   "Alder Street": { lat: 45.52306, lng: -122.67648, accuracyM: 4, altitudeM: 52 },
   "Harbor Point": { lat: 45.53912, lng: -122.68931, accuracyM: 9, altitudeM: 11 },
   "Off site": { lat: 45.43121, lng: -122.77149, accuracyM: 22, altitudeM: null },
+  Mocked: { lat: 45.52306, lng: -122.67648, accuracyM: 1, altitudeM: null, isMocked: true },
   "No fix": null,
 };
 
@@ -27,6 +28,7 @@ export function createDeviceStore() {
       // A request changes "undetermined" to "granted", and leaves any other status as it is.
       cameraPermission: "granted",
       locationPermission: "granted",
+      isLocationServiceEnabled: true,
       position: POSITIONS["Alder Street"],
       headingDeg: 47,
       platformProviders: ["apple", "google"],
@@ -37,10 +39,12 @@ export function createDeviceStore() {
       // What Restore purchases finds: { tier, seatCount }, or null.
       storeSubscription: null,
       pickedImageUrl: "/dev/sample-logo",
+      fatalErrorCount: 0,
       // What the app has done to the phone.
       openedPageUrl: null,
       clipboardText: null,
       sharedItems: [],
+      crashReports: [],
       settingsOpenCount: 0,
       backButtonListeners: [],
     })),

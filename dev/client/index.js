@@ -11,9 +11,11 @@ const deviceStore = createDeviceStore();
 
 function registerApp({ adapters, apiUrl }) {
   const { App } = require("../../client/App");
+  const { runBackgroundSync } = require("../../client/services/backgroundSync");
   const { createSession } = require("../../client/services/session");
   const { DevPanel } = require("./panel/DevPanel");
   const session = createSession({ adapters, apiUrl });
+  adapters.backgroundTasks.registerSyncTask(() => runBackgroundSync(session));
 
   registerRootComponent(() => (
     <DevPanel deviceStore={deviceStore}>

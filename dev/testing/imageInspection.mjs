@@ -1,5 +1,6 @@
 // Creates and reads images with libraries that are independent of the app's renderer.
 import englishData from "@tesseract.js-data/eng";
+import exifr from "exifr";
 import sharp from "sharp";
 import { createWorker, OEM } from "tesseract.js";
 
@@ -19,6 +20,12 @@ export async function createTestImage({ width, height, color = "white", orientat
       .toBuffer(),
   );
 }
+
+/** The same colors, as Display P3 values with that profile. */
+export const convertToDisplayP3 = (bytes) => sharp(Buffer.from(bytes)).withIccProfile("p3").jpeg().toBuffer();
+
+/** The raw EXIF tags by name, and `latitude` and `longitude` in degrees. */
+export const readExifTags = (bytes) => exifr.parse(Buffer.from(bytes), { reviveValues: false, translateValues: false });
 
 /** `getPixel(x, y)` returns [red, green, blue]. */
 export async function decodeImage(bytes) {

@@ -32,7 +32,7 @@ export default function NewProjectScreen() {
   return (
     <Screen>
       <ScreenHeader title="New project" />
-      <OfflineBanner message="You’re offline. A new project needs a connection." />
+      <OfflineBanner message="You’re offline. The project will sync later." />
       <ScrollContent>
         <FormikProvider value={form}>
           <ProjectFields />

@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { CurrentSiteCard } from "./CurrentSiteCard";
 import { ProjectCard } from "./ProjectCard";
 import { useSiteProject } from "../../hooks/useSiteProject";
+import { JoinWithCodeButton } from "../invitations/JoinWithCodeButton";
+import { OwnInvitations } from "../invitations/OwnInvitations";
 import { SectionTitle } from "../ui/SectionTitle";
 
 const ITEM_CLASS_NAME = "w-full max-w-content gap-4 self-center px-4 pb-3";
@@ -18,7 +20,7 @@ const renderProject = ({ item }) => (
 export function ProjectList({ projects, ...listProps }) {
   const siteProject = useSiteProject(projects);
   const otherProjects = projects.filter((project) => project !== siteProject);
-  const header = siteProject && (
+  const siteCard = siteProject && (
     <View className={ITEM_CLASS_NAME}>
       <CurrentSiteCard project={siteProject} />
       {otherProjects.length > 0 && <SectionTitle>Other projects</SectionTitle>}
@@ -30,7 +32,13 @@ export function ProjectList({ projects, ...listProps }) {
       data={otherProjects}
       renderItem={renderProject}
       keyExtractor={(project) => project.id}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        <>
+          <OwnInvitations />
+          {siteCard}
+        </>
+      }
+      ListFooterComponent={JoinWithCodeButton}
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingVertical: 8 }}
       {...listProps}

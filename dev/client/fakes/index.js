@@ -1,5 +1,6 @@
 import { createFakeAppStore } from "./appStore";
 import { createFakeCamera } from "./camera";
+import { createFakeCrashReporter } from "./crashReporter";
 import { createFakeFiles } from "./files";
 import { createFakeImagePicker } from "./imagePicker";
 import { createFakeNetwork } from "./network";
@@ -26,9 +27,11 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
     appState: createFakeAppState(deviceStore),
     appStore: createFakeAppStore(deviceStore, apiUrl),
     backButton: createFakeBackButton(deviceStore),
+    backgroundTasks: { async registerSyncTask() {} },
     camera: createFakeCamera(deviceStore, apiUrl),
     clipboard: createFakeClipboard(deviceStore),
     compass: createFakeCompass(deviceStore),
+    crashReporter: createFakeCrashReporter(deviceStore),
     crypto: {
       generateUuid: () => crypto.randomUUID(),
       computeSha256: async (bytes) => formatHex(await crypto.subtle.digest("SHA-256", bytes)),

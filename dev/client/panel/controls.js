@@ -9,6 +9,7 @@ const isSimulatingSensors = (state) => state.isSimulatingSensors;
 export const PANEL_CONTROLS = [
   { label: "Network", stateKey: "isOnline", options: { Online: true, Offline: false } },
   { label: "Apple and Google sign-in", stateKey: "platformAccount", options: PLATFORM_ACCOUNTS },
+  { label: "Free space", stateKey: "freeBytes", options: { Plenty: 20e9, Low: 120e6, Full: 0 } },
   {
     label: "App",
     stateKey: "isForeground",

@@ -4,6 +4,8 @@ import { TabBar } from "../../../components/app/TabBar";
 import { Avatar } from "../../../components/ui/Avatar";
 import { Icon } from "../../../components/ui/Icon";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
+import { usePendingEditCount } from "../../../hooks/usePendingEdits";
+import { usePendingUploadCount } from "../../../hooks/useUploadRecords";
 
 function createTabOptions(title, icon) {
   return { title, tabBarIcon: ({ focused }) => <Icon name={icon} size={24} color={focused ? "on-accent" : "muted"} /> };
@@ -11,10 +13,15 @@ function createTabOptions(title, icon) {
 
 export default function TabsLayout() {
   const { displayName } = useCurrentUser();
+  const pendingCount = usePendingUploadCount() + usePendingEditCount();
   const renderAvatar = ({ focused }) => <Avatar name={displayName} size={30} tone={focused ? "solid" : undefined} />;
   return (
     <Tabs tabBar={(tabBarProps) => <TabBar {...tabBarProps} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="projects" options={createTabOptions("Projects", "business-outline")} />
+      <Tabs.Screen
+        name="uploads"
+        options={{ ...createTabOptions("Uploads", "cloud-upload-outline"), tabBarBadge: pendingCount }}
+      />
       <Tabs.Screen name="account" options={{ title: "Account", tabBarIcon: renderAvatar }} />
     </Tabs>
   );

@@ -1,5 +1,6 @@
 import { CompanyRows } from "../../../components/account/CompanyRows";
 import { DataRows } from "../../../components/account/DataRows";
+import { FullResolutionRow } from "../../../components/account/FullResolutionRow";
 import { ProfileCard } from "../../../components/account/ProfileCard";
 import { ProfileRow } from "../../../components/account/ProfileRow";
 import { SignOutRow } from "../../../components/account/SignOutRow";
@@ -23,6 +24,7 @@ export default function AccountScreen() {
         <CompanyRows />
         <DataRows />
         <RowGroup title="This phone">
+          <FullResolutionRow />
           <SignOutRow />
         </RowGroup>
         <LegalLinks />

@@ -1,12 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
-import { View } from "react-native";
 
 import { OfflineBanner } from "../../../../components/app/OfflineBanner";
 import { Screen } from "../../../../components/app/Screen";
 import { JoinWithCodeButton } from "../../../../components/invitations/JoinWithCodeButton";
 import { OwnInvitations } from "../../../../components/invitations/OwnInvitations";
-import { ProjectCard } from "../../../../components/projects/ProjectCard";
+import { ProjectList } from "../../../../components/projects/ProjectList";
 import { Button } from "../../../../components/ui/Button";
 import { EmptyState } from "../../../../components/ui/EmptyState";
 import { ListSkeleton } from "../../../../components/ui/ListSkeleton";
@@ -14,12 +12,6 @@ import { PageHeader } from "../../../../components/ui/PageHeader";
 import { QueryFallback } from "../../../../components/ui/QueryFallback";
 import { useProjects } from "../../../../hooks/useProjects";
 import { usePullToRefresh } from "../../../../hooks/usePullToRefresh";
-
-const renderProject = ({ item }) => (
-  <View className="w-full max-w-content self-center px-4 pb-3">
-    <ProjectCard project={item} />
-  </View>
-);
 
 export default function ProjectsScreen() {
   const router = useRouter();
@@ -46,18 +38,7 @@ export default function ProjectsScreen() {
         />
       )}
       {isEmpty && <JoinWithCodeButton />}
-      {projects?.length > 0 && (
-        <FlashList
-          data={projects}
-          renderItem={renderProject}
-          ListHeaderComponent={OwnInvitations}
-          ListFooterComponent={JoinWithCodeButton}
-          keyExtractor={(project) => project.id}
-          maintainVisibleContentPosition={{ disabled: true }}
-          contentContainerStyle={{ paddingVertical: 8 }}
-          {...refreshProps}
-        />
-      )}
+      {projects?.length > 0 && <ProjectList projects={projects} {...refreshProps} />}
     </Screen>
   );
 }
