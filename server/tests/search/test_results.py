@@ -37,8 +37,8 @@ def test_empty_result_suggests_each_part_whose_omission_has_results(owner, proje
     upload_captions(owner, project, "Roof", capturedAt="2024-06-05T10:00Z")
 
     assert search_photos(owner, project, "foundation from last week by Maria")["suggestions"] == [
-        {"omittedLabel": "3–9 Jun", "query": "foundation by Maria", "photoCount": 2, "isCapped": False},
-        {"omittedLabel": "foundation", "query": "from last week by Maria", "photoCount": 1, "isCapped": False},
+        {"omittedText": "from last week", "query": "foundation by Maria", "photoCount": 2, "isCapped": False},
+        {"omittedText": "foundation", "query": "from last week by Maria", "photoCount": 1, "isCapped": False},
     ]
 
 

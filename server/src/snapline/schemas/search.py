@@ -50,7 +50,7 @@ class MatchCount(Schema):
 class Suggestion(MatchCount):
     """A query that has results, and that differs from the caller's by one omitted part."""
 
-    omitted_label: str
+    omitted_text: str
     query: QueryText
 
 

@@ -6,6 +6,7 @@ from snapline.services.search.matches import find_matches
 from snapline.services.search.parsing import ParsedQuery, omit_words, replace_keyword
 from snapline.services.search.scope import SearchScope
 from snapline.services.search.typos import is_correctable, list_similar_terms
+from snapline.services.search.words import join_words
 
 # Each examined criterion costs queries.
 _MAX_EXAMINED_CRITERIA = 8
@@ -37,8 +38,8 @@ def list_suggestions(context: Context, scope: SearchScope, parsed_query: ParsedQ
         if matches.photo_count:
             suggestions.append(
                 Suggestion(
-                    omitted_label=omitted.label,
-                    query=" ".join(word.text for word in omit_words(parsed_query.words, [omitted])),
+                    omitted_text=join_words(omitted.words),
+                    query=join_words(omit_words(parsed_query.words, [omitted])),
                     photo_count=matches.photo_count,
                     is_capped=matches.is_capped,
                 )

@@ -34,6 +34,10 @@ def split_words(query: str) -> list[Word]:
     return [Word(index, text) for index, text in enumerate(filter(None, texts))]
 
 
+def join_words(words: Sequence[Word]) -> str:
+    return " ".join(word.text for word in words)
+
+
 def get_key(words: Sequence[Word], index: int) -> str:
     """Returns the key of `words[index]`, or "" when `index` is out of range."""
     return words[index].key if 0 <= index < len(words) else ""

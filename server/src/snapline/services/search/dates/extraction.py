@@ -8,7 +8,7 @@ from math import gcd
 from snapline.services.search.dates.expressions import parse_date_range
 from snapline.services.search.dates.ranges import DateContext, DateRange
 from snapline.services.search.dates.vocabulary import FILLER_WORDS, MONTH, WEEKDAY, YEAR, normalize_phrase
-from snapline.services.search.words import Word, get_key, is_content_key
+from snapline.services.search.words import Word, get_key, is_content_key, join_words
 
 _MAX_EXPRESSION_WORD_COUNT = 14
 _DATE_PREPOSITIONS = {"on", "in", "from", "during", "between"}
@@ -46,14 +46,14 @@ def find_date(words: Sequence[Word], context: DateContext) -> DateMatch | None:
             run = words[start_index : start_index + word_count]
             if run[-1].key in FILLER_WORDS:
                 continue
-            date_range = parse_date_range(" ".join(word.key for word in run), context)
+            date_range = parse_date_range(join_words(run), context)
             if date_range and not _is_jobsite_term(words, run, context):
                 return DateMatch(date_range, run)
     return None
 
 
 def _is_jobsite_term(words: Sequence[Word], run: Sequence[Word], context: DateContext) -> bool:
-    text = normalize_phrase(" ".join(word.key for word in run))
+    text = normalize_phrase(join_words(run))
     previous_key, next_key = get_key(words, run[0].index - 1), get_key(words, run[-1].index + 1)
     has_preposition = run[0].key in _DATE_PREPOSITIONS
     is_before_noun = is_content_key(next_key)

@@ -1,0 +1,81 @@
+import { FlashList } from "@shopify/flash-list";
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+
+import { DailyLogSkeleton } from "./DailyLogSkeleton";
+import { DayCard } from "./DayCard";
+import { useDailyLog } from "../../hooks/useDailyLog";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { usePendingUploadCount } from "../../hooks/useUploadRecords";
+import { hasPermission } from "../../utils/permissions";
+import { formatCount } from "../../utils/text";
+import { Banner } from "../ui/Banner";
+import { EmptyState } from "../ui/EmptyState";
+import { PagedListFooter } from "../ui/PagedListFooter";
+import { QueryFallback } from "../ui/QueryFallback";
+
+const ROW_CLASS_NAME = "w-full max-w-content self-center px-4 pt-3";
+
+function EmptyDailyLog({ project }) {
+  const router = useRouter();
+  const captureAction = {
+    label: "Take a photo",
+    icon: "camera",
+    onPress: () => router.navigate({ pathname: "/camera", params: { selectedProjectId: project.id } }),
+  };
+  return (
+    <EmptyState
+      icon="calendar-outline"
+      title="No days logged yet"
+      message="The log writes itself from the crew’s photos, one entry for each day."
+      action={hasPermission(project, "capture") && captureAction}
+    />
+  );
+}
+
+function PendingPhotosBanner({ project }) {
+  const pendingCount = usePendingUploadCount(project.id);
+  if (pendingCount === 0) return null;
+  const message = `${formatCount(pendingCount, "photo")} on this phone will join the log after uploading.`;
+  return (
+    <View className={ROW_CLASS_NAME}>
+      <Banner tone="warning" icon="time" message={message} />
+    </View>
+  );
+}
+
+export function DailyLog({ project }) {
+  const { query, days, loadNextPage } = useDailyLog(project);
+  const refreshProps = usePullToRefresh(query.refetch);
+
+  if (days.length === 0) {
+    return (
+      <>
+        <PendingPhotosBanner project={project} />
+        {query.data || project.isPending ? (
+          <EmptyDailyLog project={project} />
+        ) : (
+          <QueryFallback query={query} subject="the daily log" skeleton={<DailyLogSkeleton />} />
+        )}
+      </>
+    );
+  }
+  return (
+    <FlashList
+      data={days}
+      renderItem={({ item: day }) => (
+        <View className={ROW_CLASS_NAME}>
+          <DayCard project={project} day={day} />
+        </View>
+      )}
+      keyExtractor={(day) => day.date}
+      maintainVisibleContentPosition={{ disabled: true }}
+      contentContainerStyle={{ paddingBottom: 16 }}
+      ListHeaderComponent={<PendingPhotosBanner project={project} />}
+      ListFooterComponent={<PagedListFooter query={query} errorMessage="Some days couldn’t be loaded." />}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1.5}
+      {...refreshProps}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useRef, useState } from "react";
+import { TextInput, View } from "react-native";
+
+import { useThemeColors } from "../../hooks/useTheme";
+import { Icon } from "../ui/Icon";
+import { IconButton } from "../ui/IconButton";
+import { INPUT_STYLE } from "../ui/TextField";
+
+export function SearchBox({ value, autoFocus, onChangeText, onSubmit, onClear }) {
+  const colors = useThemeColors();
+  const inputRef = useRef(null);
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleClear() {
+    onClear();
+    inputRef.current.focus();
+  }
+
+  return (
+    <View className="w-full max-w-content self-center px-4 pb-2.5">
+      <View
+        className={`flex-row items-center gap-2.5 rounded-lg border bg-background px-3.5 ${isFocused ? "border-accent-strong" : "border-input-border"}`}
+      >
+        <Icon name="search" color="accent-text" />
+        <TextInput
+          ref={inputRef}
+          role="searchbox"
+          aria-label="Search photos"
+          placeholder="Search in your own words"
+          placeholderTextColor={colors.muted}
+          selectionColor={colors.accent}
+          style={[INPUT_STYLE, { color: colors.text }]}
+          maxFontSizeMultiplier={2}
+          enterKeyHint="search"
+          // Autocorrection rewrites trade terms, and the server corrects typos.
+          autoCorrect={false}
+          autoCapitalize="none"
+          autoFocus={autoFocus}
+          value={value}
+          onChangeText={onChangeText}
+          onSubmitEditing={() => onSubmit(value)}
+          onFocus={() => setIsFocused(true)}
+          onBlur={() => setIsFocused(false)}
+        />
+        {value !== "" && (
+          <IconButton
+            icon="close-circle"
+            label="Clear search"
+            size={20}
+            color="muted"
+            className="-ml-2.5 -mr-3.5"
+            onPress={handleClear}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

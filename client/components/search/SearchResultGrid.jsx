@@ -1,0 +1,50 @@
+import { useMemo } from "react";
+
+import { useOpenPhoto } from "../../hooks/useOpenPhoto";
+import { usePhotoSelection } from "../../hooks/usePhotoSelection";
+import { useProjects } from "../../hooks/useProjects";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { formatCount } from "../../utils/text";
+import { PhotoGrid } from "../gallery/PhotoGrid";
+import { SelectionActionBar } from "../selection/SelectionActionBar";
+import { SelectionHeader } from "../selection/SelectionHeader";
+import { PagedListFooter } from "../ui/PagedListFooter";
+
+/** `results` is a result of useSearchResults. With `hasProjectNames`, the header of a day names its project. */
+export function SearchResultGrid({ results: { query, photos, summary, loadNextPage }, hasProjectNames, onPhotoOpen }) {
+  const projects = useProjects().data ?? [];
+  const selection = usePhotoSelection({ photos, query });
+  const openPhoto = useOpenPhoto({ photos, totalCount: summary.photoCount, loadNextPage });
+  const refreshProps = usePullToRefresh(query.refetch);
+  const dayCounts = useMemo(() => Object.assign({}, ...query.data.pages.map((page) => page.dayCounts)), [query.data]);
+
+  function formatProjectNames(day) {
+    const dayProjects = projects.filter((project) => day.photos.some((photo) => photo.projectId === project.id));
+    return dayProjects.length > 1 ? formatCount(dayProjects.length, "project") : dayProjects[0]?.name;
+  }
+
+  function handlePhotoPress(photo) {
+    onPhotoOpen();
+    openPhoto(photo);
+  }
+
+  return (
+    <>
+      <SelectionHeader selection={selection} />
+      <PhotoGrid
+        photos={photos}
+        dayCounts={dayCounts}
+        selection={selection}
+        formatDayDetail={hasProjectNames ? formatProjectNames : undefined}
+        ListFooterComponent={<PagedListFooter query={query} errorMessage="Some results couldn’t be loaded." />}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        onPhotoPress={handlePhotoPress}
+        onEndReached={loadNextPage}
+        onEndReachedThreshold={1.5}
+        {...refreshProps}
+      />
+      <SelectionActionBar selection={selection} />
+    </>
+  );
+}

@@ -1,0 +1,6 @@
+export const createFakeLocalization = (deviceStore) => ({
+  getLocale: () => ({
+    locale: deviceStore.getState().locale,
+    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+  }),
+});
