@@ -13,6 +13,7 @@ import { imageCache } from "./imageCache";
 import { imageFonts } from "./imageFonts";
 import { imagePicker } from "./imagePicker";
 import { keyValueStorage } from "./keyValueStorage";
+import { localization } from "./localization";
 import { location } from "./location";
 import { network } from "./network";
 import { platformSignIn } from "./platformSignIn";
@@ -39,6 +40,7 @@ export const deviceAdapters = {
   imageFonts,
   imagePicker,
   keyValueStorage,
+  localization,
   location,
   network,
   platformSignIn,

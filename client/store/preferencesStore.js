@@ -7,6 +7,7 @@ const DEFAULT_PREFERENCES = {
   flashMode: "off",
   isFullResolution: false,
   reportPageSize: null,
+  recentSearches: [],
 };
 
 /** One user's preferences on this phone. `setState` saves them; `persist.rehydrate()` loads them. */

@@ -23,6 +23,7 @@ export function createDeviceStore() {
       isPanelHidden: false,
       isOnline: true,
       isForeground: true,
+      locale: "en-US",
       // A phone uses its real permissions, position and heading unless this is true.
       isSimulatingSensors: true,
       // A request changes "undetermined" to "granted", and leaves any other status as it is.

@@ -2,12 +2,14 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 
 import { hasPermission } from "../../utils/permissions";
 import { OfflineBanner } from "../app/OfflineBanner";
+import { DailyLog } from "../dailyLog/DailyLog";
 import { ProjectGallery } from "../gallery/ProjectGallery";
 import { ProjectMembers } from "../members/ProjectMembers";
 import { SubTabs } from "../ui/SubTabs";
 
 const PROJECT_TABS = [
   { name: "photos", label: "Photos", icon: "images-outline", permission: "view", Content: ProjectGallery },
+  { name: "daily-log", label: "Daily Log", icon: "calendar-outline", permission: "view", Content: DailyLog },
   { name: "members", label: "Members", icon: "people-outline", permission: "manageMembers", Content: ProjectMembers },
 ];
 

@@ -11,7 +11,7 @@ import { formatNumber } from "../../utils/text";
 /** A sheet provides its own input component, which moves the sheet above the keyboard. */
 export const TextInputContext = createContext({ Input: TextInput });
 
-const INPUT_STYLE = {
+export const INPUT_STYLE = {
   flex: 1,
   minWidth: 0,
   minHeight: 50,

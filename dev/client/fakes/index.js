@@ -3,6 +3,7 @@ import { createFakeCamera } from "./camera";
 import { createFakeCrashReporter } from "./crashReporter";
 import { createFakeFiles } from "./files";
 import { createFakeImagePicker } from "./imagePicker";
+import { createFakeLocalization } from "./localization";
 import { createFakeNetwork } from "./network";
 import { createFakePlatformSignIn } from "./platformSignIn";
 import { createFakeCompass, createFakeLocation } from "./sensors";
@@ -42,6 +43,7 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
     imageFonts: { readFontFiles: host.readFontFiles },
     imagePicker: createFakeImagePicker(deviceStore, apiUrl),
     keyValueStorage: createFakeStorage(host.keyValueMap),
+    localization: createFakeLocalization(deviceStore),
     location: createFakeLocation(deviceStore),
     network: createFakeNetwork(deviceStore, host.httpTransport),
     platformSignIn: createFakePlatformSignIn(deviceStore, apiUrl),

@@ -9,7 +9,7 @@ from fastapi.responses import FileResponse
 from snapline.adapters import Adapters, create_adapters
 from snapline.app import create_app
 from snapline.config.settings import Settings
-from snapline_dev import fake_store, identity_providers, mailbox, plans, sample_logo
+from snapline_dev import bulk_photos, fake_store, identity_providers, mailbox, plans, sample_logo
 from snapline_dev.drives import FakeDrives, mount_fake_drives
 from snapline_dev.sample_photos import list_sample_photos
 
@@ -38,6 +38,7 @@ def create_dev_app(settings: Settings) -> FastAPI:
     app = create_app(settings, create_dev_adapters(settings))
     app.include_router(router)
     app.include_router(identity_providers.router)
+    app.include_router(bulk_photos.router)
     app.include_router(mailbox.router)
     app.include_router(plans.router)
     mount_fake_drives(app)

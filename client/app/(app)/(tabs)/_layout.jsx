@@ -18,6 +18,7 @@ export default function TabsLayout() {
   return (
     <Tabs tabBar={(tabBarProps) => <TabBar {...tabBarProps} />} screenOptions={{ headerShown: false }}>
       <Tabs.Screen name="projects" options={createTabOptions("Projects", "business-outline")} />
+      <Tabs.Screen name="search" options={createTabOptions("Search", "search-outline")} />
       <Tabs.Screen
         name="uploads"
         options={{ ...createTabOptions("Uploads", "cloud-upload-outline"), tabBarBadge: pendingCount }}
