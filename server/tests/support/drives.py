@@ -56,6 +56,9 @@ class ConnectedDrive:
         response = self.user.post(f"/projects/{project['id']}/drive-links", json=self.destination | fields)
         return response.raise_for_status().json()
 
+    def post_export(self, report):
+        return self.user.post(f"/reports/{report['id']}/drive-exports", json=self.destination)
+
     def list_file_paths(self):
         """Returns the paths of all files in the account. Those inside the folder are relative to it."""
         return [path.removeprefix(f"{self.folder_path}/") for path in self.account.list_file_paths()]

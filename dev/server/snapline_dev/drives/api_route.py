@@ -12,6 +12,7 @@ from snapline_dev.drives.store import FakeAccount, Fault, get_store
 
 # FakeDriveTransport turns a response with this status into a network error.
 LOST_RESPONSE_STATUS = 599
+STALL_POLL_SECONDS = 0.05
 
 
 class ProviderError(Exception):
@@ -45,10 +46,8 @@ class ProviderRoute(APIRoute):
 
             item_count = len(account.items_by_id)
             response = await default_handler(request)
-            await asyncio.sleep(account.behavior.latency_seconds)
-            if account.behavior.lost_write_count > 0 and len(account.items_by_id) > item_count:
-                account.behavior.lost_write_count -= 1
-                fault = Fault.LOST_RESPONSE
+            if len(account.items_by_id) > item_count:
+                fault = await _apply_write_behavior(account) or fault
             return Response(status_code=LOST_RESPONSE_STATUS) if fault else response
 
         return handle_request
@@ -61,6 +60,17 @@ def get_access_token(request: Request) -> str:
 async def get_account(request: Request) -> FakeAccount:
     account: FakeAccount = request.state.account
     return account
+
+
+async def _apply_write_behavior(account: FakeAccount) -> Fault | None:
+    if account.behavior.is_stalling_writes:
+        account.stalled_write_count += 1
+    while account.behavior.is_stalling_writes:
+        await asyncio.sleep(STALL_POLL_SECONDS)
+    if account.behavior.lost_write_count == 0:
+        return None
+    account.behavior.lost_write_count -= 1
+    return Fault.LOST_RESPONSE
 
 
 def _choose_fault(account: FakeAccount) -> Fault | None:

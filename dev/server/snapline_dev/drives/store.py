@@ -38,7 +38,8 @@ class FakeBehavior(Schema):
     is_full: bool = False
     is_read_only: bool = False
     page_size: int = 200
-    latency_seconds: float = 0
+    # While true, a request that has created an item gets no response.
+    is_stalling_writes: bool = False
     # The probability that a request meets one of `faults`.
     fault_rate: float = 0
     faults: tuple[Fault, ...] = tuple(Fault)
@@ -87,6 +88,7 @@ class FakeAccount:
         self.behavior = FakeBehavior()
         self.random = Random(provider)
         self.fault_counts: Counter[Fault] = Counter()
+        self.stalled_write_count = 0
         for path in INITIAL_FOLDER_PATHS[provider]:
             self.create_folders(path)
 
@@ -119,6 +121,9 @@ class FakeAccount:
         if item is None or item.parent is None:
             raise KeyError(f"item not found: path={path}")
         item.parent.children.remove(item)
+
+    def count_files(self) -> int:
+        return sum(item.content is not None for item in self.root.iter_descendants())
 
     def list_file_paths(self) -> list[str]:
         return sorted(item.path for item in self.root.iter_descendants() if item.content is not None)

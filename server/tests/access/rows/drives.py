@@ -1,6 +1,7 @@
 from tests.access.table import AccessRow, Audience, Call, ForeignIdRow
 from tests.support.accounts import generate_email
 from tests.support.drives import answer_consent, connect_drive, start_authorization
+from tests.support.reports import generate_report
 
 
 def build_connect_call(scene):
@@ -17,6 +18,16 @@ def build_link_call(scene, **options):
 
 def build_create_link_call(project, drive_owner):
     return Call(project["id"], json=connect_drive(drive_owner).destination)
+
+
+def build_export_call(scene, drive_owner):
+    report = generate_report(scene.owner, scene.project, [scene.photo])
+    return Call(report["id"], json=connect_drive(drive_owner).destination)
+
+
+def build_export_status_call(scene):
+    report = generate_report(scene.owner, scene.project, [scene.photo])
+    return Call(connect_drive(scene.owner).post_export(report).json()["id"])
 
 
 ROWS = [
@@ -39,6 +50,11 @@ ROWS = [
     ),
     AccessRow("PATCH /drive-links/{id}", Audience.ADMIN, lambda scene: build_link_call(scene, json={"enabled": False})),
     AccessRow("DELETE /drive-links/{id}", Audience.ADMIN, build_link_call),
+    AccessRow(
+        "POST /reports/{id}/drive-exports", Audience.EDITOR, lambda scene: build_export_call(scene, scene.caller)
+    ),
+    AccessRow("GET /drive-exports/{id}", Audience.ACCOUNT_HOLDER, build_export_status_call),
+    ForeignIdRow("POST /reports/{id}/drive-exports", lambda scene, foreign: build_export_call(scene, foreign.owner)),
     ForeignIdRow(
         "POST /projects/{id}/drive-links", lambda scene, foreign: build_create_link_call(scene.project, foreign.owner)
     ),

@@ -1,0 +1,51 @@
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+
+import { DriveLinkStatus } from "./DriveLinkStatus";
+import { RemoveLinkButton } from "./RemoveLinkButton";
+import { DRIVE_PROVIDERS } from "../../config/drives";
+import { useSetDriveLinkEnabled } from "../../hooks/useDriveLinks";
+import { Button } from "../ui/Button";
+import { Icon } from "../ui/Icon";
+import { RowGroup } from "../ui/RowGroup";
+import { SettingsRow } from "../ui/SettingsRow";
+import { Switch } from "../ui/Switch";
+import { Text } from "../ui/Text";
+
+export function DriveLinkCard({ link }) {
+  const router = useRouter();
+  const setEnabled = useSetDriveLinkEnabled(link);
+  const handleChooseFolder = () => router.push(`/drive-sync/${link.projectId}?driveId=${link.driveId}`);
+
+  return (
+    <RowGroup>
+      <SettingsRow icon={DRIVE_PROVIDERS[link.provider].icon} label={link.providerName} description={link.accountEmail}>
+        <Switch
+          label={`Sync to ${link.providerName}`}
+          value={setEnabled.isPending ? setEnabled.variables : link.enabled}
+          isDisabled={setEnabled.isPending}
+          onChange={setEnabled.mutate}
+        />
+      </SettingsRow>
+      <View className="gap-3 p-3">
+        <View className="flex-row items-center gap-2 rounded-lg bg-control px-3 py-2">
+          <Icon name="folder" size={18} color="accent-text" />
+          <Text variant="label" className="flex-1">
+            {link.folderName} / {link.projectFolderName}
+          </Text>
+        </View>
+        <DriveLinkStatus link={link} onChooseFolder={handleChooseFolder} />
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-3">
+        {link.isOwnDrive ? (
+          <Button label="Change folder" variant="link" isCompact onPress={handleChooseFolder} />
+        ) : (
+          <Text variant="secondary" color="muted" className="flex-1 py-2">
+            Linked by {link.userName}
+          </Text>
+        )}
+        <RemoveLinkButton link={link} />
+      </View>
+    </RowGroup>
+  );
+}

@@ -1,0 +1,42 @@
+import { useRouter } from "expo-router";
+import { View } from "react-native";
+
+import { DriveLinkCard } from "./DriveLinkCard";
+import { useIsScreenActive } from "../../hooks/useDeviceState";
+import { useDriveLinks } from "../../hooks/useDriveLinks";
+import { useAreDrivesAvailable } from "../../hooks/useDrives";
+import { hasPermission } from "../../utils/permissions";
+import { InlineQueryFallback } from "../ui/InlineQueryFallback";
+import { RowGroup } from "../ui/RowGroup";
+import { SectionTitle } from "../ui/SectionTitle";
+import { SettingsRow } from "../ui/SettingsRow";
+
+/** The drive sync part of Project Settings. */
+export function DriveSyncSection({ project }) {
+  const router = useRouter();
+  const query = useDriveLinks(project, { shouldPollProgress: useIsScreenActive() });
+  const hasLinks = query.data?.length > 0;
+  const areDrivesAvailable = useAreDrivesAvailable();
+  if (!hasPermission(project, "manageSync") || project.isPending || !(areDrivesAvailable || hasLinks)) return null;
+
+  return (
+    <View className="gap-2">
+      <SectionTitle>Drive sync</SectionTitle>
+      {query.data?.map((link) => (
+        <DriveLinkCard key={link.id} link={link} />
+      ))}
+      {query.data ? (
+        <RowGroup>
+          <SettingsRow
+            icon={hasLinks ? "add" : "cloud-upload-outline"}
+            label={hasLinks ? "Add another drive" : "Sync to a drive"}
+            description={hasLinks ? undefined : "Copy every photo to your office’s drive, filed by day"}
+            onPress={() => router.push(`/drive-sync/${project.id}`)}
+          />
+        </RowGroup>
+      ) : (
+        <InlineQueryFallback query={query} subject="drive sync" />
+      )}
+    </View>
+  );
+}
