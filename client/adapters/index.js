@@ -1,5 +1,6 @@
 import { appState } from "./appState";
 import { appStore } from "./appStore";
+import { authBrowser } from "./authBrowser";
 import { backButton } from "./backButton";
 import { backgroundTasks } from "./backgroundTasks";
 import { camera } from "./camera";
@@ -27,6 +28,7 @@ import { webView } from "./webView";
 export const deviceAdapters = {
   appState,
   appStore,
+  authBrowser,
   backButton,
   backgroundTasks,
   camera,

@@ -1,8 +1,10 @@
+import { DRIVE_ERROR_MESSAGES } from "./driveMessages";
 import { PLAN_LIMIT_MESSAGES } from "./planLimits";
 
 const CONNECTION_MESSAGE = "We couldn’t reach Snapline. Check your connection and try again.";
 
 const COMMON_MESSAGES_BY_CODE = {
+  ...DRIVE_ERROR_MESSAGES,
   ...PLAN_LIMIT_MESSAGES,
   network_error: CONNECTION_MESSAGE,
   unexpected_response: CONNECTION_MESSAGE,

@@ -1,5 +1,6 @@
 import { useRouter } from "expo-router";
 
+import { DrivesRow } from "./DrivesRow";
 import { RestorePurchasesRow } from "./RestorePurchasesRow";
 import { useAdapters } from "../../hooks/useAdapters";
 import { usePlan } from "../../hooks/usePlan";
@@ -13,6 +14,7 @@ export function CompanyRows() {
   return (
     <RowGroup title="Company">
       <SettingsRow icon="ribbon-outline" label="Name and logo" onPress={() => router.navigate("/company")} />
+      <DrivesRow />
       <SettingsRow icon="people-outline" label="Team seats" onPress={() => router.navigate("/seats")} />
       {subscription?.isFromStore && (
         <SettingsRow

@@ -3,6 +3,7 @@ import { useLocalSearchParams, useRouter } from "expo-router";
 import { hasPermission } from "../../utils/permissions";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { DailyLog } from "../dailyLog/DailyLog";
+import { DriveSyncAlert } from "../drives/DriveSyncAlert";
 import { ProjectGallery } from "../gallery/ProjectGallery";
 import { ProjectMembers } from "../members/ProjectMembers";
 import { SubTabs } from "../ui/SubTabs";
@@ -23,6 +24,7 @@ export function ProjectTabs({ project }) {
     <>
       {tabs.length > 1 && <SubTabs tabs={tabs} selectedName={name} onSelect={(tab) => router.setParams({ tab })} />}
       <OfflineBanner />
+      <DriveSyncAlert project={project} />
       <Content project={project} />
     </>
   );

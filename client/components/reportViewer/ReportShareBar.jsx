@@ -6,6 +6,7 @@ import { useCopyLink, useShareReport } from "../../hooks/useShareLinks";
 import { useSharePdf } from "../../hooks/useSharePdf";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
+import { ExportToDriveAction } from "../drives/ExportToDriveAction";
 import { ActionBarItem } from "../ui/ActionBar";
 import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";
@@ -37,6 +38,7 @@ export function ReportShareBar({ report }) {
           isDisabled={sharePdf.isPending}
           onPress={() => sharePdf.mutate(null, { onError })}
         />
+        <ExportToDriveAction report={report} />
       </View>
       {report.canManage && (
         <Button

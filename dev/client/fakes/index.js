@@ -1,4 +1,5 @@
 import { createFakeAppStore } from "./appStore";
+import { createFakeAuthBrowser } from "./authBrowser";
 import { createFakeCamera } from "./camera";
 import { createFakeCrashReporter } from "./crashReporter";
 import { createFakeFiles } from "./files";
@@ -27,6 +28,7 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
   return {
     appState: createFakeAppState(deviceStore),
     appStore: createFakeAppStore(deviceStore, apiUrl),
+    authBrowser: createFakeAuthBrowser(),
     backButton: createFakeBackButton(deviceStore),
     backgroundTasks: { async registerSyncTask() {} },
     camera: createFakeCamera(deviceStore, apiUrl),
