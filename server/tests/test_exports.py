@@ -13,6 +13,7 @@ from tests.support.members import find_membership, get_membership_url, remove_me
 from tests.support.photos import create_jpeg, list_media_files, upload_photo
 from tests.support.plans import set_plan
 from tests.support.projects import add_member, create_project
+from tests.support.reports import download_pdf, generate_report
 from tests.support.responses import get_error
 from tests.support.versions import upload_version
 
@@ -59,6 +60,18 @@ def test_metadata_points_to_the_file_of_each_version(owner, photo):
     original, markup = json.loads(archive.read(f"{PHOTO_PATH_STEM}.json"))["versions"]
 
     assert (original["path"], archive.read(markup["path"])) == (f"{PHOTO_PATH_STEM}.jpg", content)
+
+
+def test_report_is_exported_as_its_pdf_and_its_items(owner, project, photo):
+    set_plan(owner, "essential")
+    report = generate_report(owner, project, [photo], title="Punch list 1/2")
+    set_plan(owner, "free")
+
+    archive = download_archive(owner, project)
+
+    path_stem = f"{PROJECT_DIRECTORY}/Reports/Punch list 1-2"
+    assert archive.read(f"{path_stem}.pdf") == download_pdf(owner, report)
+    assert json.loads(archive.read(f"{path_stem}.json"))["items"][0]["photoId"] == photo["id"]
 
 
 def test_account_export_has_the_profile(owner):

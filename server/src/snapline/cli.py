@@ -12,10 +12,10 @@ from snapline.app import build_api
 from snapline.config.settings import DatabaseSettings, Settings
 from snapline.config.tiers import MAX_SEAT_COUNT, Tier
 from snapline.models.database import migrate_database
-from snapline.services.accounts import find_user_by_email
 from snapline.services.context import Runtime
 from snapline.services.plans.account_plans import get_account_plan
 from snapline.services.plans.subscriptions import save_subscription
+from snapline.services.users import find_user_by_email
 
 
 @click.group()

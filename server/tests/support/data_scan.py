@@ -1,5 +1,6 @@
 """Searches everything that the server stores, without knowing the schema."""
 
+import re
 from io import BytesIO
 from zipfile import ZipFile, is_zipfile
 
@@ -25,9 +26,10 @@ def list_media_keys(runtime):
     return {str(path.relative_to(runtime.settings.media_directory)) for path in list_media_files(runtime.settings)}
 
 
-def find_media_containing(runtime, keys, *values):
-    """Returns the `keys` whose decrypted, and for a ZIP decompressed, content contains one of the byte strings."""
-    return [key for key in keys if any(value in _read_media(runtime, key) for value in values)]
+def find_media_containing(runtime, *values):
+    """Returns the keys of the files that contain one of `values` after decryption and, for a ZIP, decompression."""
+    pattern = re.compile("|".join(map(re.escape, values)).encode())
+    return [key for key in list_media_keys(runtime) if pattern.search(_read_media(runtime, key))]
 
 
 def _read_media(runtime, key):

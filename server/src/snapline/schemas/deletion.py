@@ -16,6 +16,7 @@ class DeletedProject(Schema):
 
 class Teammate(Schema):
     membership_id: UUID
+    email: str
     display_name: str
     role: Role
 

@@ -37,6 +37,8 @@ class ExportedPhoto(Schema):
     accuracy_m: float | None
     heading_deg: float | None
     altitude_m: float | None
+    is_location_mocked: bool
+    clock_skew_seconds: int | None
     stamp_text: str | None
     caption: str | None
     tags: list[str]

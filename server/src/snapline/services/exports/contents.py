@@ -10,7 +10,6 @@ from snapline.models.photo import Photo
 from snapline.models.report import Report
 from snapline.models.user import User
 from snapline.schemas.export_contents import ExportedMember, ExportedProject, ExportedReport
-from snapline.schemas.users import UserResponse
 from snapline.services.companies import get_company, read_logo
 from snapline.services.context import Context, Runtime
 from snapline.services.exports.archive import Archive
@@ -19,6 +18,7 @@ from snapline.services.exports.scope import ProjectScope
 from snapline.services.file_names import sanitize_file_name
 from snapline.services.plans.account_plans import get_account_plan
 from snapline.services.user_names import get_display_name
+from snapline.services.users import build_user_response
 
 PHOTO_BATCH_SIZE = 50
 
@@ -30,7 +30,7 @@ def write_account(runtime: Runtime, archive: Archive, user_id: UUID) -> None:
         archive.add_json(
             "account.json",
             {
-                **UserResponse.model_validate(user).model_dump(by_alias=True),
+                **build_user_response(context, user).model_dump(by_alias=True),
                 "plan": get_account_plan(context, user).tier,
                 "trialEndsAt": user.trial_ends_at,
                 "company": company.model_dump(by_alias=True, exclude={"logo_version"}),

@@ -3,12 +3,13 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete
+from sqlalchemy import delete, update
 
 from snapline.models.account_deletion import AccountDeletion
 from snapline.models.base import Base
 from snapline.models.data_export import EXPORT_LIFETIME, DataExport
-from snapline.models.membership import Membership, Role
+from snapline.models.membership import Membership, MembershipStatus, Role
+from snapline.models.subscription import Seat
 from snapline.services.companies import delete_logo
 from snapline.services.context import Context, Runtime
 from snapline.services.exports.requests import delete_exports
@@ -36,6 +37,14 @@ def delete_personal_records(context: Context, user_id: UUID) -> None:
         for foreign_key in table.foreign_keys:
             if foreign_key.target_fullname == "users.id" and foreign_key.ondelete == "CASCADE":
                 context.session.execute(delete(table).where(foreign_key.parent == user_id))
+
+
+def delete_email_references(context: Context, email: str) -> None:
+    """Removes `email` from the seats and invitations of other accounts."""
+    context.session.execute(delete(Seat).filter_by(email=email))
+    context.session.execute(delete(Membership).filter_by(invite_email=email, status=MembershipStatus.INVITED))
+    # Another account can have accepted an invitation to `email` with its code.
+    context.session.execute(update(Membership).filter_by(invite_email=email).values(invite_email=None))
 
 
 def purge_account(runtime: Runtime, deletion_id: UUID) -> None:
