@@ -1,6 +1,7 @@
 """The HTTP layer. A route validates its input, begins a transaction, calls a service and returns a schema."""
 
 from snapline.routes import (
+    account_deletion,
     auth,
     companies,
     daily_log,
@@ -43,6 +44,7 @@ ROUTERS = [
     companies.upload_router,
     exports.router,
     deleted_projects.router,
+    account_deletion.router,
     legal_pages.router,
     gallery.router,
     photo_batches.router,

@@ -40,7 +40,7 @@ def decode_token(settings: Settings, token: str, audience: TokenAudience) -> Tok
     try:
         payload = jwt.decode(
             token,
-            _load_signing_key(settings),
+            load_signing_key(settings),
             algorithms=[ALGORITHM],
             audience=audience,
             # `iat` only tells the app the token's lifetime. Verifying it would fail on clock skew between servers.
@@ -62,8 +62,8 @@ def encode_token(settings: Settings, claims: TokenClaims, audience: TokenAudienc
         "iat": issued_at,
         "exp": issued_at + ttl,
     }
-    return jwt.encode(payload, _load_signing_key(settings), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(settings), ALGORITHM)
 
 
-def _load_signing_key(settings: Settings) -> jwt.Key:
+def load_signing_key(settings: Settings) -> jwt.Key:
     return jwt.Key.load(settings.token_secret.get_secret_value(), ALGORITHM)
