@@ -18,6 +18,15 @@ export function createFontSet(fontFiles) {
   return { provider, families };
 }
 
+const fontSetsByAdapter = new WeakMap();
+
+/** Resolves to the FontSet of the `imageFonts` adapter, whose files are read once. */
+export async function loadFontSet(imageFonts) {
+  if (!fontSetsByAdapter.has(imageFonts))
+    fontSetsByAdapter.set(imageFonts, createFontSet(await imageFonts.readFontFiles()));
+  return fontSetsByAdapter.get(imageFonts);
+}
+
 /** Returns a laid-out paragraph that wraps at `maxWidth`. The caller disposes of it. */
 export function createParagraph({ text, fontSet, fontSize, color, isBold = false, maxWidth = UNBOUNDED_WIDTH }) {
   const fontStyle = { weight: isBold ? FontWeight.Bold : FontWeight.Normal };

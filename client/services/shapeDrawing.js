@@ -34,9 +34,10 @@ function getArrowCommands(shape) {
 /** Draws any shape but text. */
 export function drawStroke(canvas, shape) {
   "worklet";
+  const hasSharpCorners = shape.type === "rectangle";
   const drawOutlined = (draw) => {
-    drawWithPaint({ color: OUTLINE_COLOR, strokeWidth: shape.size * STROKE_OUTLINE_RATIO }, draw);
-    drawWithPaint({ color: MARKUP_COLORS[shape.color].fill, strokeWidth: shape.size }, draw);
+    drawWithPaint({ color: OUTLINE_COLOR, strokeWidth: shape.size * STROKE_OUTLINE_RATIO, hasSharpCorners }, draw);
+    drawWithPaint({ color: MARKUP_COLORS[shape.color].fill, strokeWidth: shape.size, hasSharpCorners }, draw);
   };
 
   if (shape.type === "rectangle") {
@@ -86,7 +87,7 @@ export function drawLabel(canvas, shape, scene) {
   const drawBox = (paint) => canvas.drawRRect({ rect, rx: radius, ry: radius }, paint);
   drawWithPaint({ color: MARKUP_COLORS[shape.color].fill }, drawBox);
   drawWithPaint({ color: OUTLINE_COLOR, strokeWidth: fontSize * LABEL_OUTLINE_RATIO }, drawBox);
-  paragraph.paint(canvas, rect.x + paddingX, rect.y + paddingY);
+  paragraph.paint(canvas, Math.round(rect.x + paddingX), Math.round(rect.y + paddingY));
   paragraph.dispose();
 }
 

@@ -1,4 +1,4 @@
-import { FilterMode, ImageFormat, MipmapMode, Skia } from "@shopify/react-native-skia";
+import { ClipOp, FilterMode, ImageFormat, MipmapMode, Skia } from "@shopify/react-native-skia";
 
 // The garbage collector frees Skia's native memory late, so each object here is disposed of explicitly.
 
@@ -32,11 +32,13 @@ export function renderImage({ width, height }, draw) {
   }
 }
 
+export const encodeJpeg = (image, quality) => requireResult(image.encodeToBytes(ImageFormat.JPEG, quality), "encode");
+
 /** @returns {{ bytes: Uint8Array, width: number, height: number }} */
 export function renderJpeg({ width, height, quality }, draw) {
   const image = renderImage({ width, height }, draw);
   try {
-    return { bytes: requireResult(image.encodeToBytes(ImageFormat.JPEG, quality), "encode"), width, height };
+    return { bytes: encodeJpeg(image, quality), width, height };
   } finally {
     image.dispose();
   }
@@ -53,6 +55,11 @@ export function drawScaledImage(canvas, image, { width, height }) {
   // Linear filtering alone skips source pixels below half scale.
   const mipmapMode = width < image.width() / 2 ? MipmapMode.Nearest : MipmapMode.None;
   canvas.drawImageRectOptions(image, getImageRect(image), { x: 0, y: 0, width, height }, FilterMode.Linear, mipmapMode);
+}
+
+export function clipToRect(canvas, rect) {
+  "worklet";
+  canvas.clipRect(rect, ClipOp.Intersect, false);
 }
 
 /** Skia's createPicture, but it disposes of the recorder, which a gesture would otherwise leak on every frame. */

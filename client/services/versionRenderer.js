@@ -1,14 +1,27 @@
-import { ClipOp, FilterMode, MipmapMode } from "@shopify/react-native-skia";
+import { BlendMode, FilterMode, MipmapMode } from "@shopify/react-native-skia";
 
+import { splitColorProfile } from "./colorProfile";
+import { writeExif } from "./exif";
 import { drawShapes } from "./shapeDrawing";
-import { getImageRect, renderJpeg, withDecodedImage } from "./skiaImages";
+import {
+  clipToRect,
+  drawScaledImage,
+  getImageRect,
+  getScaledSize,
+  renderImage,
+  renderJpeg,
+  withDecodedImage,
+} from "./skiaImages";
 import { drawWithPaint } from "./skiaPaint";
 import { drawStampBand, getBandHeight } from "./stampBand";
 import { getVersionLayout } from "./versionLayout";
 import { mapShapes } from "../utils/imageTransform";
+import { insertSegments } from "../utils/jpegSegments";
 
 // Above the quality of a capture, because a version is a second JPEG generation and has sharp colored edges.
 export const VERSION_JPEG_QUALITY = 90;
+// The largest texture that every phone's GPU supports.
+const MAX_DISPLAY_EDGE_PX = 4096;
 // Behind an appended band, and beside a narrow crop.
 const BACKDROP_COLOR = "#475569";
 
@@ -21,17 +34,23 @@ const BACKDROP_COLOR = "#475569";
  * @property {import("./imageText").FontSet} fontSet
  */
 
+/** BlendMode.Src lets Skia copy the opaque pixels instead of blending them. */
+function copyPixels(canvas, image, targetRect) {
+  drawWithPaint({ blendMode: BlendMode.Src }, (paint) =>
+    canvas.drawImageRectOptions(image, getImageRect(image), targetRect, FilterMode.Linear, MipmapMode.Linear, paint),
+  );
+}
+
 /**
  * Draws the transformed photo and its shapes, clipped to `layout.imageRect`.
  * @param {VersionScene} scene
  */
 export function drawMarkedImage(canvas, { image, layout: { imageRect, matrix, originalSize }, shapes, fontSet }) {
   canvas.save();
-  canvas.clipRect(imageRect, ClipOp.Intersect, false);
+  clipToRect(canvas, imageRect);
   canvas.save();
   canvas.concat(matrix);
-  const originalRect = { x: 0, y: 0, ...originalSize };
-  canvas.drawImageRectOptions(image, getImageRect(image), originalRect, FilterMode.Linear, MipmapMode.Linear);
+  copyPixels(canvas, image, { x: 0, y: 0, ...originalSize });
   canvas.restore();
   drawShapes(canvas, shapes, { imageRect, fontSet });
   canvas.restore();
@@ -44,9 +63,11 @@ function drawBand(canvas, { image, layout, stampText, fontSet }) {
     drawStampBand(canvas, { width, height, bandHeight: bandRect.height, stampText, fontSet });
     return;
   }
-  const sourceHeight = (getBandHeight(originalSize.height) * image.height()) / originalSize.height;
-  const sourceRect = { x: 0, y: image.height() - sourceHeight, width: image.width(), height: sourceHeight };
-  canvas.drawImageRectOptions(image, sourceRect, bandRect, FilterMode.Linear, MipmapMode.None);
+  const scaledHeight = (originalSize.height * bandRect.height) / getBandHeight(originalSize.height);
+  canvas.save();
+  clipToRect(canvas, bandRect);
+  copyPixels(canvas, image, { x: 0, y: height - scaledHeight, width, height: scaledHeight });
+  canvas.restore();
 }
 
 /**
@@ -62,15 +83,37 @@ export function drawVersion(canvas, scene) {
 }
 
 /**
- * Renders `markup` from the original at its full resolution, so that repeated saves lose nothing.
+ * Decodes the original once for an editing session: `image` for saving, and `displayImage` for the screen.
+ * The caller calls `dispose`.
+ */
+export function decodeOriginal(bytes) {
+  const copyImage = (source, maxLongEdgePx) => {
+    const size = getScaledSize(source, maxLongEdgePx);
+    return renderImage(size, (canvas) => drawScaledImage(canvas, source, size));
+  };
+  const { pixelBytes, profileBytes } = splitColorProfile(bytes);
+  const image = withDecodedImage(pixelBytes, (encodedImage) => copyImage(encodedImage, Infinity));
+  const size = { width: image.width(), height: image.height() };
+  const displayImage =
+    Math.max(size.width, size.height) > MAX_DISPLAY_EDGE_PX ? copyImage(image, MAX_DISPLAY_EDGE_PX) : image;
+  return {
+    image,
+    displayImage,
+    size,
+    profileBytes,
+    dispose: () => new Set([image, displayImage]).forEach((item) => item.dispose()),
+  };
+}
+
+/**
+ * Renders `markup` from the result of decodeOriginal at its full resolution, so that repeated saves lose nothing.
  * @returns {{ bytes: Uint8Array, width: number, height: number }}
  */
-export function renderVersion({ originalBytes, markup, stampText, fontSet }) {
-  return withDecodedImage(originalBytes, (image) => {
-    const layout = getVersionLayout({ width: image.width(), height: image.height() }, markup.transform);
-    const shapes = mapShapes(layout.matrix, markup.shapes);
-    return renderJpeg({ ...layout, quality: VERSION_JPEG_QUALITY }, (canvas) =>
-      drawVersion(canvas, { image, layout, shapes, stampText, fontSet }),
-    );
-  });
+export function renderVersion({ original, markup, photo, fontSet }) {
+  const layout = getVersionLayout(original.size, markup.transform);
+  const shapes = mapShapes(layout.matrix, markup.shapes);
+  const { bytes, width, height } = renderJpeg({ ...layout, quality: VERSION_JPEG_QUALITY }, (canvas) =>
+    drawVersion(canvas, { image: original.image, layout, shapes, stampText: photo.stampText, fontSet }),
+  );
+  return { bytes: writeExif(insertSegments(bytes, original.profileBytes), photo), width, height };
 }

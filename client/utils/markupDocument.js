@@ -1,6 +1,7 @@
 import { array, boolean, mixed, number, object, string } from "yup";
 
 import { IDENTITY_TRANSFORM } from "./imageTransform";
+import INPUT_LIMITS from "../config/inputLimits.json";
 import { MARKUP_COLORS, MAX_LABEL_LENGTH } from "../config/markup";
 
 /**
@@ -20,6 +21,8 @@ import { MARKUP_COLORS, MAX_LABEL_LENGTH } from "../config/markup";
 const FORMAT_VERSION = 1;
 const MAX_SHAPE_SIZE = 10_000;
 const MIN_POINT_COUNTS = { pen: 1, arrow: 2, rectangle: 2, ellipse: 2, text: 1 };
+
+export const MAX_MARKUP_JSON_LENGTH = INPUT_LIMITS.VersionUploadForm.markupJson.maxLength;
 
 /** @type {Markup} */
 export const EMPTY_MARKUP = { transform: IDENTITY_TRANSFORM, shapes: [] };

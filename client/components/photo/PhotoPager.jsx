@@ -8,8 +8,8 @@ const PAGE_GAP = 16;
 const INDEX_DELTA_BY_ACTION = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_DELTA_BY_ACTION).map((name) => ({ name }));
 
-/** Shows `photos[index]` within `size`. A swipe changes the photo; a pinch or a double tap zooms. */
-export function PhotoPager({ photos, index, size, onIndexChange, onTap }) {
+/** Shows `photos[index]` as `viewedPhoto`, within `size`. A swipe changes the photo; a pinch or a double tap zooms. */
+export function PhotoPager({ photos, index, viewedPhoto, size, onIndexChange, onTap }) {
   const galleryRef = useRef(null);
   const galleryIndexRef = useRef(index);
   // The full image is several times the size of the preview, so it is downloaded only for zooming.
@@ -30,13 +30,18 @@ export function PhotoPager({ photos, index, size, onIndexChange, onTap }) {
     if (photos[nextIndex]) onIndexChange(nextIndex);
   }
 
-  const renderPhoto = (photo) => (
-    <View style={[fitContainer(photo.width / photo.height, size), { pointerEvents: "none" }]}>
-      <PhotoImage photo={photo} rendition="thumbnail" transition={0} />
-      <PhotoImage photo={photo} rendition="preview" />
-      {photo.id === zoomedPhotoId && <PhotoImage photo={photo} allowDownscaling={false} />}
-    </View>
-  );
+  function renderPhoto(listedPhoto) {
+    const isViewed = listedPhoto.id === viewedPhoto.id;
+    const photo = isViewed ? viewedPhoto : listedPhoto;
+    const imageProps = { photo, versionId: isViewed ? photo.currentVersionId : undefined, contentFit: "contain" };
+    return (
+      <View style={[fitContainer(photo.width / photo.height, size), { pointerEvents: "none" }]}>
+        <PhotoImage {...imageProps} rendition="thumbnail" transition={0} />
+        <PhotoImage {...imageProps} rendition="preview" />
+        {photo.id === zoomedPhotoId && <PhotoImage {...imageProps} allowDownscaling={false} />}
+      </View>
+    );
+  }
 
   return (
     <View

@@ -1,0 +1,6 @@
+import { EditorScreen } from "../../../../components/editor/EditorScreen";
+import { MarkupEditor } from "../../../../components/markup/MarkupEditor";
+
+export default function MarkupScreen() {
+  return <EditorScreen Editor={MarkupEditor} />;
+}
