@@ -1,6 +1,6 @@
 import { splitColorProfile } from "./colorProfile";
 import { writeExif } from "./exif";
-import { createFontSet } from "./imageText";
+import { loadFontSet } from "./imageText";
 import { renderStampedPhoto } from "./stampRenderer";
 import { PHOTO_LONG_EDGE_PX } from "../config/constants";
 import { insertSegments } from "../utils/jpegSegments";
@@ -18,14 +18,13 @@ const MAX_INTERRUPTED_ATTEMPT_COUNT = 3;
 export function createStampWorker({ adapters, uploadQueue, uploadQueueStore, shouldDefer }) {
   const { crashReporter, crypto, files, imageFonts } = adapters;
   const { records, pendingRecords, putRecords } = uploadQueueStore.getState();
-  let fontSet;
   let isRunning = false;
   let isBusy = false;
 
   async function stampRecord(record) {
     const framePath = getFramePath(record.localPath);
     await uploadQueue.updateRecord(record.id, ({ attemptCount }) => ({ attemptCount: attemptCount + 1 }));
-    fontSet ??= createFontSet(await imageFonts.readFontFiles());
+    const fontSet = await loadFontSet(imageFonts);
     const maxLongEdgePx = record.isFullResolution ? FULL_RESOLUTION_LONG_EDGE_PX : PHOTO_LONG_EDGE_PX;
     const { pixelBytes, profileBytes } = splitColorProfile(await files.readBytes(framePath));
     const { bytes: jpegBytes, ...size } = renderStampedPhoto({

@@ -5,10 +5,12 @@ import { createProjectRefresher } from "./projectRefresher";
 import { createQueryClient } from "./queryCache";
 import { createTemporaryFiles } from "./temporaryFiles";
 import { createUploadServices } from "./uploadServices";
+import { cacheUploadedVersion } from "./versionCache";
 import { getPhotoKey } from "../api/queryKeys";
 import { createPreferencesStore } from "../store/preferencesStore";
 import { createReportDraftStore } from "../store/reportDraftStore";
 import { getUserDirectory } from "../utils/storagePaths";
+import { isOriginal } from "../utils/uploadRecords";
 
 /** Everything that belongs to one signed-in user. No instance is shared, so one account never sees another's data. */
 export function createUserServices({ adapters, user, http, tokenManager }) {
@@ -27,6 +29,7 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
   let stopFunctions = [];
 
   function handleUploaded(record) {
+    if (!isOriginal(record)) cacheUploadedVersion(queryClient, record);
     queryClient.invalidateQueries({ queryKey: getPhotoKey(record.photoId) });
     projectRefresher.refreshProject(record.projectId);
   }

@@ -10,7 +10,7 @@ export function toLocalPhoto(record, user) {
     uploaderName: user.displayName,
     localDate: getLocalDate(record.capturedAt),
     currentVersionId: record.id,
-    canEdit: false,
+    canEdit: true,
   };
 }
 

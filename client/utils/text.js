@@ -20,3 +20,5 @@ export function getInitials(displayName) {
 /** The bytes of an ArrayBuffer in lower-case hexadecimal. */
 export const formatHex = (buffer) =>
   Array.from(new Uint8Array(buffer), (byte) => byte.toString(16).padStart(2, "0")).join("");
+
+export const abbreviateSha256 = (sha256) => `${sha256.slice(0, 8)}…${sha256.slice(-8)}`;

@@ -1,10 +1,10 @@
 // Lets Node scripts run the app's own services, with Skia as WebAssembly.
-import CanvasKitInit from "canvaskit-wasm/bin/full/canvaskit.js";
 import { createJiti } from "jiti";
 
+import { loadCanvasKit } from "./canvasKit.cjs";
 import { resolveFromRoot } from "./processes.mjs";
 
-globalThis.CanvasKit = await CanvasKitInit();
+globalThis.CanvasKit = await loadCanvasKit();
 
 const jiti = createJiti(import.meta.url, {
   alias: { "@shopify/react-native-skia": resolveFromRoot("dev/scripts/headlessSkia.cjs") },

@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useUploadState } from "../../hooks/useLocalVersion";
 import { getLocalTime } from "../../utils/dates";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { getUploadStateLabel, UploadBadge } from "../photo/UploadBadge";
@@ -17,12 +18,13 @@ function formatCellLabel({ uploaderName, capturedAt, state, caption }) {
 
 /** With a `selection`, a long press selects the photo. In selection mode the cell is a checkbox. */
 export function PhotoCell({ photo, size, selection, onPress }) {
+  const state = useUploadState(photo);
   const isSelected = selection?.isSelected(photo);
   const togglePhoto = () => selection.togglePhoto(photo);
 
   return (
     <Touchable
-      aria-label={formatCellLabel(photo)}
+      aria-label={formatCellLabel({ ...photo, state })}
       style={{ width: size, height: size }}
       onPress={() => onPress(photo)}
       {...(selection && {
@@ -38,10 +40,7 @@ export function PhotoCell({ photo, size, selection, onPress }) {
         className={`absolute inset-0 justify-between rounded-lg border-[3px] p-[3px] ${isSelected ? "border-accent" : "border-transparent"}`}
       >
         <View className="items-end">
-          <UploadBadge
-            state={photo.state}
-            {...(photo.state === "uploaded" && { tone: "overlay", isLabelHidden: true })}
-          />
+          <UploadBadge state={state} {...(state === "uploaded" && { tone: "overlay", isLabelHidden: true })} />
         </View>
         <View className="flex-row justify-between">
           <Avatar name={photo.uploaderName} size={24} />

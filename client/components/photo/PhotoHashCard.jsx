@@ -3,6 +3,7 @@ import { useState } from "react";
 import { useAdapters } from "../../hooks/useAdapters";
 import { useToast } from "../../hooks/useToast";
 import { formatTimestamp } from "../../utils/dates";
+import { abbreviateSha256 } from "../../utils/text";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -31,7 +32,7 @@ export function PhotoHashCard({ photo: { sha256, receivedAt } }) {
         />
         <RowText
           label={receivedAt ? `Original received ${formatTimestamp(receivedAt)}` : "Original saved on this phone"}
-          description={`SHA-256 ${sha256.slice(0, 8)}…${sha256.slice(-8)}`}
+          description={`SHA-256 ${abbreviateSha256(sha256)}`}
         />
         <Icon name="chevron-forward" color="muted" />
       </Card>

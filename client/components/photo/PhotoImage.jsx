@@ -1,12 +1,15 @@
 import { Image } from "expo-image";
 import { StyleSheet } from "react-native";
 
+import { useLocalVersion } from "../../hooks/useLocalVersion";
 import { usePhotoSource } from "../../hooks/usePhotoSource";
 
 const FADE_DURATION_MS = 150;
 
 /** Fills its parent with a version of `photo`. Without a `rendition`, it shows the full image. */
-export function PhotoImage({ photo, versionId = photo.currentVersionId, rendition, fileUrl, ...imageProps }) {
+export function PhotoImage({ photo, versionId: requestedVersionId, rendition, fileUrl, ...imageProps }) {
+  const localVersion = useLocalVersion(photo);
+  const versionId = requestedVersionId ?? localVersion?.id ?? photo.currentVersionId;
   const source = usePhotoSource({ photoId: photo.id, versionId, rendition, fileUrl });
   return (
     <Image

@@ -6,21 +6,28 @@ import { PhotoDetails } from "./PhotoDetails";
 import { PhotoPager } from "./PhotoPager";
 import { useBackButton } from "../../hooks/useBackButton";
 import { usePhotoSequence } from "../../hooks/usePhotoSequence";
+import { useVersionView } from "../../hooks/useVersions";
 import { formatDayLabel, getLocalTime } from "../../utils/dates";
 import { formatNumber, joinDetails } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { IconButton } from "../ui/IconButton";
+import { EditorActions } from "../versions/EditorActions";
 
 const MAX_IMAGE_HEIGHT_RATIO = 0.45;
 
 export function PhotoViewer({ photo, onPhotoChange }) {
   const { width, height: windowHeight } = useWindowDimensions();
   const { photos, index, totalCount, isInGallery } = usePhotoSequence(photo);
+  const versionView = useVersionView(photo);
+  const { currentPhoto, viewedPhoto } = versionView;
   const [bodyHeight, setBodyHeight] = useState(0);
   const [isExpanded, setIsExpanded] = useState(false);
   const toggleExpanded = () => setIsExpanded((wasExpanded) => !wasExpanded);
-  const collapsedHeight = Math.min((width * photo.height) / photo.width, windowHeight * MAX_IMAGE_HEIGHT_RATIO);
+  const collapsedHeight = Math.min(
+    (width * currentPhoto.height) / currentPhoto.width,
+    windowHeight * MAX_IMAGE_HEIGHT_RATIO,
+  );
 
   useBackButton(isExpanded, toggleExpanded);
 
@@ -45,13 +52,16 @@ export function PhotoViewer({ photo, onPhotoChange }) {
           key={isInGallery}
           photos={photos}
           index={index}
+          viewedPhoto={viewedPhoto}
           size={{ width, height: isExpanded ? bodyHeight : collapsedHeight }}
           onIndexChange={(nextIndex) => onPhotoChange(photos[nextIndex].id)}
           onTap={toggleExpanded}
         />
-        {!isExpanded && <PhotoDetails key={photo.id} photo={photo} />}
+        {!isExpanded && <PhotoDetails key={photo.id} photo={photo} versionView={versionView} />}
       </View>
-      <PhotoActionBar photo={photo} />
+      <PhotoActionBar photo={viewedPhoto}>
+        <EditorActions photo={viewedPhoto} />
+      </PhotoActionBar>
     </>
   );
 }

@@ -4,7 +4,7 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-/** `options` are `{ value, label, icon? }`. An option with an icon shows the icon instead of its label. */
+/** `options` are `{ value, label, icon?, iconSize? }`. An option with an icon shows the icon instead of its label. */
 export function SegmentedControl({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row px-0.5">
@@ -25,7 +25,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
               className={`min-h-9 items-center justify-center rounded-lg border px-2.5 ${isSelected ? "border-border bg-control-selected" : "border-transparent bg-transparent"}`}
             >
               {option.icon ? (
-                <Icon name={option.icon} size={18} color={color} />
+                <Icon name={option.icon} size={option.iconSize ?? 18} color={color} />
               ) : (
                 <Text variant="label" weight="semibold" color={color}>
                   {option.label}

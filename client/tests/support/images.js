@@ -1,2 +1,3 @@
 // The functions of dev/testing/imageInspection.mjs, which environment.js loads outside Jest's module system.
-export const { createTestImage, decodeImage, readStampBand } = globalThis.imageInspection;
+export const { convertToDisplayP3, createTestImage, decodeImage, readExifTags, readStampBand } =
+  globalThis.imageInspection;
