@@ -3,12 +3,11 @@ import { View } from "react-native";
 
 import { DRIVE_PROVIDERS } from "../../config/drives";
 import { useDisconnectDrive, useReconnectAction } from "../../hooks/useDrives";
-import { getErrorMessage } from "../../utils/errorMessages";
 import { formatCount } from "../../utils/text";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 import { RowGroup } from "../ui/RowGroup";
 import { SettingsRow } from "../ui/SettingsRow";
 import { Text } from "../ui/Text";
@@ -53,15 +52,13 @@ export function DriveCard({ drive }) {
           />
         </View>
       </RowGroup>
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title={`Disconnect ${drive.providerName}?`}
         message={`${consequence} ${drive.accountEmail}. Files that are already in the drive stay there.`}
-        errorMessage={disconnect.error && getErrorMessage(disconnect.error)}
         confirmLabel="Yes, disconnect"
         isDestructive
-        isLoading={disconnect.isPending}
-        onConfirm={() => disconnect.mutate(undefined, { onSuccess: () => setIsConfirming(false) })}
+        onConfirm={disconnect.mutateAsync}
         onClose={() => setIsConfirming(false)}
       />
     </>
