@@ -6,6 +6,7 @@ import { hasPermission } from "../../utils/permissions";
 import { ROLES } from "../../utils/roles";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
+import { DriveSyncSection } from "../drives/DriveSyncSection";
 import { ShareLinksSection } from "../sharing/ShareLinksSection";
 import { RowGroup } from "../ui/RowGroup";
 import { ScrollContent } from "../ui/ScrollContent";
@@ -19,6 +20,7 @@ export function ProjectSettings({ project }) {
       <OfflineBanner message="You’re offline. Changing settings needs a connection." />
       <ScrollContent>
         <ProjectDetailsSection project={project} />
+        <DriveSyncSection project={project} />
         {hasPermission(project, "manageSharing") && <ShareLinksSection project={project} />}
         <RowGroup title="Your role">
           <SettingsRow icon="person-outline" label={`You’re ${role.phrase}`} description={role.description} />
