@@ -6,11 +6,13 @@ import { DailyLog } from "../dailyLog/DailyLog";
 import { DriveSyncAlert } from "../drives/DriveSyncAlert";
 import { ProjectGallery } from "../gallery/ProjectGallery";
 import { ProjectMembers } from "../members/ProjectMembers";
+import { ProjectReports } from "../reports/ProjectReports";
 import { SubTabs } from "../ui/SubTabs";
 
 const PROJECT_TABS = [
   { name: "photos", label: "Photos", icon: "images-outline", permission: "view", Content: ProjectGallery },
   { name: "daily-log", label: "Daily Log", icon: "calendar-outline", permission: "view", Content: DailyLog },
+  { name: "reports", label: "Reports", icon: "document-text-outline", permission: "view", Content: ProjectReports },
   { name: "members", label: "Members", icon: "people-outline", permission: "manageMembers", Content: ProjectMembers },
 ];
 
