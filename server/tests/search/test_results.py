@@ -10,16 +10,24 @@ from tests.support.search import request_search, search_captions, search_photos,
 
 
 @pytest.mark.parametrize("max_counted_photos", [2, 200])
-def test_pages_return_every_match_once(owner, project, monkeypatch, max_counted_photos):
+@pytest.mark.parametrize("query", ["plumbing", "plumming drains", "harbor drain", "in May"])
+def test_pages_return_every_match_once_newest_first(owner, project, monkeypatch, max_counted_photos, query):
     monkeypatch.setattr(matches, "MAX_COUNTED_PHOTOS", max_counted_photos)
-    upload_captions(owner, project, "Plumbing 1", "Plumbing 2", "Plumbing 3", "Plumbing 4", "Roof")
+    harbor_project = create_project(owner, name="Harbor Point")
+    expected_photos = [
+        *upload_captions(owner, project, "Harbor plumbing drain", capturedAt="2024-05-29T10:00Z"),
+        *upload_captions(owner, harbor_project, "Plumbing drain", capturedAt="2024-05-28T10:00Z"),
+        *upload_captions(owner, project, "Harbor plumbing drain, two drains", capturedAt="2024-05-27T00:00Z"),
+        *upload_captions(owner, project, "Harbor plumbing drain", capturedAt="2024-05-26T23:59Z"),
+        *upload_captions(owner, harbor_project, "Plumbing drain", capturedAt="2024-05-02T10:00Z"),
+    ]
+    upload_captions(owner, project, "Roof drain", capturedAt="2024-06-01T10:00Z")
 
-    first_page = search_photos(owner, project, "plumming", limit=3)
-    last_page = search_photos(owner, project, "plumming", limit=3, cursor=first_page["nextCursor"])
+    pages = [search_photos(owner, None, query, limit=2)]
+    while cursor := pages[-1]["nextCursor"]:
+        pages.append(search_photos(owner, None, query, limit=2, cursor=cursor))
 
-    captions = sorted(photo["caption"] for photo in first_page["items"] + last_page["items"])
-    assert captions == ["Plumbing 1", "Plumbing 2", "Plumbing 3", "Plumbing 4"]
-    assert last_page["nextCursor"] is None
+    assert [photo["id"] for page in pages for photo in page["items"]] == [photo["id"] for photo in expected_photos]
 
 
 @pytest.mark.parametrize(("match_count", "expected_is_capped"), [(2, False), (3, True)])
@@ -48,6 +56,16 @@ def test_deleted_photo_is_not_found(owner, project):
     owner.delete(f"/photos/{photo['id']}").raise_for_status()
 
     assert search_captions(owner, project, "slab") == set()
+
+
+def test_moved_photo_is_found_in_its_new_project(owner, project):
+    [photo] = upload_captions(owner, project, "Insulation")
+    target_project = create_project(owner)
+
+    body = {"photoIds": [photo["id"]], "projectId": target_project["id"]}
+    owner.post("/photo-batches/move", json=body).raise_for_status()
+
+    assert search_captions(owner, target_project, "insul") == {"Insulation"}
 
 
 def test_project_search_leaves_out_other_projects(owner, project):

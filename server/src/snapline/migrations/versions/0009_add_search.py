@@ -59,16 +59,20 @@ $$;
 """
 VOCABULARY_TRIGGER = """
 CREATE FUNCTION add_project_terms() RETURNS trigger LANGUAGE plpgsql AS $$
+DECLARE
+    photo_terms text[] := array_append(NEW.search_terms, '');
+    photo_week_start timestamptz := date_trunc('week', NEW.captured_at, 'UTC');
 BEGIN
-    INSERT INTO project_terms (project_id, term)
-    SELECT NEW.project_id, unnest(NEW.search_terms)
+    INSERT INTO project_terms (project_id, term, week_start)
+    SELECT NEW.project_id, unnest(photo_terms), photo_week_start
     EXCEPT
-    SELECT project_id, term FROM project_terms WHERE project_id = NEW.project_id AND term = ANY (NEW.search_terms);
+    SELECT project_id, term, week_start FROM project_terms
+    WHERE project_id = NEW.project_id AND term = ANY (photo_terms) AND week_start = photo_week_start;
     RETURN NULL;
 END
 $$;
 
-CREATE TRIGGER photos_add_project_terms AFTER INSERT OR UPDATE OF caption, tags, project_id ON photos
+CREATE TRIGGER photos_add_project_terms AFTER INSERT OR UPDATE OF caption, tags, project_id, captured_at ON photos
 FOR EACH ROW EXECUTE FUNCTION add_project_terms();
 """
 
@@ -100,7 +104,14 @@ def upgrade() -> None:
         "project_terms",
         sa.Column("project_id", sa.Uuid(), sa.ForeignKey("projects.id", ondelete="CASCADE"), nullable=False),
         sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("week_start", sa.DateTime(timezone=True), nullable=False),
     )
-    op.create_index("ix_project_terms_project_id_term", "project_terms", ["project_id", "term"])
+    op.create_index("ix_project_terms_lookup", "project_terms", ["project_id", "term", "week_start"])
     op.execute(VOCABULARY_TRIGGER)
-    op.execute("INSERT INTO project_terms SELECT DISTINCT project_id, unnest(search_terms) FROM photos")
+    op.execute(
+        """
+        INSERT INTO project_terms (project_id, term, week_start)
+        SELECT DISTINCT project_id, unnest(array_append(search_terms, '')), date_trunc('week', captured_at, 'UTC')
+        FROM photos
+        """
+    )

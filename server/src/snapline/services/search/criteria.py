@@ -16,3 +16,5 @@ class Criterion:
     # The words of the query that state it.
     words: Sequence[Word]
     condition: ColumnElement[bool]
+    # Conditions on `project_terms`. A week can have a matching photo only when it has a row for each of them.
+    week_conditions: Sequence[ColumnElement[bool]] = ()

@@ -1,14 +1,15 @@
 """Matches the words of a query against captions, tags and project names."""
 
 import re
-from collections.abc import Collection, Mapping, Sequence
+from collections.abc import Collection, Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from itertools import pairwise
+from itertools import islice, pairwise
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, true
 
 from snapline.models.photo import Photo
+from snapline.models.project_term import ANY_PHOTO_TERM, project_terms
 from snapline.services.context import Context
 from snapline.services.search.criteria import Criterion
 from snapline.services.search.terms import list_project_terms
@@ -27,6 +28,24 @@ class Keyword:
     terms: Sequence[str]
 
 
+@dataclass(frozen=True)
+class _TermMatcher:
+    """A photo matches one term of a query when it has one of `photo_terms`, or is in one of `named_project_ids`."""
+
+    photo_terms: set[str]
+    label_condition: ColumnElement[bool]
+    named_project_ids: list[UUID]
+
+    def build_photo_condition(self) -> ColumnElement[bool]:
+        condition = _build_overlap(self.photo_terms) & self.label_condition
+        return condition | Photo.project_id.in_(self.named_project_ids) if self.named_project_ids else condition
+
+    def build_week_condition(self) -> ColumnElement[bool]:
+        condition = project_terms.c.term.in_(self.photo_terms)
+        is_named = project_terms.c.project_id.in_(self.named_project_ids) & (project_terms.c.term == ANY_PHOTO_TERM)
+        return condition | is_named if self.named_project_ids else condition
+
+
 def create_keyword(word: Word, terms: Sequence[str]) -> Keyword:
     """A code such as "4-B" or "A/C" is one term, because its parts alone would match unrelated photos."""
     is_code = all(re.fullmatch(r"\d+|[a-z]{1,2}", term) for term in terms) and any(map(str.isalpha, terms))
@@ -39,46 +58,55 @@ def build_keyword_criteria(
     """Returns one criterion for each of `keywords`, in order."""
     terms = [term for keyword in keywords for term in keyword.terms]
     prefixes = {f"{term} " if term.isdigit() else term for term in terms if term.isdigit() or _is_prefix(term)}
-    project_terms = list_project_terms(context, name_terms_by_project_id, prefixes) if prefixes else set()
-    conditions = (
-        _build_term_condition(term, previous_term, next_term, project_terms, name_terms_by_project_id)
+    known_terms = list_project_terms(context, name_terms_by_project_id, prefixes) if prefixes else set()
+    matchers = (
+        _create_matcher(term, previous_term, next_term, known_terms, name_terms_by_project_id)
         for previous_term, term, next_term in zip(["", *terms], terms, [*terms[1:], ""], strict=False)
     )
     return [
-        Criterion(keyword.label, [keyword.word], and_(*(next(conditions) for _ in keyword.terms)))
+        _build_criterion(keyword, islice(matchers, len(keyword.terms)), len(name_terms_by_project_id))
         for keyword in keywords
     ]
 
 
-def _build_term_condition(
+def _create_matcher(
     term: str,
     previous_term: str,
     next_term: str,
-    project_terms: Collection[str],
+    known_terms: Collection[str],
     name_terms_by_project_id: Mapping[UUID, Sequence[str]],
-) -> ColumnElement[bool]:
+) -> _TermMatcher:
     # Both words of "dry wall" match "drywall".
     variants = list_variants(term)
     for compound in (previous_term + term, term + next_term):
         if any(map(str.isalpha, compound)):
             variants |= list_variants(compound)
 
-    named_project_ids = [
-        project_id
-        for project_id, name_terms in name_terms_by_project_id.items()
-        if any(name_term in variants or _is_completion(term, name_term) for name_term in _add_compounds(name_terms))
-    ]
-    if len(named_project_ids) == len(name_terms_by_project_id):
-        return true()
-
-    completions = {project_term for project_term in project_terms if _is_completion(term, project_term)}
-    condition = _build_overlap(variants | completions) & _build_label_condition(previous_term, term, project_terms)
-    return condition | Photo.project_id.in_(named_project_ids) if named_project_ids else condition
+    return _TermMatcher(
+        photo_terms=variants | {known_term for known_term in known_terms if _is_completion(term, known_term)},
+        label_condition=_build_label_condition(previous_term, term, known_terms),
+        named_project_ids=[
+            project_id
+            for project_id, name_terms in name_terms_by_project_id.items()
+            if any(name_term in variants or _is_completion(term, name_term) for name_term in _add_compounds(name_terms))
+        ],
+    )
 
 
-def _build_label_condition(label: str, number: str, project_terms: Collection[str]) -> ColumnElement[bool]:
+def _build_criterion(keyword: Keyword, matchers: Iterable[_TermMatcher], project_count: int) -> Criterion:
+    # A term that is in the name of every project excludes no photo.
+    selective_matchers = [matcher for matcher in matchers if len(matcher.named_project_ids) < project_count]
+    return Criterion(
+        keyword.label,
+        [keyword.word],
+        condition=and_(true(), *(matcher.build_photo_condition() for matcher in selective_matchers)),
+        week_conditions=[matcher.build_week_condition() for matcher in selective_matchers],
+    )
+
+
+def _build_label_condition(label: str, number: str, known_terms: Collection[str]) -> ColumnElement[bool]:
     """Keeps "level 2" from matching a photo of "Level 5, Unit 2", whose 2 has another label."""
-    labeled_terms = {term for term in project_terms if term.startswith(f"{number} ")}
+    labeled_terms = {term for term in known_terms if term.startswith(f"{number} ")}
     own_terms = labeled_terms & {f"{number} {variant}" for variant in list_variants(label)}
     if not own_terms or own_terms == labeled_terms:
         return true()

@@ -7,7 +7,7 @@ from snapline.services.context import UserContext
 from snapline.services.photos.listing import count_photos_by_day, fetch_photo_page
 from snapline.services.photos.responses import build_photo_response
 from snapline.services.search.empty_results import correct_typos, list_suggestions
-from snapline.services.search.matches import Matches, find_matches
+from snapline.services.search.matches import Matches, find_matches, find_page_matches
 from snapline.services.search.parsing import ParsedQuery, build_interpretation, parse_query
 from snapline.services.search.scope import SearchScope, load_account_scope, load_project_scope
 
@@ -22,7 +22,10 @@ def search_all_projects(context: UserContext, query: SearchQuery) -> SearchPage:
 
 def _search_photos(context: UserContext, scope: SearchScope, query: SearchQuery) -> SearchPage:
     parsed_query, matches = _interpret_query(context, scope, query)
-    photos, next_cursor = fetch_photo_page(context, matches.condition, query)
+    page_condition = (
+        find_page_matches(context, scope, parsed_query.criteria, query) if matches.is_capped else matches.condition
+    )
+    photos, next_cursor = fetch_photo_page(context, page_condition, query)
     return SearchPage(
         items=[build_photo_response(photo, scope.access_by_project_id[photo.project_id].role) for photo in photos],
         next_cursor=next_cursor,
