@@ -27,9 +27,11 @@ export function usePriceList(seatCount) {
 /** A mutation whose variable is a call of the Billing interface: `mutate((billing) => billing.restore())`. */
 export function useBillingMutation() {
   const billing = useBilling();
-  const { queryClient } = useUserServices();
+  const { editQueue, queryClient } = useUserServices();
   return useMutation({
     mutationFn: (callBilling) => callBilling(billing),
+    // A project that was created offline may have been refused by the previous plan.
+    onSuccess: () => editQueue.retryAllEdits(),
     // The plan affects every project, and it may have changed even when the response was lost.
     onSettled: () => void queryClient.invalidateQueries(),
   });

@@ -10,19 +10,17 @@ const POLL_INTERVAL_MS = 60_000;
 /** Queues the uploads that a storage limit blocked again, once they fit. Until then it sends no file. */
 export function createQuotaWatcher({ http, queryClient, uploadQueueStore, uploadWorker }) {
   const listBlockedRecords = () =>
-    Object.values(uploadQueueStore.getState().records).filter(
+    [...uploadQueueStore.getState().pendingRecords.values()].filter(
       ({ state, errorCode }) => state === "failed" && isStorageLimit(errorCode),
     );
 
   async function resumeProjectUploads(projectId) {
     let remainingBytes = (await getEntitlements(http, projectId)).remainingStorageBytes ?? Infinity;
-    const resumableIds = [];
     for (const record of listBlockedRecords()) {
       if (record.projectId !== projectId || record.sizeBytes > remainingBytes) continue;
       remainingBytes -= record.sizeBytes;
-      resumableIds.push(record.id);
+      uploadWorker.retryUpload(record.id);
     }
-    await Promise.all(resumableIds.map((id) => uploadWorker.retryUpload(id)));
   }
 
   /** A failed check is repeated by the next one. */

@@ -13,6 +13,7 @@ export function DataRows() {
         label="Deleted projects"
         onPress={() => router.navigate("/deleted-projects")}
       />
+      <SettingsRow icon="trash-outline" label="Delete account" onPress={() => router.navigate("/delete-account")} />
     </RowGroup>
   );
 }

@@ -7,7 +7,7 @@ import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 
 const TOO_LARGE_MESSAGE = "That image is too large. Choose one under 5 MB.";
 const ERROR_MESSAGES = {
@@ -54,15 +54,13 @@ export function LogoActions({ hasLogo }) {
         )}
       </View>
       {chooseLogo.error && <Banner message={getLogoErrorMessage(chooseLogo.error)} />}
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={isConfirming}
         title="Remove your logo?"
         message="New reports won’t have it. PDFs that you already made don’t change."
-        errorMessage={deleteLogo.error && getErrorMessage(deleteLogo.error)}
         confirmLabel="Remove logo"
         isDestructive
-        isLoading={deleteLogo.isPending}
-        onConfirm={() => deleteLogo.mutate(undefined, { onSuccess: () => setIsConfirming(false) })}
+        onConfirm={deleteLogo.mutateAsync}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -3,15 +3,14 @@ import { View } from "react-native";
 
 import { SeatSheet } from "./SeatSheet";
 import { useReleaseSeat } from "../../hooks/useSeats";
-import { getErrorMessage } from "../../utils/errorMessages";
 import { Avatar } from "../ui/Avatar";
-import { ConfirmSheet } from "../ui/ConfirmSheet";
+import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 import { IconButton } from "../ui/IconButton";
 import { RowText } from "../ui/RowText";
 
 export function SeatRow({ seat }) {
   const [openSheetName, setOpenSheetName] = useState(null);
-  const { mutate: releaseSeat, error, isPending } = useReleaseSeat();
+  const { mutateAsync: releaseSeat } = useReleaseSeat();
   const closeSheet = () => setOpenSheetName(null);
 
   return (
@@ -35,14 +34,12 @@ export function SeatRow({ seat }) {
         onPress={() => setOpenSheetName("release")}
       />
       <SeatSheet seat={seat} isOpen={openSheetName === "reassign"} onClose={closeSheet} />
-      <ConfirmSheet
+      <ConfirmRequestSheet
         isOpen={openSheetName === "release"}
         title="Take back this seat?"
         message={`${seat.email} goes back to their own plan. They keep their photos and stay on your projects.`}
-        errorMessage={error && getErrorMessage(error)}
         confirmLabel="Take back seat"
         isDestructive
-        isLoading={isPending}
         onConfirm={() => releaseSeat(seat.id)}
         onClose={closeSheet}
       />

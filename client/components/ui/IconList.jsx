@@ -7,8 +7,8 @@ import { Text } from "./Text";
 export function IconList({ lines, icon = "checkmark", iconColor = "accent-text" }) {
   return (
     <View className="gap-1">
-      {lines.map((line) => (
-        <View key={line} className="flex-row gap-2">
+      {lines.map((line, index) => (
+        <View key={index} className="flex-row gap-2">
           <View className="pt-px">
             <Icon name={icon} size={18} color={iconColor} />
           </View>

@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, func, select
+from sqlalchemy import ColumnElement, and_, delete, func, select
 
 from snapline.models.data_export import EXPORT_LIFETIME, DataExport, DataExportStatus
 from snapline.models.membership import Membership, MembershipStatus
@@ -80,10 +80,10 @@ def _build_visibility_condition(context: UserContext) -> ColumnElement[bool]:
     member_project_ids = select(Membership.project_id).where(
         Membership.user_id == context.user.id, Membership.status == MembershipStatus.ACTIVE
     )
-    return (
-        (DataExport.user_id == context.user.id)
-        & (DataExport.expires_at > context.now)
-        & DataExport.included_project_ids.contained_by(func.array(member_project_ids.scalar_subquery()))
+    return and_(
+        DataExport.user_id == context.user.id,
+        DataExport.expires_at > context.now,
+        DataExport.included_project_ids.contained_by(func.array(member_project_ids.scalar_subquery())),
     )
 
 

@@ -14,7 +14,8 @@ from snapline.services.job_outbox import JobType
 from snapline.services.plans.account_plans import find_own_subscription, get_account_plan
 from snapline.services.plans.events import publish_plan_change
 from snapline.services.plans.subscriptions import save_subscription
-from snapline.services.plans.usage import get_usage, lock_accounts
+from snapline.services.plans.usage import get_usage
+from snapline.services.users import lock_user
 
 
 def get_plan(context: UserContext) -> PlanResponse:
@@ -35,8 +36,7 @@ def get_plan(context: UserContext) -> PlanResponse:
 
 
 def start_trial(context: UserContext) -> PlanResponse:
-    lock_accounts(context, context.user.id)
-    context.session.refresh(context.user)
+    lock_user(context, context.user.id)
     if not get_plan(context).is_trial_available:
         raise ConflictError("trial_unavailable", "the account has had its trial, or has a paid tier")
     context.user.trial_ends_at = context.now + TRIAL_DURATION

@@ -1,0 +1,97 @@
+import { openFromAccount, submitNewProject } from "./support/account.mjs";
+import { capturePhotos, getButton, getTab, getText, setDeviceState, signIn } from "./support/app.mjs";
+import { expect, test } from "./support/fixtures.mjs";
+import { createProject, createTestUser, listPhotos } from "../dev/testing/apiData.mjs";
+import { fillStorage, getPlan, setPlan } from "../dev/testing/plans.mjs";
+
+let user;
+
+test.beforeEach(async () => {
+  user = await createTestUser();
+});
+
+async function buyPro(page, purchaseOutcome) {
+  await signIn(page, user);
+  await setDeviceState(page, { purchaseOutcome });
+  await openFromAccount(page, "Upgrade");
+  await page.getByRole("radio", { name: /^Pro/ }).click();
+  await getButton(page, "More seats").click();
+  await getButton(page, "More seats").click();
+  await getButton(page, "Subscribe for $73.95 / month").click();
+}
+
+test.describe("a Free account with two projects", () => {
+  test.beforeEach(async ({ page }) => {
+    await createProject(user);
+    await createProject(user);
+    await signIn(page, user);
+    await submitNewProject(page, "Cedar Court");
+  });
+
+  test("acceptance 10: creating a third project shows the Paywall", async ({ page }) => {
+    await expect(getText(page, "Free covers 2 projects, and you’re using both.")).toBeVisible();
+    expect((await getPlan(user)).usage.projectCount).toBe(2);
+  });
+
+  test("the trial returns to the filled form, which then creates the project", async ({ page }) => {
+    await getButton(page, "Start 14-day free trial").click();
+    await getButton(page, "Create project").click();
+
+    await expect(page.getByRole("heading", { name: "Cedar Court" })).toBeVisible();
+  });
+});
+
+test("a purchase of three seats activates Pro", async ({ page }) => {
+  await buyPro(page, "success");
+
+  await expect(getText(page, /Pro plan · Renews/)).toBeVisible();
+  expect((await getPlan(user)).subscription.seatCount).toBe(3);
+});
+
+test("a cancelled purchase leaves the Paywall as it was", async ({ page }) => {
+  await buyPro(page, "cancel");
+
+  await expect(getButton(page, "Subscribe for $73.95 / month")).toBeEnabled();
+  await expect(page.getByRole("alert")).toHaveCount(0);
+  expect((await getPlan(user)).tier).toBe("free");
+});
+
+test("a failed purchase says that the plan has not changed", async ({ page }) => {
+  await buyPro(page, "failure");
+
+  await expect(getText(page, "The store couldn’t finish that")).toBeVisible();
+  expect((await getPlan(user)).tier).toBe("free");
+});
+
+test("Restore purchases brings back the store account's plan", async ({ page }) => {
+  await signIn(page, user);
+  await setDeviceState(page, { storeSubscription: { tier: "essential", seatCount: 1 } });
+
+  await openFromAccount(page, "Restore purchases");
+
+  await expect(getText(page, /Essential plan · Renews/)).toBeVisible();
+});
+
+test("a trial returns to Free when its time is up", async ({ page }) => {
+  await user.http.post("/billing/trial");
+  await signIn(page, user);
+  await getTab(page, "Account").click();
+  await expect(getText(page, "Essential trial · 14 days left")).toBeVisible();
+
+  await setPlan(user, "free", { trialEndsAt: new Date() });
+
+  await expect(getText(page, /Free plan · Trial ended/)).toBeVisible();
+});
+
+test("a photo that storage blocked waits in Uploads, and uploads after the upgrade", async ({ page }) => {
+  const project = await createProject(user);
+  await fillStorage(user, project);
+  await signIn(page, user);
+  await capturePhotos(page);
+
+  await getTab(page, "Uploads").click();
+  await getButton(page, "Upgrade").click();
+  await getButton(page, "Start 14-day free trial").click();
+
+  await expect.poll(() => listPhotos(user, project)).toHaveLength(1);
+});
