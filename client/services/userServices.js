@@ -3,6 +3,7 @@ import { startLocalCleanup } from "./localCleanup";
 import { createOfflineCache } from "./offlineCache";
 import { createProjectRefresher } from "./projectRefresher";
 import { createQueryClient } from "./queryCache";
+import { createQuotaWatcher } from "./quotaWatcher";
 import { createTemporaryFiles } from "./temporaryFiles";
 import { createUploadServices } from "./uploadServices";
 import { cacheUploadedVersion } from "./versionCache";
@@ -26,6 +27,7 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
   const uploadServices = createUploadServices({ adapters, userId, http, queryClient, onUploaded: handleUploaded });
   const { capturePipeline, editQueue, editQueueStore, uploadQueue, uploadWorker } = uploadServices;
   const offlineCache = createOfflineCache({ adapters, userId, http, queryClient, downloadFile, ...uploadServices });
+  const quotaWatcher = createQuotaWatcher({ http, queryClient, ...uploadServices });
   let stopFunctions = [];
 
   function handleUploaded(record) {
@@ -43,6 +45,7 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
     reportDraftStore,
     ...uploadServices,
     offlineCache,
+    quotaWatcher,
     temporaryFiles,
 
     async start() {
@@ -60,6 +63,7 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
         capturePipeline.start(),
         editQueue.start(),
         uploadWorker.start(),
+        quotaWatcher.start(),
         startLocalCleanup(uploadQueue),
         projectRefresher.stop,
       ];

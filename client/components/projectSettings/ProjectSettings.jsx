@@ -7,6 +7,7 @@ import { ROLES } from "../../utils/roles";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { DriveSyncSection } from "../drives/DriveSyncSection";
+import { ProjectExportSection } from "../exports/ProjectExportSection";
 import { ShareLinksSection } from "../sharing/ShareLinksSection";
 import { RowGroup } from "../ui/RowGroup";
 import { ScrollContent } from "../ui/ScrollContent";
@@ -22,6 +23,7 @@ export function ProjectSettings({ project }) {
         <ProjectDetailsSection project={project} />
         <DriveSyncSection project={project} />
         {hasPermission(project, "manageSharing") && <ShareLinksSection project={project} />}
+        <ProjectExportSection project={project} />
         <RowGroup title="Your role">
           <SettingsRow icon="person-outline" label={`You’re ${role.phrase}`} description={role.description} />
           {hasPermission(project, "transferOwnership") ? (
