@@ -1,5 +1,5 @@
-import { formatCoordinates } from "./coordinates";
 import { toProjectFields } from "./projectForm";
+import { formatCoordinates } from "./stampText";
 
 /** The values of projectFormSchema for an existing project. */
 export function toProjectFormValues({ name, address, radiusM, centerLat, centerLng }) {
