@@ -1,58 +1,62 @@
 import { useInfiniteQuery, useQuery } from "@tanstack/react-query";
 import { useMemo } from "react";
 
-import { useCurrentUser } from "./useCurrentUser";
+import { useLocalPhotos } from "./useLocalPhotos";
+import { usePagedItems } from "./usePagedItems";
 import { useProject } from "./useProjects";
 import { useUserServices } from "./useSession";
-import { useUploadRecords } from "./useUploadRecords";
 import { countPhotos } from "../api/gallery";
-import { listPhotos } from "../api/photos";
 import { getProjectKey } from "../api/queryKeys";
-import { mergeGalleryPhotos, toLocalPhoto } from "../utils/galleryItems";
+import { getGalleryQueryOptions, SHORT_LIVED_QUERY_OPTIONS } from "../services/galleryQueries";
+import { countPhotosByDay, mergeGalleryPhotos } from "../utils/galleryItems";
 import { EMPTY_FILTER, isFilterEmpty, matchesFilter } from "../utils/photoFilter";
 
-/** The number of photos on the server that match `filter`. It is 0 until it is known. */
+/** The number of photos on the server that match `filter`. It is undefined until it is known. */
 function useUploadedCount(projectId, filter, isEnabled) {
   const { http } = useUserServices();
   const project = useProject(projectId).data;
   const { data: filteredCount } = useQuery({
+    ...SHORT_LIVED_QUERY_OPTIONS,
     queryKey: getProjectKey(projectId, "photoCount", filter),
     queryFn: () => countPhotos(http, projectId, filter),
     enabled: isEnabled && !isFilterEmpty(filter),
   });
-  return (isFilterEmpty(filter) ? project?.photoCount : filteredCount) ?? 0;
+  return isFilterEmpty(filter) ? project?.photoCount : filteredCount;
 }
 
-/** The loaded photos of a project that match `filter`, newest first, including those that are only on this phone. */
+function filterPages(pages, filter) {
+  const items = pages.flatMap((page) => page.items).filter((photo) => matchesFilter(photo, filter));
+  return [{ ...pages[0], items, dayCounts: countPhotosByDay(items) }];
+}
+
+/**
+ * The loaded photos of a project that match `filter`, newest first, including those that are only on this phone.
+ * With `isOfflineResult`, the server could not be asked, and the filter was applied to the cached gallery.
+ */
 export function useGalleryPhotos(projectId, { filter = EMPTY_FILTER, isEnabled = true } = {}) {
-  const { http } = useUserServices();
-  const user = useCurrentUser();
-  const records = useUploadRecords(projectId);
+  const { http, queryClient } = useUserServices();
+  const isProjectPending = Boolean(useProject(projectId).data?.isPending);
+  const localPhotos = useLocalPhotos(projectId, filter);
   const query = useInfiniteQuery({
-    queryKey: getProjectKey(projectId, "photos", filter),
-    async queryFn({ pageParam: cursor }) {
-      const requestedAtMs = Date.now();
-      return { ...(await listPhotos(http, projectId, { ...filter, cursor })), requestedAtMs };
-    },
-    initialPageParam: null,
-    getNextPageParam: (page) => page.nextCursor,
-    enabled: isEnabled,
+    ...getGalleryQueryOptions(http, projectId, filter),
+    enabled: isEnabled && !isProjectPending,
   });
+  const { loadNextPage } = usePagedItems(query);
+  const isOfflineResult = query.isPaused && !query.data;
+  const cachedGallery = isOfflineResult && queryClient.getQueryData(getGalleryQueryOptions(http, projectId).queryKey);
 
   const { photos, dayCounts } = useMemo(() => {
-    const localPhotos = records
-      .map((record) => toLocalPhoto(record, user))
-      .filter((photo) => matchesFilter(photo, filter));
-    return mergeGalleryPhotos(query.data?.pages ?? [], localPhotos);
-  }, [query.data, records, user, filter]);
+    const pages = cachedGallery ? filterPages(cachedGallery.pages, filter) : query.data?.pages;
+    return mergeGalleryPhotos(pages ?? [], localPhotos);
+  }, [cachedGallery, filter, localPhotos, query.data]);
 
   const uploadedCount = useUploadedCount(projectId, filter, query.hasNextPage);
-  const pendingCount = photos.filter((photo) => photo.state !== "uploaded").length;
-  const totalCount = query.hasNextPage ? uploadedCount + pendingCount : photos.length;
 
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  function getTotalCount() {
+    if (!query.hasNextPage) return photos.length;
+    if (uploadedCount === undefined) return undefined;
+    return uploadedCount + photos.filter((photo) => photo.state !== "uploaded").length;
   }
 
-  return { query, photos, dayCounts, totalCount, loadNextPage };
+  return { query, photos, dayCounts, totalCount: getTotalCount(), isOfflineResult, loadNextPage };
 }

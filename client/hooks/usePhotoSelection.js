@@ -3,11 +3,16 @@ import { useMemo, useState } from "react";
 
 import { useToast } from "./useToast";
 
-const getDayPhotos = (photos, localDate) => photos.filter((photo) => photo.localDate === localDate);
+// In place of a localDate, stands for the whole list.
+const ALL_DATES = "all";
+
+const getDayPhotos = (photos, localDate) =>
+  photos.filter((photo) => localDate === ALL_DATES || photo.localDate === localDate);
 const getLoadedPhotos = (query) => query?.data?.pages.flatMap((page) => page.items) ?? [];
 
 function hasUnloadedPhotos(query, localDate) {
   if (!query?.hasNextPage) return false;
+  if (localDate === ALL_DATES) return true;
   const dayCount = Math.max(...query.data.pages.map((page) => page.dayCounts[localDate] ?? 0));
   return getDayPhotos(getLoadedPhotos(query), localDate).length < dayCount;
 }
@@ -46,13 +51,14 @@ export function usePhotoSelection({ photos, query, isAlwaysActive = false }) {
     // The user can leave selection mode while the pages load.
     setSelectedIds((ids) => ids && addIds(ids, getDayPhotos(getLoadedPhotos(result), localDate)));
     if (hasUnloadedPhotos(result, localDate)) {
-      showToast({ message: "Part of that day couldn’t be loaded, so it isn’t selected.", isError: true });
+      showToast({ message: "Some photos couldn’t be loaded, so they aren’t selected.", isError: true });
     }
   }
 
   return {
     isActive: isAlwaysActive || selectedIds !== null,
     photos: selectedPhotos,
+    isLoading: loadingDate !== null,
     loadingDate,
     isSelected,
     isDaySelected,
@@ -60,6 +66,7 @@ export function usePhotoSelection({ photos, query, isAlwaysActive = false }) {
       isSelected(photo) ? deselectPhotos([photo]) : setSelectedIds((ids) => addIds(ids, [photo])),
     toggleDay: (localDate) =>
       isDaySelected(localDate) ? deselectPhotos(getDayPhotos(photos, localDate)) : selectDay(localDate),
+    selectAll: () => selectDay(ALL_DATES),
     start: () => setSelectedIds(new Set()),
     clear: () => setSelectedIds(null),
   };

@@ -14,22 +14,28 @@ export function toLocalPhoto(record, user) {
   };
 }
 
-/**
- * Combines the server's pages with the photos on this phone that those pages cannot include yet: the ones that are
- * not uploaded, and the ones that were uploaded after the first page was requested.
- */
+/** Whether the response to a request that was sent at `requestedAtMs` can lack this phone's `photo`. */
+export const isMissingFromResponse = (photo, requestedAtMs = 0) =>
+  photo.state !== "uploaded" || photo.uploadedAtMs >= requestedAtMs;
+
+/** Counts `photos` by day, on top of `initialCounts`. */
+export function countPhotosByDay(photos, ...initialCounts) {
+  const dayCounts = Object.assign({}, ...initialCounts);
+  for (const { localDate } of photos) dayCounts[localDate] = (dayCounts[localDate] ?? 0) + 1;
+  return dayCounts;
+}
+
+/** Combines the server's pages with the photos on this phone that those pages cannot include yet. */
 export function mergeGalleryPhotos(pages, localPhotos) {
   const serverPhotos = pages.flatMap((page) => page.items);
   const serverPhotoIds = new Set(serverPhotos.map((photo) => photo.id));
-  const requestedAtMs = pages[0]?.requestedAtMs ?? 0;
   const addedPhotos = localPhotos.filter(
-    (photo) => !serverPhotoIds.has(photo.id) && (photo.state !== "uploaded" || photo.uploadedAtMs >= requestedAtMs),
+    (photo) => !serverPhotoIds.has(photo.id) && isMissingFromResponse(photo, pages[0]?.requestedAtMs),
   );
-
-  const dayCounts = Object.assign({}, ...pages.map((page) => page.dayCounts));
-  for (const { localDate } of addedPhotos) dayCounts[localDate] = (dayCounts[localDate] ?? 0) + 1;
-
-  return { photos: [...addedPhotos, ...serverPhotos].sort(compareNewestFirst), dayCounts };
+  return {
+    photos: [...addedPhotos, ...serverPhotos].sort(compareNewestFirst),
+    dayCounts: countPhotosByDay(addedPhotos, ...pages.map((page) => page.dayCounts)),
+  };
 }
 
 /** Flattens photos to list items, newest day first: a header for each day, then rows of `columnCount` photos. */

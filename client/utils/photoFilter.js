@@ -7,6 +7,7 @@ import { hasTag } from "./tags";
  * @property {string} [endDate] Inclusive.
  * @property {string[]} [uploaderIds] A photo has any one of these.
  * @property {string[]} [tags] A photo has all of these.
+ * @property {boolean} [hasLocation]
  * @property {number} [south] With north, west and east. The north and east edges are exclusive.
  */
 
@@ -26,12 +27,13 @@ function isInBounds({ lat, lng }, { south, north, west, east }) {
 
 /** The server's filter, for photos that are only on this phone. */
 export function matchesFilter(photo, filter) {
-  const { startDate, endDate, uploaderIds, tags = [] } = filter;
+  const { startDate, endDate, uploaderIds, tags = [], hasLocation } = filter;
   return (
     (!startDate || photo.localDate >= startDate) &&
     (!endDate || photo.localDate <= endDate) &&
     (!uploaderIds || uploaderIds.includes(photo.uploaderId)) &&
     tags.every((tag) => hasTag(photo.tags, tag)) &&
+    (hasLocation === undefined || hasLocation === (photo.lat !== null)) &&
     (filter.south === undefined || isInBounds(photo, filter))
   );
 }

@@ -1,46 +1,29 @@
-import { useRouter } from "expo-router";
+import { EmptyGallery } from "./EmptyGallery";
+import { FilteredPhotos } from "./FilteredPhotos";
+import { useGalleryView } from "../../hooks/useGalleryView";
+import { usePendingUploadCount } from "../../hooks/useUploadRecords";
+import { isFilterEmpty } from "../../utils/photoFilter";
+import { RecentlyDeletedButton } from "../deletedPhotos/RecentlyDeletedLinks";
+import { FilterBar } from "../filters/FilterBar";
+import { ProjectMap } from "../map/ProjectMap";
 
-import { GallerySkeleton } from "./GallerySkeleton";
-import { PhotoGrid } from "./PhotoGrid";
-import { useGalleryPhotos } from "../../hooks/useGalleryPhotos";
-import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { hasPermission } from "../../utils/permissions";
-import { EmptyState } from "../ui/EmptyState";
-import { PagedListFooter } from "../ui/PagedListFooter";
-import { QueryFallback } from "../ui/QueryFallback";
-
+/** The Photos sub-tab. */
 export function ProjectGallery({ project }) {
-  const router = useRouter();
-  const { query, photos, dayCounts, loadNextPage } = useGalleryPhotos(project.id);
-  const refreshProps = usePullToRefresh(query.refetch);
+  const { filter, clearFilter, layout, scrollPositionRef } = useGalleryView();
+  const hasPhotos = project.photoCount + usePendingUploadCount(project.id) > 0;
+  const isFiltered = !isFilterEmpty(filter);
 
-  if (photos.length > 0) {
-    return (
-      <PhotoGrid
-        photos={photos}
-        dayCounts={dayCounts}
-        ListFooterComponent={<PagedListFooter query={query} errorMessage="Some photos couldn’t be loaded." />}
-        onPhotoPress={(photo) => router.navigate(`/photos/${photo.id}`)}
-        onEndReached={loadNextPage}
-        onEndReachedThreshold={1.5}
-        {...refreshProps}
-      />
-    );
-  }
-  if (!query.data) return <QueryFallback query={query} subject="the photos" skeleton={<GallerySkeleton />} />;
-  if (!hasPermission(project, "capture")) {
-    return <EmptyState icon="images-outline" title="No photos yet" message="The crew’s photos will show up here." />;
-  }
+  if (layout === "map")
+    return <ProjectMap project={project} filter={filter} header={<FilterBar project={project} />} />;
   return (
-    <EmptyState
-      icon="camera-outline"
-      title="No photos yet"
-      message="Every photo you take is stamped with the time and place, and filed here by day."
-      action={{
-        label: "Take a photo",
-        icon: "camera",
-        onPress: () => router.navigate({ pathname: "/camera", params: { selectedProjectId: project.id } }),
-      }}
+    <FilteredPhotos
+      project={project}
+      filter={filter}
+      header={(hasPhotos || isFiltered) && <FilterBar project={project} />}
+      footer={!isFiltered && <RecentlyDeletedButton project={project} />}
+      emptyState={<EmptyGallery project={project} />}
+      scrollPositionRef={scrollPositionRef}
+      onClearFilter={isFiltered ? clearFilter : undefined}
     />
   );
 }

@@ -1,7 +1,49 @@
-import { ActionBar } from "../ui/ActionBar";
+import { useState } from "react";
 
-/** The actions on an active `selection`, whose photos can be from several projects. */
-export function SelectionActionBar({ selection, children }) {
-  if (!selection.isActive) return null;
-  return <ActionBar>{children}</ActionBar>;
+import { usePhotoPermissions } from "../../hooks/usePhotoPermissions";
+import { DeletePhotosSheet } from "../photoActions/DeletePhotosSheet";
+import { MovePhotosSheet } from "../photoActions/MovePhotosSheet";
+import { SharePhotosSheet } from "../photoActions/SharePhotosSheet";
+import { TagPhotosSheet } from "../photoActions/TagPhotosSheet";
+import { AddToReportAction } from "../reports/AddToReportAction";
+import { ActionBar, ActionBarItem } from "../ui/ActionBar";
+import { Text } from "../ui/Text";
+
+/** The actions that the user may apply to every selected photo. The photos can be from several projects. */
+export function SelectionActionBar({ selection: { photos, clear } }) {
+  const permissions = usePhotoPermissions();
+  // A sheet keeps its own list of photos, because its action can empty the selection while it is still visible.
+  const [sheet, setSheet] = useState({ name: null, photos: [] });
+  const canEdit = photos.every((photo) => photo.canEdit);
+  const canDelete = photos.every(permissions.canDelete);
+
+  const openSheet = (name) => setSheet({ name, photos });
+  const getSheetProps = (name) => ({
+    isOpen: sheet.name === name,
+    photos: sheet.photos,
+    onClose: () => setSheet((current) => (current.name === name ? { ...current, name: null } : current)),
+  });
+
+  return (
+    <>
+      {canEdit && !canDelete && (
+        <Text variant="secondary" color="muted" className="px-4 py-1.5 text-center">
+          You can move or delete only your own photos.
+        </Text>
+      )}
+      {photos.length > 0 && (
+        <ActionBar>
+          {canEdit && <ActionBarItem icon="pricetag-outline" label="Tag" onPress={() => openSheet("tag")} />}
+          {canDelete && <ActionBarItem icon="folder-open-outline" label="Move" onPress={() => openSheet("move")} />}
+          <ActionBarItem icon="share-outline" label="Share" onPress={() => openSheet("share")} />
+          <AddToReportAction photos={photos} label="Report" onAdded={clear} />
+          {canDelete && <ActionBarItem icon="trash-outline" label="Delete" onPress={() => openSheet("delete")} />}
+        </ActionBar>
+      )}
+      <TagPhotosSheet {...getSheetProps("tag")} onTagged={clear} />
+      <MovePhotosSheet {...getSheetProps("move")} onMoved={clear} />
+      <SharePhotosSheet {...getSheetProps("share")} />
+      <DeletePhotosSheet {...getSheetProps("delete")} onDeleted={clear} />
+    </>
+  );
 }

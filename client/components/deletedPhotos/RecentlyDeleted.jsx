@@ -1,0 +1,101 @@
+import { FlashList } from "@shopify/flash-list";
+import { useState } from "react";
+
+import { DeletedPhotoRow } from "./DeletedPhotoRow";
+import { DeletedPhotoSheet } from "./DeletedPhotoSheet";
+import { useDeletedPhotos, useRestorePhotos } from "../../hooks/useDeletedPhotos";
+import { usePhotoSelection } from "../../hooks/usePhotoSelection";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { formatCount } from "../../utils/text";
+import { OfflineBanner } from "../app/OfflineBanner";
+import { ScreenHeader } from "../app/ScreenHeader";
+import { BottomBar } from "../ui/BottomBar";
+import { Button } from "../ui/Button";
+import { EmptyState } from "../ui/EmptyState";
+import { ListSkeleton } from "../ui/ListSkeleton";
+import { PagedListFooter } from "../ui/PagedListFooter";
+import { QueryFallback } from "../ui/QueryFallback";
+import { Text } from "../ui/Text";
+
+const RETENTION_TEXT = "Deleted photos stay here for 30 days. After that they’re gone for good.";
+
+export const DELETED_PHOTOS_SKELETON = <ListSkeleton label="Loading deleted photos" />;
+
+export function RecentlyDeleted({ project }) {
+  const { query, photos, loadNextPage } = useDeletedPhotos(project.id);
+  const selection = usePhotoSelection({ photos, query, isAlwaysActive: true });
+  const restoration = useRestorePhotos();
+  const refreshProps = usePullToRefresh(query.refetch);
+  const [preview, setPreview] = useState({ isOpen: false, photo: null });
+  const selectedCount = selection.photos.length;
+  const isAllSelected = selectedCount === photos.length;
+  const closePreview = () => setPreview({ ...preview, isOpen: false });
+
+  function handlePreviewRestore() {
+    closePreview();
+    restoration.mutate([preview.photo]);
+  }
+
+  const renderRow = ({ item: photo }) => (
+    <DeletedPhotoRow
+      photo={photo}
+      isSelected={selection.isSelected(photo)}
+      onToggle={() => selection.togglePhoto(photo)}
+      onPreview={() => setPreview({ isOpen: true, photo })}
+    />
+  );
+
+  function renderBody() {
+    if (!query.data)
+      return <QueryFallback query={query} subject="the deleted photos" skeleton={DELETED_PHOTOS_SKELETON} />;
+    if (photos.length === 0)
+      return <EmptyState icon="trash-outline" title="Nothing to restore" message={RETENTION_TEXT} />;
+    return (
+      <>
+        <FlashList
+          data={photos}
+          renderItem={renderRow}
+          keyExtractor={(photo) => photo.id}
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListHeaderComponent={
+            <Text variant="secondary" color="muted" className="w-full max-w-content self-center px-4 pb-3 pt-1">
+              {RETENTION_TEXT}
+            </Text>
+          }
+          ListFooterComponent={<PagedListFooter query={query} errorMessage="Some photos couldn’t be loaded." />}
+          onEndReached={loadNextPage}
+          {...refreshProps}
+        />
+        <BottomBar>
+          <Button
+            label={selectedCount > 0 ? `Restore ${formatCount(selectedCount, "photo")}` : "Select photos to restore"}
+            icon="arrow-undo-outline"
+            isDisabled={selectedCount === 0}
+            isLoading={restoration.isPending}
+            onPress={() => restoration.mutate(selection.photos, { onSuccess: selection.clear })}
+          />
+        </BottomBar>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <ScreenHeader title="Recently Deleted" subtitle={project.name}>
+        {photos.length > 0 && (
+          <Button
+            label={isAllSelected ? "Select none" : "Select all"}
+            variant="link"
+            isCompact
+            isLoading={selection.isLoading}
+            className="px-3"
+            onPress={isAllSelected ? selection.clear : selection.selectAll}
+          />
+        )}
+      </ScreenHeader>
+      <OfflineBanner message="You’re offline. Restoring needs a connection." />
+      {renderBody()}
+      <DeletedPhotoSheet {...preview} onRestore={handlePreviewRestore} onClose={closePreview} />
+    </>
+  );
+}

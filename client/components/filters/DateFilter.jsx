@@ -1,0 +1,66 @@
+import { useState } from "react";
+import { View } from "react-native";
+
+import { FilterButtons } from "./FilterButtons";
+import { FilterChip } from "./FilterChip";
+import { RangeCalendar } from "./RangeCalendar";
+import { findDatePreset, formatDateRange, listDatePresets } from "../../utils/dateRanges";
+import { formatShortDate } from "../../utils/dates";
+import { Chip } from "../ui/Chip";
+import { Text } from "../ui/Text";
+
+const ANY_DATE = { startDate: undefined, endDate: undefined };
+
+function formatCalendarHint({ startDate, endDate }) {
+  if (!startDate) return "Tap the first day, then the last.";
+  if (!endDate) return `${formatShortDate(startDate)}. Tap another day for a range.`;
+  return formatDateRange({ startDate, endDate });
+}
+
+function DateFilterForm({ range, onChange, onClose }) {
+  const [draftRange, setDraftRange] = useState(range);
+  const selectedPreset = findDatePreset(draftRange);
+
+  function handlePresetPress(preset) {
+    onChange(preset.range);
+    onClose();
+  }
+
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-x-2">
+        {listDatePresets().map((preset) => (
+          <Chip
+            key={preset.label}
+            label={preset.label}
+            isSelected={preset.label === selectedPreset?.label}
+            onPress={() => handlePresetPress(preset)}
+          />
+        ))}
+      </View>
+      <View className="-mt-2">
+        <RangeCalendar range={draftRange} onChange={setDraftRange} />
+        <Text aria-live="polite" variant="label" color="text-secondary" className="text-center">
+          {formatCalendarHint(draftRange)}
+        </Text>
+      </View>
+      <FilterButtons
+        clearLabel="Any date"
+        onClear={() => onChange(ANY_DATE)}
+        onApply={() =>
+          onChange({ startDate: draftRange.startDate, endDate: draftRange.endDate ?? draftRange.startDate })
+        }
+        onClose={onClose}
+      />
+    </>
+  );
+}
+
+export function DateFilter({ range, onChange }) {
+  const valueLabels = range.startDate ? [findDatePreset(range)?.label ?? formatDateRange(range)] : [];
+  return (
+    <FilterChip title="Date taken" emptyLabel="Any date" valueLabels={valueLabels}>
+      {(closeSheet) => <DateFilterForm range={range} onChange={onChange} onClose={closeSheet} />}
+    </FilterChip>
+  );
+}

@@ -1,0 +1,30 @@
+import { ScrollView, View } from "react-native";
+
+import { DateFilter } from "./DateFilter";
+import { TagFilter } from "./TagFilter";
+import { UploaderFilter } from "./UploaderFilter";
+import { useGalleryView } from "../../hooks/useGalleryView";
+import { SegmentedControl } from "../ui/SegmentedControl";
+
+const LAYOUT_OPTIONS = [
+  { value: "grid", label: "Grid", icon: "grid-outline" },
+  { value: "map", label: "Map", icon: "map-outline" },
+];
+
+export function FilterBar({ project }) {
+  const { filter, changeFilter, layout, setLayout } = useGalleryView();
+  return (
+    <View className="flex-row items-center pr-4 pt-2">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1 pl-4 pr-1">
+        <DateFilter range={{ startDate: filter.startDate, endDate: filter.endDate }} onChange={changeFilter} />
+        <UploaderFilter
+          projectId={project.id}
+          uploaderIds={filter.uploaderIds}
+          onChange={(uploaderIds) => changeFilter({ uploaderIds })}
+        />
+        <TagFilter projectId={project.id} tags={filter.tags} onChange={(tags) => changeFilter({ tags })} />
+      </ScrollView>
+      <SegmentedControl label="Show photos as" options={LAYOUT_OPTIONS} value={layout} onChange={setLayout} />
+    </View>
+  );
+}

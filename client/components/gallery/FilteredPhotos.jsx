@@ -1,0 +1,67 @@
+import { GallerySkeleton } from "./GallerySkeleton";
+import { PhotoGrid } from "./PhotoGrid";
+import { useGalleryPhotos } from "../../hooks/useGalleryPhotos";
+import { useOpenPhoto } from "../../hooks/useOpenPhoto";
+import { usePhotoSelection } from "../../hooks/usePhotoSelection";
+import { usePullToRefresh } from "../../hooks/usePullToRefresh";
+import { useScrollRestoration } from "../../hooks/useScrollRestoration";
+import { useUserServices } from "../../hooks/useSession";
+import { invalidateProject } from "../../services/queryCache";
+import { FilterSummary } from "../filters/FilterSummary";
+import { SelectionActionBar } from "../selection/SelectionActionBar";
+import { SelectionHeader } from "../selection/SelectionHeader";
+import { PagedListFooter } from "../ui/PagedListFooter";
+import { QueryFallback } from "../ui/QueryFallback";
+
+/**
+ * A project's photos that match `filter`, with selection. The selection's header replaces `header`. `footer` follows
+ * the last photo. With `onClearFilter`, a line above the photos has their number.
+ */
+export function FilteredPhotos({ project, filter, header, footer, emptyState, scrollPositionRef, onClearFilter }) {
+  const { queryClient } = useUserServices();
+  const gallery = useGalleryPhotos(project.id, { filter });
+  const { query, photos, dayCounts, totalCount, isOfflineResult, loadNextPage } = gallery;
+  const selection = usePhotoSelection(gallery);
+  const openPhoto = useOpenPhoto(gallery);
+  const refreshProps = usePullToRefresh(() => invalidateProject(queryClient, project.id));
+  const scrollProps = useScrollRestoration(scrollPositionRef);
+  const isEmpty = photos.length === 0 && Boolean(query.data || project.isPending);
+
+  return (
+    <>
+      {selection.isActive ? <SelectionHeader selection={selection} /> : header}
+      {photos.length > 0 && onClearFilter && (
+        <FilterSummary
+          photoCount={query.data || isOfflineResult ? totalCount : undefined}
+          isOfflineResult={isOfflineResult}
+          onClear={selection.isActive ? undefined : onClearFilter}
+        />
+      )}
+      {photos.length > 0 && (
+        <PhotoGrid
+          key={JSON.stringify(filter)}
+          photos={photos}
+          dayCounts={dayCounts}
+          selection={selection}
+          ListFooterComponent={
+            <>
+              <PagedListFooter query={query} errorMessage="Some photos couldn’t be loaded." />
+              {query.isSuccess && !query.hasNextPage && footer}
+            </>
+          }
+          onPhotoPress={openPhoto}
+          onEndReached={loadNextPage}
+          onEndReachedThreshold={1.5}
+          {...refreshProps}
+          {...scrollProps}
+        />
+      )}
+      {isEmpty && emptyState}
+      {isEmpty && footer}
+      {photos.length === 0 && !isEmpty && (
+        <QueryFallback query={query} subject="the photos" skeleton={<GallerySkeleton />} />
+      )}
+      <SelectionActionBar selection={selection} />
+    </>
+  );
+}

@@ -1,0 +1,16 @@
+import { useCurrentUser } from "./useCurrentUser";
+import { useProjects } from "./useProjects";
+import { hasPermission } from "../utils/permissions";
+import { canDeletePhoto } from "../utils/photoPermissions";
+
+/** Tests of what the user may do with a photo from any project. */
+export function usePhotoPermissions() {
+  const user = useCurrentUser();
+  const projects = useProjects().data ?? [];
+  const findProject = (photo) => projects.find(({ id }) => id === photo.projectId);
+  return {
+    canDelete: (photo) => canDeletePhoto(photo, findProject(photo), user),
+    canRestore: (photo) =>
+      photo.state === "uploaded" && Boolean(findProject(photo)) && hasPermission(findProject(photo), "deleteAnyPhoto"),
+  };
+}

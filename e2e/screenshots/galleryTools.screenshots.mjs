@@ -1,0 +1,91 @@
+import { createProject, createTestUser, downloadBytes, uploadPhoto } from "../../dev/testing/apiData.mjs";
+import { getButton, getPhotoCells, openProject, signIn } from "../support/app.mjs";
+import { test } from "../support/fixtures.mjs";
+import { getCheckbox, getPins, pressAndHold, showLayout, zoomMap } from "../support/gallery.mjs";
+import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+
+test.beforeEach(emulateDevice);
+
+async function openDemoProject(page) {
+  await signIn(page, DEMO_OWNER);
+  await openProject(page, "Alder Street Residence");
+}
+
+async function saveSheet(page, buttonName, screenshotName) {
+  await getButton(page, buttonName).click();
+  await saveScreenshots(page, screenshotName);
+  await getButton(page, "Close").click();
+}
+
+test("filters", async ({ page }) => {
+  await openDemoProject(page);
+  await saveSheet(page, /^Tagged/, "filter-tags");
+  await getButton(page, /^Taken by/).click();
+  await getCheckbox(page, "Dan Kowalski").click();
+  await saveScreenshots(page, "filter-people");
+  await getButton(page, "Show photos").click();
+  await saveScreenshots(page, "filter-results");
+  await getButton(page, /^Date taken/).click();
+  await getButton(page, "Previous year").click();
+  await getCheckbox(page, /day 6 /).click();
+  await getCheckbox(page, /day 16 /).click();
+  await saveScreenshots(page, "filter-dates");
+  await getButton(page, "Show photos").click();
+  await saveScreenshots(page, "filter-no-results");
+});
+
+test("selection", async ({ page }) => {
+  await openDemoProject(page);
+  await pressAndHold(getPhotoCells(page).first());
+  await getCheckbox(page, /^Photo by/)
+    .nth(4)
+    .click();
+  await saveScreenshots(page, "selection");
+  for (const action of ["Tag", "Move", "Share", "Delete"])
+    await saveSheet(page, action, `selection-${action.toLowerCase()}`);
+});
+
+test("map", async ({ page }) => {
+  await openDemoProject(page);
+  await showLayout(page, "Map");
+  await getPins(page).first().waitFor();
+  await saveScreenshots(page, "map-site");
+  await zoomMap(page, "Zoom in", 3);
+  await saveScreenshots(page, "map-close");
+  await getPins(page, /^Photo pin/)
+    .first()
+    .dispatchEvent("click");
+  await saveScreenshots(page, "map-photo");
+  await zoomMap(page, "Zoom out", 13);
+  await saveScreenshots(page, "map-region");
+  await zoomMap(page, "Zoom out", 4);
+  await saveScreenshots(page, "map-world");
+  await getButton(page, "View").click();
+  await saveScreenshots(page, "map-list");
+});
+
+test("Recently Deleted", async ({ page }) => {
+  const user = await createTestUser();
+  const project = await createProject(user);
+  for (const [index, caption] of ["Footing forms, north wall", "", "Rebar mat"].entries()) {
+    const photo = await uploadPhoto(user, project, {
+      caption,
+      bytes: await downloadBytes(user, `/dev/camera-frames/${index}`),
+    });
+    await user.http.delete(`/photos/${photo.id}`);
+  }
+  await signIn(page, user);
+  await openProject(page, project.name);
+  await saveScreenshots(page, "gallery-all-deleted");
+  await getButton(page, "Recently Deleted").click();
+  await getCheckbox(page, /Rebar mat/).click();
+  await saveScreenshots(page, "deleted-photos");
+  await getButton(page, /^Preview/)
+    .first()
+    .click();
+  await saveScreenshots(page, "deleted-photo-preview");
+  await getButton(page, "Close").click();
+  await getButton(page, "Select all").click();
+  await getButton(page, "Restore 3 photos").click();
+  await saveScreenshots(page, "deleted-photos-empty");
+});

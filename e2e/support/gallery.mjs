@@ -1,0 +1,13 @@
+const LONG_PRESS_MS = 900;
+
+export const pressAndHold = (locator) => locator.click({ delay: LONG_PRESS_MS });
+export const getCheckbox = (page, name) => page.getByRole("checkbox", { name });
+export const showLayout = (page, name) => page.getByRole("radio", { name }).click();
+export const getMap = (page) => page.getByRole("img", { name: "Map", exact: true });
+export const getScaleBar = (page) => page.getByRole("img", { name: /^Scale/ });
+export const getPins = (page, name = /^Zoom in to|at one spot$|^Photo pin/) => page.getByRole("button", { name });
+
+/** Presses the map's zoom button `name` once for each level. */
+export async function zoomMap(page, name, levelCount) {
+  await page.getByRole("button", { name, exact: true }).click({ clickCount: levelCount, delay: 30 });
+}
