@@ -11,8 +11,11 @@ const TRANSFORMED_PACKAGES = [
   "@expo",
   "@gorhom",
   "@shopify",
+  "geojson-vt",
+  "kdbush",
   "nativewind",
   "standard-navigation",
+  "supercluster",
 ];
 
 function createProject(platform, testPattern) {

@@ -16,6 +16,7 @@ import { imagePicker } from "./imagePicker";
 import { keyValueStorage } from "./keyValueStorage";
 import { localization } from "./localization";
 import { location } from "./location";
+import { map } from "./map";
 import { network } from "./network";
 import { platformSignIn } from "./platformSignIn";
 import { secureStorage } from "./secureStorage";
@@ -44,6 +45,7 @@ export const deviceAdapters = {
   keyValueStorage,
   localization,
   location,
+  map,
   network,
   platformSignIn,
   secureStorage,

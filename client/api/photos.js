@@ -32,10 +32,6 @@ export async function deletePhoto(http, photoId) {
   await http.delete(`/photos/${photoId}`);
 }
 
-export async function movePhoto(http, photoId, projectId) {
-  await http.post("/photo-batches/move", { photoIds: [photoId], projectId });
-}
-
 export function getPhotoFileUrl(http, photoId, { versionId, rendition }) {
   return http.getUri({ url: `/photos/${photoId}/file`, params: { versionId, rendition } });
 }

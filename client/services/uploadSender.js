@@ -1,5 +1,6 @@
 import { ApiError } from "../api/ApiError";
-import { movePhoto, uploadPhoto } from "../api/photos";
+import { movePhotos } from "../api/photoBatches";
+import { uploadPhoto } from "../api/photos";
 import { uploadVersion } from "../api/versions";
 import { isOriginal } from "../utils/uploadRecords";
 
@@ -52,7 +53,7 @@ export function createUploadSender({ adapters: { crypto, files }, http, uploadQu
   /** An earlier attempt, whose response was lost, put the photo in the project that it had before the move. */
   async function completeMove(record) {
     try {
-      await movePhoto(http, record.id, record.projectId);
+      await movePhotos(http, [record.id], record.projectId);
     } catch (error) {
       if (error.status !== 403 && error.status !== 404) throw error;
       // The user cannot take the server's copy out of that project, so the new project gets a copy of its own.

@@ -76,5 +76,7 @@ export async function prepareBrowserHost(deviceStore) {
   ]);
   const readFontFiles = () => Promise.all(IMAGE_FONTS.map(readAsset));
   const host = { fileMap, keyValueMap, secureMap, httpTransport: "xhr", readFontFiles };
-  return { apiUrl, adapters: createFakeAdapters({ deviceStore, apiUrl, host }) };
+  // The real map runs in a browser. Skia can be imported only now that CanvasKit is loaded.
+  const { map } = require("../../client/adapters/map");
+  return { apiUrl, adapters: { ...createFakeAdapters({ deviceStore, apiUrl, host }), map } };
 }

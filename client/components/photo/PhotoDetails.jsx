@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { CaptureWarnings } from "./CaptureWarnings";
 import { PhotoCaption } from "./PhotoCaption";
 import { PhotoHashCard } from "./PhotoHashCard";
+import { PhotoHistoryCard } from "./PhotoHistoryCard";
 import { PhotoMetadata } from "./PhotoMetadata";
 import { PhotoTags } from "../tags/PhotoTags";
 import { ScrollContent } from "../ui/ScrollContent";
@@ -22,6 +23,7 @@ export function PhotoDetails({ photo, versionView }) {
         <PhotoTags photo={photo} />
         <PhotoMetadata photo={photo} />
         <PhotoHashCard photo={photo} />
+        <PhotoHistoryCard photo={photo} />
         <VersionList versionView={versionView} />
       </View>
     </ScrollContent>

@@ -5,18 +5,22 @@ import { PhotoActionBar } from "./PhotoActionBar";
 import { PhotoDetails } from "./PhotoDetails";
 import { PhotoPager } from "./PhotoPager";
 import { useBackButton } from "../../hooks/useBackButton";
+import { useGoBack } from "../../hooks/useGoBack";
 import { usePhotoSequence } from "../../hooks/usePhotoSequence";
 import { useVersionView } from "../../hooks/useVersions";
 import { formatDayLabel, getLocalTime } from "../../utils/dates";
 import { formatNumber, joinDetails } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
+import { SharePhotoButton } from "../photoActions/SharePhotoButton";
+import { AddToReportAction } from "../reports/AddToReportAction";
 import { IconButton } from "../ui/IconButton";
 import { EditorActions } from "../versions/EditorActions";
 
 const MAX_IMAGE_HEIGHT_RATIO = 0.45;
 
 export function PhotoViewer({ photo, onPhotoChange }) {
+  const goBack = useGoBack();
   const { width, height: windowHeight } = useWindowDimensions();
   const { photos, index, totalCount, isInGallery } = usePhotoSequence(photo);
   const versionView = useVersionView(photo);
@@ -30,6 +34,12 @@ export function PhotoViewer({ photo, onPhotoChange }) {
   );
 
   useBackButton(isExpanded, toggleExpanded);
+
+  function handleDeleted() {
+    const neighbor = photos[index + 1] ?? photos[index - 1];
+    if (neighbor) onPhotoChange(neighbor.id);
+    else goBack();
+  }
 
   return (
     <>
@@ -45,6 +55,7 @@ export function PhotoViewer({ photo, onPhotoChange }) {
           label={isExpanded ? "Show details" : "Fill the screen"}
           onPress={toggleExpanded}
         />
+        <SharePhotoButton photo={viewedPhoto} />
       </ScreenHeader>
       <OfflineBanner />
       <View className="flex-1" onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}>
@@ -59,8 +70,9 @@ export function PhotoViewer({ photo, onPhotoChange }) {
         />
         {!isExpanded && <PhotoDetails key={photo.id} photo={photo} versionView={versionView} />}
       </View>
-      <PhotoActionBar photo={viewedPhoto}>
+      <PhotoActionBar photo={viewedPhoto} onDeleted={handleDeleted}>
         <EditorActions photo={viewedPhoto} />
+        <AddToReportAction photos={[viewedPhoto]} />
       </PhotoActionBar>
     </>
   );

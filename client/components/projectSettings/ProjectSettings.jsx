@@ -6,6 +6,7 @@ import { hasPermission } from "../../utils/permissions";
 import { ROLES } from "../../utils/roles";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
+import { RecentlyDeletedSection } from "../deletedPhotos/RecentlyDeletedLinks";
 import { DriveSyncSection } from "../drives/DriveSyncSection";
 import { ProjectExportSection } from "../exports/ProjectExportSection";
 import { ShareLinksSection } from "../sharing/ShareLinksSection";
@@ -23,6 +24,7 @@ export function ProjectSettings({ project }) {
         <ProjectDetailsSection project={project} />
         <DriveSyncSection project={project} />
         {hasPermission(project, "manageSharing") && <ShareLinksSection project={project} />}
+        <RecentlyDeletedSection project={project} />
         <ProjectExportSection project={project} />
         <RowGroup title="Your role">
           <SettingsRow icon="person-outline" label={`You’re ${role.phrase}`} description={role.description} />

@@ -5,6 +5,7 @@ import { createFakeCrashReporter } from "./crashReporter";
 import { createFakeFiles } from "./files";
 import { createFakeImagePicker } from "./imagePicker";
 import { createFakeLocalization } from "./localization";
+import { fakeMap } from "./map";
 import { createFakeNetwork } from "./network";
 import { createFakePlatformSignIn } from "./platformSignIn";
 import { createFakeCompass, createFakeLocation } from "./sensors";
@@ -47,6 +48,7 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
     keyValueStorage: createFakeStorage(host.keyValueMap),
     localization: createFakeLocalization(deviceStore),
     location: createFakeLocation(deviceStore),
+    map: fakeMap,
     network: createFakeNetwork(deviceStore, host.httpTransport),
     platformSignIn: createFakePlatformSignIn(deviceStore, apiUrl),
     secureStorage: createFakeStorage(host.secureMap),
