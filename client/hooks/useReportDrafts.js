@@ -2,6 +2,7 @@ import { useMemo } from "react";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { selectLocalVersion } from "./useLocalVersion";
 import { useUserServices } from "./useSession";
 import { useToast } from "./useToast";
 import { appendPhotos, insertItem, MAX_ITEM_COUNT, removeItem } from "../utils/reportItems";
@@ -24,12 +25,17 @@ export function useReportDrafts(projectId) {
 
 /** The changes that can be made to a draft. Each takes the draft's id first, and is saved at once. */
 export function useDraftActions() {
-  const { reportDraftStore } = useUserServices();
+  const { reportDraftStore, uploadQueueStore } = useUserServices();
   const showToast = useToast();
 
   return useMemo(() => {
     const { updateDraft, deleteDraft } = reportDraftStore.getState();
     const updateItems = (draftId, getItems) => updateDraft(draftId, ({ items }) => ({ items: getItems(items) }));
+    // Without a `versionId` of its own, a photo gets the version that its thumbnail shows.
+    const pinVersion = (photo) => ({
+      versionId: selectLocalVersion(uploadQueueStore.getState(), photo)?.id ?? photo.currentVersionId,
+      ...photo,
+    });
 
     return {
       deleteDraft,
@@ -44,7 +50,8 @@ export function useDraftActions() {
 
       /** Returns whether all of `photos` are now in the draft, and tells the user when they are not. */
       addPhotos(draftId, photos) {
-        const { items, overflowCount } = appendPhotos(reportDraftStore.getState().drafts[draftId].items, photos);
+        const draft = reportDraftStore.getState().drafts[draftId];
+        const { items, overflowCount } = appendPhotos(draft.items, photos.map(pinVersion));
         updateItems(draftId, () => items);
         if (overflowCount > 0) {
           const message = `A report holds ${MAX_ITEM_COUNT} photos, so ${formatCount(overflowCount, "photo")} didn’t fit.`;
@@ -53,7 +60,7 @@ export function useDraftActions() {
         return overflowCount === 0;
       },
     };
-  }, [reportDraftStore, showToast]);
+  }, [reportDraftStore, showToast, uploadQueueStore]);
 }
 
 /** The numbers of `items` whose image is still only on this phone, and of those whose upload failed. */

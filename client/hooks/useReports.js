@@ -45,6 +45,7 @@ export function useReportPages({ id, projectId, pdf }) {
     queryFn: () => listReportPages(http, id),
     // Each response has new, expiring image URLs, so a refetch would reload the pages that the user is reading.
     staleTime: "static",
+    gcTime: 0,
     meta: { isPersisted: false },
   });
 }

@@ -19,15 +19,15 @@ function splitCaption(caption) {
 }
 
 /**
- * Appends the current version of each of `photos`, oldest first, unless `items` has that version. `overflowCount` is
+ * Appends the `versionId` of each of `photos`, oldest first, unless `items` has that version. `overflowCount` is
  * the number of photos that did not fit.
  */
 export function appendPhotos(items, photos) {
   const versionIds = new Set(items.map((item) => item.versionId));
   const newItems = photos
-    .filter((photo) => !versionIds.has(photo.currentVersionId))
+    .filter((photo) => !versionIds.has(photo.versionId))
     .sort((a, b) => compareNewestFirst(b, a))
-    .map(({ id: photoId, currentVersionId: versionId, caption }) => ({
+    .map(({ id: photoId, versionId, caption }) => ({
       key: versionId,
       photoId,
       versionId,

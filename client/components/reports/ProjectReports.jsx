@@ -6,6 +6,7 @@ import { DraftCard } from "./DraftCard";
 import { ReportCard } from "./ReportCard";
 import { ReportsToolbar } from "./ReportsToolbar";
 import { useEntitlements } from "../../hooks/useEntitlements";
+import { usePagedItems } from "../../hooks/usePagedItems";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useReportDrafts } from "../../hooks/useReportDrafts";
 import { useReports } from "../../hooks/useReports";
@@ -16,7 +17,7 @@ import { ListSkeleton } from "../ui/ListSkeleton";
 import { PagedListFooter } from "../ui/PagedListFooter";
 import { QueryFallback } from "../ui/QueryFallback";
 
-function ReportList({ query, drafts, reports }) {
+function ReportList({ query, drafts, reports, onEndReached }) {
   const router = useRouter();
   const refreshProps = usePullToRefresh(query.refetch);
 
@@ -38,7 +39,7 @@ function ReportList({ query, drafts, reports }) {
       getItemType={({ draft }) => (draft ? "draft" : "report")}
       maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={<PagedListFooter query={query} errorMessage="Some reports couldn’t be loaded." />}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={onEndReached}
       {...refreshProps}
     />
   );
@@ -57,14 +58,13 @@ function EmptyReportList({ project, query, canBuild }) {
 /** The Reports sub-tab: this phone's drafts, then the project's reports. */
 export function ProjectReports({ project }) {
   const query = useReports(project);
+  const { items, loadNextPage } = usePagedItems(query);
   const storedDrafts = useReportDrafts(project.id);
   const isLocked = useEntitlements(project.id).data?.hasReports === false;
   const canBuild = hasPermission(project, "buildReports");
   const drafts = canBuild ? storedDrafts : [];
   // A submission that the plan refused leaves a report without a PDF, which its draft stands for.
-  const reports = (query.data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .filter((report) => report.pdf || !drafts.some((draft) => draft.id === report.id));
+  const reports = items.filter((report) => report.pdf || !drafts.some((draft) => draft.id === report.id));
   const isEmpty = drafts.length + reports.length === 0;
 
   if (isEmpty && query.data && canBuild && isLocked) return <LockedFeature reason="reports_not_included" />;
@@ -74,7 +74,7 @@ export function ProjectReports({ project }) {
       {isEmpty ? (
         <EmptyReportList project={project} query={query} canBuild={canBuild} />
       ) : (
-        <ReportList query={query} drafts={drafts} reports={reports} />
+        <ReportList query={query} drafts={drafts} reports={reports} onEndReached={loadNextPage} />
       )}
     </>
   );

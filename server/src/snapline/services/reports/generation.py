@@ -2,9 +2,11 @@
 
 import hashlib
 import logging
+import shutil
 import time
 from collections.abc import Callable
 from datetime import timedelta
+from io import BytesIO
 from uuid import UUID, uuid4
 
 from sqlalchemy import select
@@ -113,7 +115,9 @@ def _store_pdf(context: Context, snapshot: ReportSnapshot, pdf_bytes: bytes) -> 
         created_at=context.now,
     )
     context.session.add(pdf)
-    context.adapters.media_storage.write_bytes(pdf.remote_key, pdf_bytes)
+    # The cipher copies what it is given, so the file goes in chunks.
+    with context.adapters.media_storage.open_writer(pdf.remote_key) as stream:
+        shutil.copyfileobj(BytesIO(pdf_bytes), stream)
     _set_status(context, report, ReportStatus.READY)
 
 

@@ -68,6 +68,8 @@ def measure_width_em(text: str, weight: FontWeight) -> float:
 
 def split_font_runs(text: str, weight: FontWeight) -> list[tuple[str, str]]:
     """Returns the font name and the text of each run of characters that one font prints."""
+    if text.isascii() and text.isprintable():
+        return [(load_font(weight.value).fontName, text)]
     glyphs = [find_glyph(character, weight) for character in text]
     return [
         (font_name, "".join([glyph.text for glyph in run]))

@@ -1,0 +1,171 @@
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+
+import { uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { setPlan } from "../../../dev/testing/plans.mjs";
+import { createReportAuthor, generateReport, getReport, listReports } from "../../../dev/testing/reportData.mjs";
+import { addMember } from "../../../dev/testing/teamData.mjs";
+import { queuePhotos } from "../support/captures";
+import { fillFields, findButton, pressButton, renderApp } from "../support/renderApp";
+import {
+  createNetworkError,
+  createTestPhone,
+  interceptRequests,
+  startServices,
+  terminateApp,
+} from "../support/testPhone";
+
+let user, project, photo;
+
+beforeEach(async () => {
+  ({ user, project } = await createReportAuthor());
+  photo = await uploadPhoto(user, project, { caption: "Footing forms" });
+});
+
+const openReportsTab = () => renderApp({ user, url: `/projects/${project.id}?tab=reports` });
+const findReportPages = () => screen.findByLabelText("Report pages");
+
+async function openReport(signedInUser = user) {
+  const report = await generateReport(user, project, [photo]);
+  const phone = await renderApp({ user: signedInUser, url: `/reports/${project.id}/${report.id}` });
+  await findReportPages();
+  return { report, deviceStore: phone.deviceStore };
+}
+
+describe("Report Builder", () => {
+  test("asks for a title", async () => {
+    await renderApp({ user, url: `/photos/${photo.id}` });
+    await pressButton("Add to report");
+
+    await pressButton("Generate PDF");
+
+    expect(await screen.findByText("Give the report a title.")).toBeOnTheScreen();
+  });
+
+  test("reorders with the Move up button", async () => {
+    await uploadPhoto(user, project, { caption: "Rebar mat" });
+    await openReportsTab();
+    await pressButton("New report");
+    await pressButton("Add photos");
+    for (const cell of await screen.findAllByRole("checkbox", { name: /^Photo by/ })) fireEvent.press(cell);
+    await pressButton("Add 2 photos");
+
+    await pressButton(/2\. Rebar mat/);
+    await pressButton("Move up");
+
+    expect(await screen.findByText("1. Rebar mat")).toBeOnTheScreen();
+  });
+
+  test("waits for a pending photo", async () => {
+    const phone = createTestPhone({ isOnline: false });
+    const [record] = await queuePhotos(await startServices(phone, user), project);
+    terminateApp();
+    interceptRequests(phone, (config, sendRequest) =>
+      config.url === "/photos" ? Promise.reject(createNetworkError(config)) : sendRequest(config),
+    );
+    phone.deviceStore.setState({ isOnline: true });
+    await renderApp({ user, phone, url: `/photos/${record.id}` });
+
+    await pressButton("Add to report");
+
+    expect(await screen.findByText(/^Waiting for 1 photo to upload/)).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Generate PDF" })).toBeDisabled();
+  });
+
+  test("marks a photo that was deleted after it was added", async () => {
+    await renderApp({ user, url: `/photos/${photo.id}` });
+    await pressButton("Add to report");
+    await fillFields({ "Report title": "Foundation inspection" });
+    await user.http.delete(`/photos/${photo.id}`);
+
+    await pressButton("Generate PDF");
+
+    expect(await screen.findByText("Deleted or moved")).toBeOnTheScreen();
+  });
+});
+
+describe("Report Viewer", () => {
+  test("copies the link", async () => {
+    const { report, deviceStore } = await openReport();
+
+    await pressButton("Copy link");
+    await screen.findByText("Link copied");
+
+    expect(deviceStore.getState().clipboardText).toBe((await getReport(user, report)).shareUrl);
+  });
+
+  test("shares the PDF as a file", async () => {
+    const { deviceStore } = await openReport();
+
+    await pressButton("Share PDF");
+
+    await waitFor(() => expect(deviceStore.getState().sharedItems).toMatchObject([{ mimeType: "application/pdf" }]));
+  });
+
+  test("revokes the link", async () => {
+    const { report } = await openReport();
+    await pressButton("Share link");
+
+    await pressButton("Revoke");
+    await pressButton("Revoke link");
+    await screen.findByText("Link revoked");
+
+    expect(await getReport(user, report)).toMatchObject({ isShared: false });
+  });
+
+  test.each([
+    ["Edit", ["Revised"]],
+    ["Duplicate", ["Revised", "Foundation inspection"]],
+  ])("%s with a new title leaves the reports %j", async (actionLabel, expectedTitles) => {
+    await openReport();
+
+    await pressButton("Report options");
+    await pressButton(new RegExp(`^${actionLabel}`));
+    await fillFields({ "Report title": "Revised" });
+    await pressButton("Generate PDF");
+    await screen.findByRole("heading", { name: "Revised" });
+
+    expect((await listReports(user, project)).map((report) => report.title)).toEqual(expectedTitles);
+  });
+
+  test("deletes the report", async () => {
+    await openReport();
+
+    await pressButton("Report options");
+    await pressButton("Delete");
+    await pressButton("Delete report");
+    await screen.findByText("Report deleted");
+
+    expect(await listReports(user, project)).toEqual([]);
+  });
+
+  test("gives a Viewer no link and no options", async () => {
+    await openReport(await addMember(user, project, "viewer"));
+
+    expect(screen.queryByRole("button", { name: /link|options/ })).toBeNull();
+  });
+});
+
+test("the Reports tab offers an upgrade on the Free plan", async () => {
+  await setPlan(user, "free");
+
+  await openReportsTab();
+
+  expect(await findButton("See plans")).toBeOnTheScreen();
+});
+
+test("Project Settings lists a new gallery link", async () => {
+  await renderApp({ user, url: `/project-settings/${project.id}` });
+
+  await pressButton(/^Share a gallery link/);
+  await pressButton("Create link");
+
+  expect(await findButton(/^All photos/)).toHaveTextContent(/Expires/);
+});
+
+test("Photo Detail shows the history", async () => {
+  await renderApp({ user, url: `/photos/${photo.id}` });
+
+  await pressButton(/^History/);
+
+  expect(await screen.findByText("Received by Snapline")).toBeOnTheScreen();
+});
