@@ -15,13 +15,14 @@ function getLatestVersionsByPhotoId(state) {
 }
 
 /** The upload record of the version that was last saved on this phone, unless `photo` already accounts for it. */
-export function useLocalVersion(photo) {
-  const record = useStore(useUserServices().uploadQueueStore, (state) =>
-    getLatestVersionsByPhotoId(state).get(photo.id),
-  );
+export function selectLocalVersion(state, photo) {
+  const record = getLatestVersionsByPhotoId(state).get(photo.id);
   const isPhotoFromServer = !photo.localPath;
   return record && (isPending(record) || !isPhotoFromServer) ? record : undefined;
 }
+
+export const useLocalVersion = (photo) =>
+  useStore(useUserServices().uploadQueueStore, (state) => selectLocalVersion(state, photo));
 
 /** The upload state of `photo`, which is "uploaded" only when its latest version is too. */
 export function useUploadState(photo) {

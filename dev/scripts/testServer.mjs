@@ -12,7 +12,8 @@ const STARTUP_TIMEOUT_MS = 120_000;
 /** Starts the real API and worker on a free port and a new database. `stop()` ends them and drops the database. */
 export async function startTestServer({ shouldSeed = false, environment } = {}) {
   const apiPort = await getPort();
-  const databaseArguments = ["--database", `snapline_test_${randomBytes(6).toString("hex")}`];
+  const databaseName = `snapline_test_${randomBytes(6).toString("hex")}`;
+  const databaseArguments = ["--database", databaseName];
   const env = { ...process.env, ...SERVER_ENVIRONMENT, API_PORT: apiPort, BCRYPT_ROUNDS: 4, ...environment };
 
   runDevServerCommand([...databaseArguments, "prepare", ...(shouldSeed ? ["--seed"] : [])], env);
@@ -26,6 +27,7 @@ export async function startTestServer({ shouldSeed = false, environment } = {}) 
 
   return {
     apiUrl: `http://127.0.0.1:${apiPort}`,
+    databaseName,
     async stop() {
       terminateProcesses();
       await Promise.all(exitPromises);
