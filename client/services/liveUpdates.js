@@ -1,19 +1,9 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
-import { createQueryRefresher } from "./queryRefresher";
 import { openEventSocket } from "../api/eventSocket";
-import { getPhotoKey, getProjectKey, PROJECT_LIST_KEY } from "../api/queryKeys";
 
 const FIRST_RECONNECT_DELAY_MS = 1000;
 const MAX_RECONNECT_DELAY_MS = 30_000;
-const ALL_QUERIES_KEY = [];
-
-function getChangedQueryKeys({ type, projectId, photoIds }) {
-  if (type === "projectChanged")
-    return [PROJECT_LIST_KEY, getProjectKey(projectId), ...photoIds.map((photoId) => getPhotoKey(photoId))];
-  // "ready" starts each connection, and anything may have changed while there was none.
-  return type === "ready" || type === "userChanged" ? [ALL_QUERIES_KEY] : [];
-}
 
 /** The jitter keeps phones from reconnecting all at once after a server restart. */
 function getReconnectDelayMs(failureCount) {
@@ -21,15 +11,16 @@ function getReconnectDelayMs(failureCount) {
 }
 
 /** Refetches what teammates change, while the app is online and in the foreground. Returns a stop function. */
-export function startLiveUpdates({ http, tokenManager, queryClient }) {
-  const refresher = createQueryRefresher(queryClient);
+export function startLiveUpdates({ http, tokenManager, queryRefresher }) {
   let closeSocket = null;
   let reconnectTimer = null;
   let failureCount = 0;
 
-  function handleEvent(event) {
+  function handleEvent({ type, projectId, photoIds }) {
     failureCount = 0;
-    refresher.scheduleRefresh(getChangedQueryKeys(event));
+    if (type === "projectChanged") queryRefresher.refreshProject(projectId, photoIds);
+    // "ready" starts each connection, and anything may have changed while there was none.
+    if (type === "ready" || type === "userChanged") queryRefresher.refreshAll();
   }
 
   function handleDisconnect({ isUnauthenticated }) {
@@ -61,6 +52,5 @@ export function startLiveUpdates({ http, tokenManager, queryClient }) {
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     clearTimeout(reconnectTimer);
     closeConnection();
-    refresher.stop();
   };
 }

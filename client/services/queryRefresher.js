@@ -1,6 +1,9 @@
 import { hashKey, partialMatchKey } from "@tanstack/react-query";
 
-const MIN_BATCH_INTERVAL_MS = 1000;
+import { getPhotoKey, getProjectKey, PROJECT_LIST_KEY } from "../api/queryKeys";
+
+const MIN_BATCH_INTERVAL_MS = 2000;
+const ALL_QUERIES_KEY = [];
 
 /**
  * Invalidates queries in batches, one at a time. Invalidating on every event would restart the running request each
@@ -25,11 +28,17 @@ export function createQueryRefresher(queryClient) {
     if (!isStopped) timer = setTimeout(runBatch, MIN_BATCH_INTERVAL_MS);
   }
 
+  /** Each of `queryKeys` matches the queries whose key starts with it. */
+  function scheduleRefresh(queryKeys) {
+    queryKeys.forEach((key) => pendingKeys.set(hashKey(key), key));
+    if (!isBatchActive) runBatch();
+  }
+
   return {
-    /** Each of `queryKeys` matches the queries whose key starts with it. */
-    scheduleRefresh(queryKeys) {
-      queryKeys.forEach((key) => pendingKeys.set(hashKey(key), key));
-      if (!isBatchActive) runBatch();
+    refreshAll: () => scheduleRefresh([ALL_QUERIES_KEY]),
+
+    refreshProject(projectId, photoIds = []) {
+      scheduleRefresh([PROJECT_LIST_KEY, getProjectKey(projectId), ...photoIds.map((id) => getPhotoKey(id))]);
     },
 
     stop() {

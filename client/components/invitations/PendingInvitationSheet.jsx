@@ -10,16 +10,7 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { InlineQueryFallback } from "../ui/InlineQueryFallback";
 import { Sheet } from "../ui/Sheet";
-import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
 import { Text } from "../ui/Text";
-
-const INVITATION_SKELETON = (
-  <Skeleton label="Loading the invitation" className="gap-4">
-    <SkeletonBlock className="h-[70px]" />
-    <SkeletonBlock className="h-5 w-2/3" />
-    <SkeletonBlock className="h-28" />
-  </Skeleton>
-);
 
 function InvitationOffer({ code, onClose }) {
   const { email } = useCurrentUser();
@@ -33,7 +24,7 @@ function InvitationOffer({ code, onClose }) {
         <Button label="OK" variant="secondary" onPress={onClose} />
       </>
     );
-  if (!query.data) return <InlineQueryFallback query={query} subject="the invitation" skeleton={INVITATION_SKELETON} />;
+  if (!query.data) return <InlineQueryFallback query={query} subject="the invitation" />;
   return (
     <>
       <InvitationCard invitation={query.data} />

@@ -3,9 +3,9 @@ import { View } from "react-native";
 import { RowGroup } from "../ui/RowGroup";
 import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
 
-export function MembersSkeleton({ className = "" }) {
+export function MembersSkeleton() {
   return (
-    <Skeleton label="Loading members" className={`w-full max-w-content self-center ${className}`}>
+    <Skeleton label="Loading members" className="w-full max-w-content self-center p-4">
       <RowGroup>
         {Array.from({ length: 3 }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 p-3">

@@ -15,7 +15,7 @@ import { QueryFallback } from "../ui/QueryFallback";
 import { RowGroup } from "../ui/RowGroup";
 import { Text } from "../ui/Text";
 
-export function ProjectMembers({ project }) {
+function MemberList({ project }) {
   const query = useMembers(project.id);
   const refreshProps = usePullToRefresh(query.refetch);
   const [isInviting, setIsInviting] = useState(false);
@@ -23,8 +23,7 @@ export function ProjectMembers({ project }) {
   const selectedMember = query.data?.find((member) => member.id === selectedId);
   const sheetMember = useLastPresentValue(selectedMember);
 
-  if (!query.data)
-    return <QueryFallback query={query} subject="the members" skeleton={<MembersSkeleton className="p-4" />} />;
+  if (!query.data) return <QueryFallback query={query} subject="the members" skeleton={<MembersSkeleton />} />;
 
   const members = query.data.filter((member) => member.status === "active");
   const invitations = query.data.filter((member) => member.status === "invited");
@@ -61,5 +60,16 @@ export function ProjectMembers({ project }) {
         <MemberSheet member={sheetMember} isOpen={Boolean(selectedMember)} onClose={() => setSelectedId(null)} />
       )}
     </>
+  );
+}
+
+export function ProjectMembers({ project }) {
+  if (!project.isPending) return <MemberList project={project} />;
+  return (
+    <EmptyState
+      icon="cloud-upload-outline"
+      title="Only on this phone so far"
+      message="You can invite people once this project has uploaded."
+    />
   );
 }

@@ -4,6 +4,7 @@ import { IconButton } from "../ui/IconButton";
 
 export function ProjectSettingsButton({ project }) {
   const router = useRouter();
+  if (project.isPending) return null;
   return (
     <IconButton
       icon="settings-outline"

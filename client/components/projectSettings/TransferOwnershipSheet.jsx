@@ -7,7 +7,6 @@ import { getErrorMessage } from "../../utils/errorMessages";
 import { MEMBER_ERROR_MESSAGES } from "../../utils/members";
 import { ROLES } from "../../utils/roles";
 import { joinDetails } from "../../utils/text";
-import { MembersSkeleton } from "../members/MembersSkeleton";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { InlineQueryFallback } from "../ui/InlineQueryFallback";
@@ -27,7 +26,7 @@ function TransferForm({ project, onClose }) {
   const showToast = useToast();
   const [membershipId, setMembershipId] = useState(null);
 
-  if (!query.data) return <InlineQueryFallback query={query} subject="the members" skeleton={<MembersSkeleton />} />;
+  if (!query.data) return <InlineQueryFallback query={query} subject="the members" />;
 
   const candidates = query.data.filter((member) => member.status === "active" && member.role !== "owner");
   const successor = candidates.find((member) => member.id === membershipId);

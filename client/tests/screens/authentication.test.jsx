@@ -1,6 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createTestUser, generateEmail } from "../../../dev/testing/apiData.mjs";
+import { waitForCode } from "../../../dev/testing/teamData.mjs";
 import { fillFields, findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
 
 test("signing up leads to the empty project list", async () => {
@@ -70,4 +71,69 @@ test("a revoked session returns to Sign in with an explanation", async () => {
   await renderApp({ user });
 
   expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+});
+
+test("a forgotten password is replaced with the mailed code", async () => {
+  const { email } = await createTestUser();
+  await renderApp();
+  await fillFields({ Email: email });
+  fireEvent.press(screen.getByRole("link", { name: "Forgot password?" }));
+  await pressButton("Send code");
+
+  await fillFields({ "6-digit code": await waitForCode(email, /Reset/), "New password": "a different password" });
+  await pressButton("Save and sign in");
+
+  expect(await screen.findByText("Create your first project")).toBeOnTheScreen();
+});
+
+test("a provider that the phone lacks has no button", async () => {
+  await renderApp({ deviceState: { platformProviders: ["google"] } });
+
+  await findButton("Continue with Google");
+
+  expect(screen.queryByRole("button", { name: "Continue with Apple" })).toBeNull();
+});
+
+test.each(["Apple", "Google"])("a user who signed up with %s can set a password", async (providerName) => {
+  await renderApp({ deviceState: { platformAccount: { email: generateEmail(), displayName: "Sam Ortiz" } } });
+  await pressButton(`Continue with ${providerName}`);
+  await pressTab("Account");
+  await pressButton(/Profile and sign-in/);
+
+  await pressButton("Set a password");
+  await fillFields({ "New password": "long enough" });
+  await pressButton("Save password");
+
+  expect(await findButton("Change password")).toBeOnTheScreen();
+});
+
+test("a wrong current password is named, and the user stays signed in", async () => {
+  await renderApp({ user: await createTestUser(), url: "/profile" });
+
+  await pressButton("Change password");
+  await fillFields({ "Current password": "wrong password", "New password": "a different password" });
+  await pressButton("Save password");
+
+  expect(await screen.findByText("That isn’t your current password.")).toBeOnTheScreen();
+});
+
+test("the mailed code verifies the email", async () => {
+  const user = await createTestUser();
+  await renderApp({ user, url: "/profile" });
+
+  await pressButton(/Verify/);
+  await fillFields({ "6-digit code": await waitForCode(user.email, /Verify/) });
+  await pressButton("Confirm code");
+
+  expect(await screen.findByText("Verified")).toBeOnTheScreen();
+});
+
+test("a changed name shows in the profile", async () => {
+  await renderApp({ user: await createTestUser(), url: "/profile" });
+
+  await pressButton(/Maria Reyes/);
+  await fillFields({ "Your name": " María  Soto " });
+  await pressButton("Save");
+
+  expect(await screen.findByText("María Soto")).toBeOnTheScreen();
 });
