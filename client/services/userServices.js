@@ -1,8 +1,9 @@
 import { createFileDownloader } from "./fileDownloader";
+import { startLiveUpdates } from "./liveUpdates";
 import { startLocalCleanup } from "./localCleanup";
 import { createOfflineCache } from "./offlineCache";
-import { createProjectRefresher } from "./projectRefresher";
 import { createQueryClient } from "./queryCache";
+import { createQueryRefresher } from "./queryRefresher";
 import { createQuotaWatcher } from "./quotaWatcher";
 import { createTemporaryFiles } from "./temporaryFiles";
 import { createUploadServices } from "./uploadServices";
@@ -21,7 +22,7 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
   const preferencesStore = createPreferencesStore(storeOptions);
   const reportDraftStore = createReportDraftStore({ files, userId });
   const queryClient = createQueryClient();
-  const projectRefresher = createProjectRefresher(queryClient);
+  const queryRefresher = createQueryRefresher(queryClient);
   const downloadFile = createFileDownloader({ files, tokenManager });
   const temporaryFiles = createTemporaryFiles({ adapters, userId, downloadFile });
   const uploadServices = createUploadServices({ adapters, userId, http, queryClient, onUploaded: handleUploaded });
@@ -33,7 +34,7 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
   function handleUploaded(record) {
     if (!isOriginal(record)) cacheUploadedVersion(queryClient, record);
     queryClient.invalidateQueries({ queryKey: getPhotoKey(record.photoId) });
-    projectRefresher.refreshProject(record.projectId);
+    queryRefresher.refreshProject(record.projectId);
   }
 
   return {
@@ -65,7 +66,8 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
         uploadWorker.start(),
         quotaWatcher.start(),
         startLocalCleanup(uploadQueue),
-        projectRefresher.stop,
+        startLiveUpdates({ http, tokenManager, queryRefresher }),
+        queryRefresher.stop,
       ];
     },
 

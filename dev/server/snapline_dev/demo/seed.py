@@ -22,6 +22,7 @@ from snapline.services.projects import create_project
 from snapline_dev.demo.captures import DemoCapture, plan_captures, stamp_captures
 from snapline_dev.demo.company import seed_company
 from snapline_dev.demo.data import DEMO_PASSWORD, DEMO_PROJECTS, DEMO_USERS, MARIA, DemoProject, DemoUser
+from snapline_dev.demo.invitations import seed_invitation
 from snapline_dev.demo.reports import seed_reports
 
 UPLOAD_DELAY = timedelta(seconds=4)
@@ -41,6 +42,7 @@ def seed_demo_data(runtime: Runtime) -> None:
         project_ids = {project.name: _create_project(contexts, project) for project in DEMO_PROJECTS}
         for capture, (path, stamp_text) in zip(captures, stamped_files, strict=True):
             _upload_photo(contexts[capture.author], project_ids[capture.project.name], capture, path, stamp_text)
+        seed_invitation(contexts[MARIA], project_ids[DEMO_PROJECTS[0].name])
         seed_reports(contexts[MARIA], project_ids[DEMO_PROJECTS[0].name])
 
 
