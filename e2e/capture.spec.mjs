@@ -3,6 +3,7 @@ import {
   getButton,
   getField,
   getPhotoCells,
+  getTab,
   getText,
   openApp,
   openProject,
@@ -10,6 +11,7 @@ import {
   signIn,
 } from "./support/app.mjs";
 import { expect, test } from "./support/fixtures.mjs";
+import { dragFingers } from "./support/gestures.mjs";
 import { createProject, createTestUser, downloadPhoto, generateEmail, listPhotos } from "../dev/testing/apiData.mjs";
 import { readStampBand } from "../dev/testing/imageInspection.mjs";
 
@@ -64,4 +66,25 @@ test("Back from a new project leads to the project list", async ({ page }) => {
   await getButton(page, "Back").click();
 
   await expect(getButton(page, /^Cedar Court/)).toBeVisible();
+});
+
+test.describe("with a touch screen", () => {
+  test.use({ hasTouch: true });
+
+  test("a pinch zooms the camera", async ({ page }) => {
+    const user = await createTestUser();
+    await createProject(user);
+    await signIn(page, user);
+    await getTab(page, "Camera").click();
+    await getButton(page, "Take photo").click({ trial: true });
+    const getPreviewWidth = async () => (await page.getByTestId("camera-preview").boundingBox()).width;
+    const initialWidth = await getPreviewWidth();
+
+    await dragFingers(page, [
+      { from: [170, 350], to: [60, 350] },
+      { from: [220, 350], to: [330, 350] },
+    ]);
+
+    await expect.poll(getPreviewWidth).toBeGreaterThan(initialWidth * 1.5);
+  });
 });

@@ -47,6 +47,9 @@ export function createUploadQueue({ adapters, userId, uploadQueueStore, editQueu
     }
   }
 
+  const deleteUploadedRecords = (isIncluded) =>
+    deleteRecords(Object.values(records).filter((record) => !isPending(record) && isIncluded(record)));
+
   return {
     updateRecord,
 
@@ -102,17 +105,16 @@ export function createUploadQueue({ adapters, userId, uploadQueueStore, editQueu
 
     discardVersion: (versionId) => deleteRecords([records[versionId]]),
 
-    deleteUploadedCopies: (photoId) => deleteRecords(listPhotoRecords(photoId).filter((record) => !isPending(record))),
-
-    deleteUploadedProjectCopies: (projectId) =>
-      deleteRecords(Object.values(records).filter((record) => record.projectId === projectId && !isPending(record))),
+    deleteUploadedCopies: (photoId) => deleteUploadedRecords((record) => record.photoId === photoId),
+    deleteUploadedProjectCopies: (projectId) => deleteUploadedRecords((record) => record.projectId === projectId),
+    deleteAllUploadedCopies: () => deleteUploadedRecords(() => true),
 
     /** An original stays while it has pending versions, which are edited from it. */
     deleteExpiredCopies() {
       const pendingPhotoIds = new Set([...pendingRecords.values()].map((record) => record.photoId));
       const isExpired = ({ photoId, uploadedAtMs }) =>
         !pendingPhotoIds.has(photoId) && Date.now() - uploadedAtMs >= LOCAL_RETENTION_MS;
-      return deleteRecords(Object.values(records).filter(isExpired));
+      return deleteUploadedRecords(isExpired);
     },
   };
 }

@@ -32,13 +32,15 @@ export function createUploadWorker({
     const busyPhotoIds = new Set();
 
     for (const record of pendingRecords.values()) {
-      const { id, photoId, projectId, state, errorCode } = record;
+      const { id, photoId, projectId, state, attemptCount, errorCode } = record;
       // An "uploading" record that is not active was interrupted by a termination of the app.
       const isWaiting = (state === "queued" || state === "uploading") && !abortControllersById.has(id);
       const isBlocked = isOriginal(record)
         ? pendingProjectIds.includes(projectId)
         : pendingRecords.has(photoId) || busyPhotoIds.has(photoId);
-      if (isWaiting && !isBlocked && !retryTimers.hasTimer(id)) return record;
+      // A move resets attemptCount, which ends the backoff.
+      const isInBackoff = attemptCount > 0 && retryTimers.hasTimer(id);
+      if (isWaiting && !isBlocked && !isInBackoff) return record;
       if (!isOriginal(record) && !FILE_ERROR_CODES.includes(errorCode)) busyPhotoIds.add(photoId);
     }
     return null;
@@ -57,6 +59,7 @@ export function createUploadWorker({
     const abortController = new AbortController();
     const { signal } = abortController;
     abortControllersById.set(id, abortController);
+    retryTimers.cancelTimer(id);
     putRecords([{ ...record, state: "uploading" }]);
 
     const onProgress = (progress) => progressStore.setState({ [id]: progress });
@@ -66,11 +69,18 @@ export function createUploadWorker({
       (error) => (signal.aborted ? { state: "queued" } : handleFailure(record, error)),
     );
     await saveOutcome(record, changes);
-    if (isRunning && records[id]?.state === "uploaded") onUploaded(records[id]);
+    if (isRunning && records[id]?.state === "uploaded") handleSuccess(records[id]);
 
     abortControllersById.delete(id);
     progressStore.setState(({ [id]: _progress, ...otherProgress }) => otherProgress, true);
     startUploads();
+  }
+
+  function handleSuccess(record) {
+    // A phone that passes no data can still report a connection, so a success is also a sign that it is back.
+    const isDisconnectedFailure = ({ state, errorCode }) => state === "failed" && errorCode === "network_error";
+    retryRecords([...pendingRecords.values()].filter(isDisconnectedFailure));
+    onUploaded(record);
   }
 
   function handleFailure(record, error) {
@@ -123,7 +133,7 @@ export function createUploadWorker({
     progressStore,
     isIdle: () => abortControllersById.size === 0,
     resumeUploads,
-    retryUpload: (id) => retryRecords([records[id]]),
+    retryUpload: (id) => retryRecords(records[id] ? [records[id]] : []),
     retryAllUploads: () => retryRecords([...pendingRecords.values()]),
 
     /** Returns a stop function. */

@@ -31,6 +31,8 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
   const quotaWatcher = createQuotaWatcher({ http, queryClient, ...uploadServices });
   let stopFunctions = [];
 
+  const stopServices = () => stopFunctions.splice(0).forEach((stopService) => stopService());
+
   function handleUploaded(record) {
     if (!isOriginal(record)) cacheUploadedVersion(queryClient, record);
     queryClient.invalidateQueries({ queryKey: getPhotoKey(record.photoId) });
@@ -72,15 +74,16 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
     },
 
     stop() {
-      stopFunctions.forEach((stopService) => stopService());
+      stopServices();
       queryClient.clear();
     },
 
     /** Deletes what the phone has downloaded from the server. Captures and edits stay. */
     deleteCachedData: () => Promise.allSettled([offlineCache.deleteCache(), temporaryFiles.deleteAll()]),
 
-    /** Deletes everything of the user's on this phone, including pending uploads. */
+    /** Stops the services and deletes everything of the user's on this phone, including pending uploads. */
     async deleteLocalData() {
+      stopServices();
       await keyValueStorage.deleteValues(`${getUserDirectory(userId)}/`);
       await files.deleteDirectory(getUserDirectory(userId));
     },

@@ -1,12 +1,35 @@
 import { LOW_SPACE_BYTES } from "../../config/constants";
 import { useAdapters } from "../../hooks/useAdapters";
 import { usePolledValue } from "../../hooks/usePolledValue";
+import { useUserServices } from "../../hooks/useSession";
+import { useToast } from "../../hooks/useToast";
+import { useFilteredRecords } from "../../hooks/useUploadRecords";
 import { formatBytes } from "../../utils/byteSizes";
+import { formatCount } from "../../utils/text";
+import { isPending } from "../../utils/uploadRecords";
 import { Banner } from "../ui/Banner";
+
+function LowSpaceWarning({ freeBytes }) {
+  const { uploadQueue } = useUserServices();
+  const showToast = useToast();
+  const copyCount = useFilteredRecords((record) => !isPending(record)).length;
+
+  async function handleFreeSpace() {
+    await uploadQueue.deleteAllUploadedCopies();
+    showToast({ message: `Removed this phone’s copy of ${formatCount(copyCount, "uploaded photo")}` });
+  }
+
+  return (
+    <Banner
+      tone="warning"
+      icon="warning"
+      message={`This phone is almost full: ${formatBytes(freeBytes)} left.`}
+      action={copyCount > 0 ? { label: "Free up", onPress: handleFreeSpace } : undefined}
+    />
+  );
+}
 
 export function LowSpaceBanner() {
   const freeBytes = usePolledValue(useAdapters().files.getFreeBytes, { intervalMs: 5_000, initialValue: Infinity });
-  if (freeBytes >= LOW_SPACE_BYTES) return null;
-  const message = `Only ${formatBytes(freeBytes)} left on this phone. Free up space to keep shooting.`;
-  return <Banner tone="warning" icon="warning" message={message} />;
+  return freeBytes < LOW_SPACE_BYTES && <LowSpaceWarning freeBytes={freeBytes} />;
 }

@@ -1,10 +1,17 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
-import { createProject, createTestUser } from "../../../dev/testing/apiData.mjs";
-import { findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
+import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
+import { waitUntil } from "../support/captures";
+import { fillFields, findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
+import { createTestPhone } from "../support/testPhone";
 
 let user;
 let project;
+
+async function waitForPhotos(photoCount) {
+  await waitUntil(async () => (await listPhotos(user, project)).length === photoCount);
+  return listPhotos(user, project);
+}
 
 beforeEach(async () => {
   user = await createTestUser();
@@ -57,4 +64,96 @@ test("a blocked camera permission offers the system settings", async () => {
   await pressButton("Open Settings");
 
   expect(phone.deviceStore.getState().settingsOpenCount).toBe(1);
+});
+
+test("the location permission is explained before it is requested", async () => {
+  await renderApp({ user, url: "/camera", deviceState: { locationPermission: "undetermined" } });
+  await screen.findByText("Stamp where you are");
+
+  await pressButton("Continue");
+
+  expect(await screen.findByLabelText("±4 m")).toBeOnTheScreen();
+});
+
+test("the phone's location switch can be turned on from the camera", async () => {
+  await renderApp({ user, url: "/camera", deviceState: { isLocationServiceEnabled: false } });
+
+  await pressButton("Turn on");
+
+  expect(await screen.findByLabelText("±4 m")).toBeOnTheScreen();
+});
+
+test("when no position ever arrives, the photo is saved with Location unavailable", async () => {
+  await renderApp({ user, url: "/camera", deviceState: { position: null } });
+
+  await pressButton("Take photo");
+
+  expect(await waitForPhotos(1)).toMatchObject([
+    { lat: null, stampText: expect.stringContaining("Location unavailable") },
+  ]);
+});
+
+test("tags persist from shot to shot", async () => {
+  await renderApp({ user, url: "/camera" });
+  await pressButton("Tag the next photos");
+  await fillFields({ "Add a tag": "Level 1, framing" });
+  await pressButton("Save tags");
+  await findButton("Tag: framing");
+
+  await pressButton("Take photo");
+  await waitForPhotos(1);
+  await pressButton("Take photo");
+
+  expect(await waitForPhotos(2)).toMatchObject(Array(2).fill({ tags: ["Level 1", "framing"] }));
+});
+
+test("the tags of an earlier day are not applied", async () => {
+  const phone = createTestPhone();
+  const captureTags = { projectId: project.id, localDate: "2026-01-01", tags: ["framing"] };
+  await phone.adapters.keyValueStorage.setValue(`users/${user.id}/preferences`, { state: { captureTags }, version: 0 });
+  await renderApp({ user, url: "/camera", phone });
+
+  await pressButton("Take photo");
+
+  expect(await waitForPhotos(1)).toMatchObject([{ tags: [] }]);
+});
+
+test("switching to the front camera turns the torch off and reverses the heading", async () => {
+  await renderApp({ user, url: "/camera" });
+  for (const label of ["Flash off", "Flash auto", "Flash on"]) await pressButton(label);
+  await findButton("Torch on");
+
+  await pressButton("Use the front camera");
+
+  expect(await screen.findByLabelText("227° SW")).toBeOnTheScreen();
+  expect(await findButton("Flash off")).toBeOnTheScreen();
+});
+
+test("on a full phone, the warning shows and a failed save is reported", async () => {
+  await renderApp({ user, url: "/camera", deviceState: { freeBytes: 0 } });
+  await screen.findByText(/^This phone is almost full/);
+
+  await pressButton("Take photo");
+
+  expect(await screen.findByText("That photo wasn’t saved. Free up space on this phone first.")).toBeOnTheScreen();
+});
+
+test("after a photo, a project without a center offers to take its position", async () => {
+  const { id } = await createProject(user, { name: "Cedar Court" });
+  await renderApp({ user, url: `/camera?selectedProjectId=${id}` });
+  await pressButton("Take photo");
+
+  await pressButton("Yes, it is");
+
+  await screen.findByText("Site saved");
+  expect((await user.http.get(`/projects/${id}`)).data).toMatchObject({ centerLat: 45.52306, centerLng: -122.67648 });
+});
+
+test("the card of the current site opens the camera for that project", async () => {
+  await renderApp({ user });
+  await screen.findByText("You’re on this site");
+
+  await pressButton("Take a photo here");
+
+  expect(await findButton("Project: Alder Street Residence")).toBeOnTheScreen();
 });

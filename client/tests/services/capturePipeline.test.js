@@ -2,7 +2,6 @@ import { createHash } from "node:crypto";
 
 import { Skia } from "@shopify/react-native-skia";
 
-import { createTestUser } from "../../../dev/testing/apiData.mjs";
 import { getFramePath } from "../../utils/storagePaths";
 import { capturePhoto, getRecord, waitForState, waitUntil } from "../support/captures";
 import { createTestImage, decodeImage } from "../support/images";
@@ -10,8 +9,9 @@ import { createTestPhone, startServices, terminateApp } from "../support/testPho
 
 const { convertToDisplayP3, readExifTags } = globalThis.imageInspection;
 const PROJECT = { id: "project", name: "Alder Street Residence" };
+// The phone stays offline, so the server need not know this user.
+const USER = { authResponse: { user: { id: "user" }, refreshToken: "token" } };
 
-let user;
 let phone;
 let services;
 
@@ -20,13 +20,9 @@ async function captureStampedBytes(options) {
   return { record, bytes: await phone.adapters.files.readBytes(record.localPath) };
 }
 
-beforeAll(async () => {
-  user = await createTestUser();
-});
-
 beforeEach(async () => {
   phone = createTestPhone({ isOnline: false });
-  services = await startServices(phone, user);
+  services = await startServices(phone, USER);
 });
 afterEach(() => jest.restoreAllMocks());
 

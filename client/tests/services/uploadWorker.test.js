@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
 import { runBackgroundSync } from "../../services/backgroundSync";
 import {
+  capturePhoto,
   createPortalResponse,
   createResponseError,
   getRecord,
@@ -107,6 +108,19 @@ test.each(["isOnline", "isForeground"])("regaining %s requeues a photo that fail
 
   await waitForState(services, record, "uploaded");
   expect(await listPhotoIds()).toEqual([record.id]);
+});
+
+test("a successful upload requeues a photo that failed on network errors", async () => {
+  interceptUploads(phone, (config, sendRequest, requestNumber) =>
+    requestNumber <= 10 ? Promise.reject(createNetworkError(config)) : sendRequest(config),
+  );
+  const [services, record] = await startWithPhotos(1);
+  await exhaustAttempts(services, record);
+
+  await capturePhoto(services, project);
+
+  await waitForState(services, record, "uploaded");
+  expect(await listPhotoIds()).toHaveLength(2);
 });
 
 test("an attempt that a disconnection interrupts does not count", async () => {
@@ -221,7 +235,6 @@ test("moving a photo whose response was lost moves the server's copy", async () 
   await waitForAttemptCount(services, record, 1);
 
   await services.uploadQueue.movePhoto(record.id, otherProject.id);
-  services.uploadWorker.retryUpload(record.id);
 
   await waitForState(services, record, "uploaded");
   expect([await listPhotoIds(), await listPhotoIds(otherProject)]).toEqual([[], [record.id]]);
@@ -236,7 +249,6 @@ test("moving a photo whose server copy is in a deleted project uploads a new cop
   await user.http.delete(`/projects/${project.id}`);
 
   await services.uploadQueue.movePhoto(record.id, otherProject.id);
-  services.uploadWorker.retryUpload(record.id);
 
   await waitUntil(() => services.uploadQueueStore.getState().pendingRecords.size === 0);
   expect(await listPhotos(user, otherProject)).toMatchObject([{ sha256: record.sha256 }]);

@@ -4,6 +4,7 @@ import { createPortalResponse, createResponseError } from "./captures";
 import { createNetworkError, createTestPhone } from "./testPhone";
 import { createSession } from "../../services/session";
 
+const TICK_DURATION_MS = 100;
 const WRITE_FUNCTION_PATTERN = /^(write|import|set|delete)/;
 const SYNCHRONOUS_FUNCTION_NAMES = ["getUri", "getUploadPart", "getFreeBytes"];
 
@@ -15,7 +16,8 @@ const waitForever = () => new Promise(() => {});
  * loop, so that they interleave, and time advances only through `runTicks`. Fake timers must be installed.
  */
 export function createSimulatedPhone({ server, frameBytes, imageFonts }) {
-  const { adapters, deviceStore, host } = createTestPhone();
+  // In the background the app opens no event socket.
+  const { adapters, deviceStore, host } = createTestPhone({ isForeground: false });
   const serverRequests = new Set();
   const requestFaults = [];
   let remainingWriteCount = Infinity;
@@ -101,7 +103,7 @@ export function createSimulatedPhone({ server, frameBytes, imageFonts }) {
     async runTicks(tickCount) {
       for (let tick = 0; tick < tickCount; tick++) {
         if (app.isTerminated) launchApp();
-        jest.advanceTimersByTime(1);
+        jest.advanceTimersByTime(TICK_DURATION_MS);
         await waitForNextTick();
         await Promise.allSettled(serverRequests);
       }
