@@ -14,7 +14,8 @@ STOP_WORDS = PHOTO_NOUNS | {
 
 # "2 x 4" and "rough in" are one word each.
 _WORD_PATTERN = re.compile(r"\d+(?: ?[x×] ?\d+)+[^\s,;]*|(?:rough|tie|built|walk) in\b|(?:\d,\d{3}\b|[^\s,;])+", re.I)
-_PUNCTUATION = ".:!?()[]{}\"'“”‘’"
+# The apostrophe of a year, as in "June '26", is not punctuation.
+_SURROUNDING_PUNCTUATION = re.compile(r"""^(?!['’]\d\d$)[.:!?(\[{"'“‘’]+|[.:!?)\]}"'”’]+$""")
 
 
 @dataclass(frozen=True)
@@ -30,7 +31,7 @@ class Word:
 
 
 def split_words(query: str) -> list[Word]:
-    texts = (text.strip(_PUNCTUATION) for text in _WORD_PATTERN.findall(query))
+    texts = (_SURROUNDING_PUNCTUATION.sub("", text) for text in _WORD_PATTERN.findall(query))
     return [Word(index, text) for index, text in enumerate(filter(None, texts))]
 
 

@@ -10,7 +10,7 @@ from snapline.services.search.dates.ranges import DateContext, DateRange
 from snapline.services.search.dates.vocabulary import FILLER_WORDS, MONTH, WEEKDAY, YEAR, normalize_phrase
 from snapline.services.search.words import Word, get_key, is_content_key, join_words
 
-_MAX_EXPRESSION_WORD_COUNT = 14
+_MAX_EXPRESSION_WORD_COUNT = 12
 _DATE_PREPOSITIONS = {"on", "in", "from", "during", "between"}
 # Words that turn the next number into an identifier: "room 2015".
 _LABEL_PATTERN = re.compile(
@@ -56,9 +56,13 @@ def _is_jobsite_term(words: Sequence[Word], run: Sequence[Word], context: DateCo
     text = normalize_phrase(join_words(run))
     previous_key, next_key = get_key(words, run[0].index - 1), get_key(words, run[-1].index + 1)
     has_preposition = run[0].key in _DATE_PREPOSITIONS
-    is_before_noun = is_content_key(next_key)
+    # A query that opens with "on" or "since" opens with a date: "on 3/4 drywall", unlike "tile on 3/4 plywood".
+    is_before_noun = is_content_key(next_key) and not (run[0].index == 0 and run[0].key in {"on", "since"})
 
     if _starts_with_identifier(previous_key, run) or _modifies_next_word(text, next_key):
+        return True
+    # A location: "north end last week", unlike "end of last week".
+    if any(word.key in {"start", "middle", "end"} and get_key(words, word.index + 1) != "of" for word in run):
         return True
     if _has_only_fractions(text):
         return is_before_noun or (text[0].isdigit() and not has_preposition)

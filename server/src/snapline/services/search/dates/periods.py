@@ -20,6 +20,7 @@ from snapline.services.search.dates.vocabulary import (
 
 _DAY_OFFSETS = {"yesterday": -1, "today": 0, "now": 0, "tomorrow": 1}
 _PERIOD_OFFSETS = {"last": -1, "this": 0, "next": 1}
+_THIRD_INDEXES = {"early": 0, "start": 0, "beginning": 0, "mid": 1, "middle": 1, "late": 2, "end": 2}
 
 
 def parse_period(text: str, context: DateContext) -> DateRange | None:
@@ -29,6 +30,7 @@ def parse_period(text: str, context: DateContext) -> DateRange | None:
     return (
         _parse_base_period(text, context)
         or _parse_ordinal_period(text, context)
+        or _parse_third(text, context)
         or _parse_enclosing_period(text, context)
         or _parse_qualified_recurrence(text, context)
     )
@@ -97,16 +99,34 @@ def _parse_numeric_period(text: str) -> DateRange | None:
 
 
 def _parse_ordinal_period(text: str, context: DateContext) -> DateRange | None:
-    """For example "3th wed last month", "last week jun" and "h 1 2016"."""
-    text = re.sub(rf"^(?:{YEAR}[- ])?h ([12])\b-?", r"\2th half \1", text).replace("  ", " ")
-    match = re.fullmatch(rf"(?:{COUNT}th|last) ({WEEKDAY}|{UNIT}) (?P<container>.+)", text)
-    if match is None:
+    """For example "3th wed last month", "last week jun", "1th 3 day jun" and "h 1 2016"."""
+    text = re.sub(rf"^(?:{YEAR}[- ])?h ([12])\b[- ]?", r"\2th half \1", text)
+    match = re.fullmatch(rf"(?:{COUNT}th|last) (?:{COUNT} )?({WEEKDAY}|{UNIT}) (?P<container>.+)", text)
+    container = _parse_container(match["container"], context) if match else None
+    if match is None or container is None:
         return None
-    name, container_text = match[2], match["container"]
-    container = parse_period(f"this {container_text}" if container_text in UNIT_STEPS else container_text, context)
-    periods = _list_periods(name, container) if container else []
-    index = int(match[1] or len(periods)) - 1
-    return periods[index] if len(periods) > max(index, 1) else None
+    periods = _list_periods(match[3], container)
+    period_count = int(match[2] or 1)
+    first_index = int(match[1]) - 1 if match[1] else len(periods) - period_count
+    if period_count >= len(periods) or first_index + period_count > len(periods):
+        return None
+    return DateRange(periods[first_index].start, periods[first_index + period_count - 1].end)
+
+
+def _parse_third(text: str, context: DateContext) -> DateRange | None:
+    """A third of a period: "early may", "mid-may", "end last month"."""
+    match = re.fullmatch(rf"({'|'.join(_THIRD_INDEXES)})[- ](.+)", text)
+    container = _parse_container(match[2], context) if match else None
+    if match is None or container is None:
+        return None
+    index, day_span = _THIRD_INDEXES[match[1]], (container.end - container.start).days
+    return DateRange(*(container.start + ONE_DAY * (day_span * boundary // 3) for boundary in (index, index + 1)))
+
+
+def _parse_container(text: str, context: DateContext) -> DateRange | None:
+    """A period of several days. A bare unit, as in "end of the month", is the current one."""
+    period = parse_period(f"this {text}" if text in UNIT_STEPS else text, context)
+    return period if period and period.start < period.end else None
 
 
 def _list_periods(name: str, container: DateRange) -> list[DateRange]:

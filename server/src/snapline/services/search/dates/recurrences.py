@@ -12,6 +12,7 @@ from snapline.services.search.dates.vocabulary import DAY_NUMBER, MONTH, MONTHS,
 
 # The interval of the rarest recurrence, 29 February.
 _MAX_INTERVAL = relativedelta(years=4)
+_POSSIBLE_MONTHS_AND_DAYS = {(day.month, day.day) for day in iterate_days(date(2000, 1, 1), date(2000, 12, 31))}
 
 
 @dataclass(frozen=True)
@@ -40,7 +41,8 @@ def parse_recurrence(text: str, context: DateContext) -> Recurrence | None:
     if text == "weekend":
         return Recurrence("weekend", lambda day: WEEKDAYS[day.weekday()] == "sat")
     if month_and_day := _parse_month_and_day(text, context):
-        return Recurrence("day", lambda day: (day.month, day.day) == month_and_day)
+        is_possible = month_and_day in _POSSIBLE_MONTHS_AND_DAYS
+        return Recurrence("day", lambda day: (day.month, day.day) == month_and_day) if is_possible else None
     if match := re.fullmatch(rf"(?:{WEEKDAY} )?{DAY_NUMBER}th", text):
         weekday, number = match[1], int(match[2])
         return Recurrence("day", lambda day: day.day == number and weekday in {None, WEEKDAYS[day.weekday()]})

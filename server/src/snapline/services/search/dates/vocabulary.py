@@ -37,6 +37,7 @@ _SPELLINGS = {
     **{word: str(number) for word, number in zip(_CARDINALS.split(), _NUMBERS, strict=True)},
     **{word: f"{number}th" for word, number in zip(_ORDINALS.split(), _NUMBERS, strict=True)},
     **{f"{word}s": word for word in [*UNIT_STEPS, "hour", "today", "yesterday"]},
+    **{"forty": "40", "fifty": "50", "sixty": "60", "seventy": "70", "eighty": "80", "ninety": "90"},
     **{"tues": "tue", "weds": "wed", "thur": "thu", "thurs": "thu"},
     **{"wk": "week", "wks": "week", "mo": "month", "mos": "month", "qtr": "quarter", "yr": "year", "yrs": "year"},
     **{"previous": "last", "prev": "last", "prior": "last", "current": "this", "back": "ago", "tonight": "today"},
@@ -51,6 +52,9 @@ _REWRITES = [
     (r"(?<=[a-z])(?=\d)|(?<=\d)(?!th\b)(?=[a-z])", " "),
     (r"\s+", " "),
     (r" ?[-–—~] ?", "-"),
+    (r" ?/ ?", "/"),
+    (r"(?<=\d{4})[- ]w\b", " week"),
+    (r"^(\d\d?)(-| [a-z]+ )(\d\d?)(?= (?:this|last) month)", r"\1th\2\3th"),
     (r"\b(?:a )?couple\b", "2"),
     (r"\b(?:a )?few\b", "3"),
     (r"\b(?:a |1 )?fortnight\b", "2 week"),
@@ -61,7 +65,8 @@ _REWRITES = [
     (r"\bthis (past|last)\b", r"\1"),
     (r"^(?:starting|or after) ", "since "),
     (r"\bup (?:to|until)\b|^or before\b", "until"),
-    # Two-digit years: "8/10/26" and "10-aug-95".
+    # Two-digit years: "aug '26", "8/10/26" and "10-aug-95".
+    (r"(?<=.) ?['’](\d\d)\b", r" 20\1"),
     (rf"(?<![\d/.])(?<!\d{{4}}-)(\d\d?([-/.])(?:\d\d?|{MONTH})\2)([0-6]\d)(?![\d/.])", r"\g<1>20\4"),
     (rf"(?<![\d/.])(?<!\d{{4}}-)(\d\d?([-/.])(?:\d\d?|{MONTH})\2)([7-9]\d)(?![\d/.])", r"\g<1>19\4"),
 ]
@@ -71,7 +76,7 @@ def normalize_phrase(phrase: str) -> str:
     text = re.sub(r"['’]s\b", "", phrase.lower())
     text = re.sub(r"\b(?:prior to|earlier than|older than)\b", "before", text)
     text = re.sub(r"\b(?:later|newer) than\b", "after", text)
-    text = re.sub(r"\b(twenty|thirty)[ -]([a-z]+)", _join_compound_number, text)
+    text = re.sub(r"\b(twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety)[ -]([a-z]+)", _join_compound_number, text)
     text = re.sub("[a-z]+", lambda match: _SPELLINGS.get(match[0], match[0]), text)
     for pattern, replacement in _REWRITES:
         text = re.sub(pattern, replacement, text).strip()
