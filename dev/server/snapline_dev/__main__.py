@@ -46,7 +46,14 @@ def prepare_server(settings: Settings, should_seed: bool) -> None:
 @click.pass_obj
 def serve_api(settings: Settings) -> None:
     """Serve the API with the development routes."""
-    uvicorn.run(create_dev_app(settings), host=settings.api_host, port=settings.api_port, log_level="warning")
+    uvicorn.run(
+        create_dev_app(settings),
+        host=settings.api_host,
+        port=settings.api_port,
+        log_level="warning",
+        # While Jest compiles, its event loop is blocked and does not notice that an idle connection was closed.
+        timeout_keep_alive=600,
+    )
 
 
 @main.command("worker")
