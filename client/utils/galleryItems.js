@@ -33,7 +33,7 @@ export function mergeGalleryPhotos(pages, localPhotos) {
     (photo) => !serverPhotoIds.has(photo.id) && isMissingFromResponse(photo, pages[0]?.requestedAtMs),
   );
   return {
-    photos: [...addedPhotos, ...serverPhotos].sort(compareNewestFirst),
+    photos: addedPhotos.length > 0 ? [...addedPhotos, ...serverPhotos].sort(compareNewestFirst) : serverPhotos,
     dayCounts: countPhotosByDay(addedPhotos, ...pages.map((page) => page.dayCounts)),
   };
 }

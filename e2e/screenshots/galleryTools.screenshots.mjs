@@ -1,7 +1,7 @@
 import { createProject, createTestUser, downloadBytes, uploadPhoto } from "../../dev/testing/apiData.mjs";
 import { getButton, getPhotoCells, openProject, signIn } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
-import { getCheckbox, getPins, pressAndHold, showLayout, zoomMap } from "../support/gallery.mjs";
+import { getCheckbox, getMap, getPins, pressAndHold, showLayout, zoomMap } from "../support/gallery.mjs";
 import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
 
 test.beforeEach(emulateDevice);
@@ -50,13 +50,14 @@ test("map", async ({ page }) => {
   await showLayout(page, "Map");
   await getPins(page).first().waitFor();
   await saveScreenshots(page, "map-site");
-  await zoomMap(page, "Zoom in", 3);
+  await zoomMap(page, "Zoom in", 2);
   await saveScreenshots(page, "map-close");
   await getPins(page, /^Photo pin/)
     .first()
     .dispatchEvent("click");
   await saveScreenshots(page, "map-photo");
-  await zoomMap(page, "Zoom out", 13);
+  await getMap(page).click({ position: { x: 60, y: 8 }, force: true });
+  await zoomMap(page, "Zoom out", 12);
   await saveScreenshots(page, "map-region");
   await zoomMap(page, "Zoom out", 4);
   await saveScreenshots(page, "map-world");

@@ -4,9 +4,9 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 
-import { fitCamera, MAX_ZOOM, MIN_ZOOM, zoomCamera } from "./camera";
+import { MAX_ZOOM, MIN_ZOOM, zoomCamera } from "./camera";
 import { createClusterIndex, listPins } from "./clusters";
-import { getInitialCamera, getOverviewCamera } from "./framing";
+import { getExpansionCamera, getInitialCamera, getOverviewCamera } from "./framing";
 import { MapCanvas } from "./MapCanvas";
 import { PinAnchor } from "./PinAnchor";
 import { getViewBounds } from "./projection";
@@ -21,7 +21,6 @@ import { MapScaleBar } from "../../components/map/MapScaleBar";
 // Pins and tiles are ready this many pixels beyond the view.
 const PIN_MARGIN = 112;
 const TILE_MARGIN = 320;
-const MIN_CLUSTER_ZOOM_DELTA = 2;
 const BOUNDS_CHANGE_DELAY_MS = 200;
 
 function SizedMapView({
@@ -62,12 +61,8 @@ function SizedMapView({
 
   function handlePinPress(pin) {
     if (isDragRelease()) return;
-    if (!isCluster(pin)) return onPointPress(pin.point);
-    const expandedCamera =
-      pin.clusterId === null
-        ? fitCamera(pin.point.bounds, size)
-        : { ...pin.position, zoom: clusterIndex.getClusterExpansionZoom(pin.clusterId) };
-    moveCamera(zoomCamera(expandedCamera, Math.max(0, zoom + MIN_CLUSTER_ZOOM_DELTA - expandedCamera.zoom)));
+    if (isCluster(pin)) moveCamera(getExpansionCamera(clusterIndex, pin, size));
+    else onPointPress(pin.point);
   }
 
   return (

@@ -2,7 +2,9 @@ import { clampNumber, getWorldSize, toPosition } from "./projection";
 
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 22;
-const FIT_PADDING = 36;
+// Leaves room for half a pin, and for the controls at the top and the bottom.
+const FIT_PADDING_X = 36;
+const FIT_HEIGHT_FRACTION = 0.68;
 
 function clampCamera({ x, y, zoom }) {
   "worklet";
@@ -39,8 +41,8 @@ export function fitCamera({ south, north, west, east }, size, maxZoom = MAX_ZOOM
   const topLeft = toPosition({ lat: north, lng: west });
   const bottomRight = toPosition({ lat: south, lng: east });
   const worldSize = Math.min(
-    Math.max(1, size.width - 2 * FIT_PADDING) / (bottomRight.x - topLeft.x),
-    Math.max(1, size.height - 2 * FIT_PADDING) / (bottomRight.y - topLeft.y),
+    (size.width - 2 * FIT_PADDING_X) / (bottomRight.x - topLeft.x),
+    (size.height * FIT_HEIGHT_FRACTION) / (bottomRight.y - topLeft.y),
   );
   return clampCamera({
     x: (topLeft.x + bottomRight.x) / 2,

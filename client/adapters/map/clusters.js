@@ -3,7 +3,7 @@ import Supercluster from "supercluster";
 import { MAX_ZOOM } from "./camera";
 import { getWorldSize, toPosition } from "./projection";
 
-const CLUSTER_RADIUS = 64;
+const CLUSTER_RADIUS = 52;
 
 function mergeProperties(cluster, { point, count }) {
   cluster.count += count;

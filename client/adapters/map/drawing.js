@@ -51,8 +51,8 @@ function drawGrid(canvas, opacity, { camera, size, gridOrigin, colors }) {
   const spacing = getScale({ y: Math.round(camera.y * 10_000) / 10_000, zoom: camera.zoom }).width;
   const origin = toViewPoint(gridOrigin, camera, size);
   fillView(canvas, colors.control, opacity);
-  drawWithPaint({ color: colors.border, strokeWidth: 1 }, (paint) => {
-    paint.setAlphaf(opacity);
+  drawWithPaint({ color: colors["input-border"], strokeWidth: 1 }, (paint) => {
+    paint.setAlphaf(0.28 * opacity);
     for (let x = origin.x % spacing; x < size.width; x += spacing) canvas.drawLine(x, 0, x, size.height, paint);
     for (let y = origin.y % spacing; y < size.height; y += spacing) canvas.drawLine(0, y, size.width, y, paint);
   });
@@ -64,7 +64,7 @@ function drawSite(canvas, { camera, size, site, colors }) {
   const radius = site.radiusM / getMetersPerPixel({ y: site.position.y, zoom: camera.zoom });
   if (radius < DASH_PERIOD) return;
   drawWithPaint({ color: colors.accent }, (paint) => {
-    paint.setAlphaf(0.1);
+    paint.setAlphaf(0.07);
     canvas.drawCircle(x, y, radius, paint);
   });
 

@@ -14,8 +14,8 @@ const LAYOUT_OPTIONS = [
 export function FilterBar({ project }) {
   const { filter, changeFilter, layout, setLayout } = useGalleryView();
   return (
-    <View className="flex-row items-center pr-4 pt-2">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1 pl-4 pr-1">
+    <View className="flex-row items-center gap-2 pr-4 pt-2">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1.5 pl-4">
         <DateFilter range={{ startDate: filter.startDate, endDate: filter.endDate }} onChange={changeFilter} />
         <UploaderFilter
           projectId={project.id}

@@ -14,7 +14,7 @@ export function EmptyGallery({ project }) {
       <EmptyState
         icon="funnel-outline"
         title="No photos match"
-        message="Try a wider date range, or fewer people or tags."
+        message="Try other dates, people or tags."
         action={{ label: "Clear filters", onPress: clearFilter }}
       />
     );

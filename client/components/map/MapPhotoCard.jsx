@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { RAISED_SHADOW } from "../../config/theme";
 import { useOpenPhoto } from "../../hooks/useOpenPhoto";
 import { usePhoto } from "../../hooks/usePhoto";
-import { formatDayLabel, getLocalTime } from "../../utils/dates";
+import { formatShortDate, getLocalTime } from "../../utils/dates";
 import { formatHeading } from "../../utils/stampText";
 import { joinDetails } from "../../utils/text";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
@@ -15,7 +15,7 @@ import { Text } from "../ui/Text";
 const NO_PHOTOS = [];
 
 function formatDetails({ localDate, capturedAt, headingDeg }) {
-  const time = `${formatDayLabel(localDate)} ${getLocalTime(capturedAt)}`;
+  const time = `${formatShortDate(localDate)}, ${getLocalTime(capturedAt)}`;
   return joinDetails(time, headingDeg !== null && `facing ${formatHeading(headingDeg)}`);
 }
 

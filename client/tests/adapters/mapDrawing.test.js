@@ -11,7 +11,6 @@ const SITE_CENTER = { lat: 45.52306, lng: -122.67648 };
 const COLORS = {
   water: "blue",
   control: "lime",
-  border: "lime",
   "input-border": "lime",
   accent: "red",
   "accent-strong": "red",
