@@ -76,8 +76,8 @@ def _generate_readings(project: DemoProject, random: Random) -> dict[str, float]
     has_position = random.random() < 0.95
     if has_position:
         readings |= {
-            "lat": round(project.center_lat + random.gauss(0, 0.0004), 6),
-            "lng": round(project.center_lng + random.gauss(0, 0.0006), 6),
+            "lat": round(project.center_lat + random.gauss(0, 0.0009), 6),
+            "lng": round(project.center_lng + random.gauss(0, 0.0013), 6),
             "accuracyM": random.randint(3, 12),
             "altitudeM": project.altitude_m + random.randint(-1, 4),
         }
