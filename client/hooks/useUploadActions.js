@@ -29,16 +29,6 @@ export function useDiscardUpload() {
   });
 }
 
-/** A mutation that takes `{ photoIds, projectId }` and sends those pending photos to that project. */
-export function useMoveUploads() {
-  const { uploadQueue } = useUserServices();
-  return useMutation({
-    async mutationFn({ photoIds, projectId }) {
-      for (const photoId of photoIds) await uploadQueue.movePhoto(photoId, projectId);
-    },
-  });
-}
-
 /** Returns a function that retries one record, or everything. A record may be waiting for its project's edit. */
 export function useRetryUploads() {
   const { editQueue, uploadWorker } = useUserServices();

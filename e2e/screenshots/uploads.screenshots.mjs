@@ -46,9 +46,10 @@ test("uploads", async ({ page }) => {
   await saveScreenshots(page, "uploads-failed");
   await getText(page, "The project is gone").first().click();
   await saveScreenshots(page, "uploads-options");
-  await getButton(page, "Move to another project").click();
+  await getButton(page, /^Move all 3 photos/).click();
+  await page.getByRole("radio", { name: "Harbor Point Tower" }).click();
   await saveScreenshots(page, "uploads-move");
-  await getButton(page, "Move all 3 photos").click();
+  await getButton(page, "Move 3 photos").click();
   await expect(getText(page, "All photos are uploaded")).toBeVisible();
   await saveScreenshots(page, "uploads-done");
 });

@@ -23,7 +23,7 @@ function LowSpaceWarning({ freeBytes }) {
     <Banner
       tone="warning"
       icon="warning"
-      message={`This phone is almost full: ${formatBytes(freeBytes)} left.`}
+      message={`Only ${formatBytes(freeBytes)} left on this phone.`}
       action={copyCount > 0 ? { label: "Free up", onPress: handleFreeSpace } : undefined}
     />
   );

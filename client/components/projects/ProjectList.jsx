@@ -1,5 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { CurrentSiteCard } from "./CurrentSiteCard";
 import { ProjectCard } from "./ProjectCard";
@@ -28,7 +27,7 @@ export function ProjectList({ projects, ...listProps }) {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={otherProjects}
       renderItem={renderProject}
       keyExtractor={(project) => project.id}
@@ -39,7 +38,6 @@ export function ProjectList({ projects, ...listProps }) {
         </>
       }
       ListFooterComponent={JoinWithCodeButton}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingVertical: 8 }}
       {...listProps}
     />

@@ -1,5 +1,4 @@
-import { FlashList } from "@shopify/flash-list";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { EditRow } from "./EditRow";
 import { UploadRow } from "./UploadRow";
@@ -35,17 +34,15 @@ export function UploadList({ rowGroups, onRowSelect }) {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={buildUploadListItems(rowGroups)}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
       ListHeaderComponent={
         <CenteredItem>
           <UploadSummary rowGroups={rowGroups} />
         </CenteredItem>
       }
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingTop: 4, paddingBottom: 24 }}
     />
   );

@@ -1,11 +1,13 @@
 import { useState } from "react";
 
 import { FailureReason } from "./FailureReason";
-import { MoveUploadsForm } from "./MoveUploadsForm";
 import { useToast } from "../../hooks/useToast";
 import { useDiscardUpload, useRetryUploads, useShareUpload } from "../../hooks/useUploadActions";
-import { isOriginal } from "../../utils/uploadRecords";
+import { useFilteredRecords } from "../../hooks/useUploadRecords";
+import { formatCount } from "../../utils/text";
+import { isOriginal, isPending } from "../../utils/uploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
+import { MovePhotosSheet } from "../photoActions/MovePhotosSheet";
 import { Banner } from "../ui/Banner";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { RowGroup } from "../ui/RowGroup";
@@ -19,12 +21,21 @@ export function UploadSheet({ record, errorCode, isOpen, onClose }) {
   const shareUpload = useShareUpload();
   const discardUpload = useDiscardUpload();
   const [nextSheetName, setNextSheetName] = useState(null);
+  const [movedRecords, setMovedRecords] = useState([]);
+  const projectRecords = useFilteredRecords(
+    (item) => item.projectId === record.projectId && isOriginal(item) && isPending(item),
+  );
   const closeNextSheet = () => setNextSheetName(null);
   const noun = isOriginal(record) ? "photo" : "version";
 
   function openNextSheet(name) {
     onClose();
     setNextSheetName(name);
+  }
+
+  function handleMove(records) {
+    setMovedRecords(records);
+    openNextSheet("move");
   }
 
   function handleRetry() {
@@ -51,7 +62,15 @@ export function UploadSheet({ record, errorCode, isOpen, onClose }) {
             <SettingsRow
               icon="arrow-redo-outline"
               label="Move to another project"
-              onPress={() => openNextSheet("move")}
+              onPress={() => handleMove([record])}
+            />
+          )}
+          {isOriginal(record) && projectRecords.length > 1 && (
+            <SettingsRow
+              icon="albums-outline"
+              label={`Move all ${formatCount(projectRecords.length, "photo")}`}
+              description="Everything waiting for this project"
+              onPress={() => handleMove(projectRecords)}
             />
           )}
           <SettingsRow
@@ -62,9 +81,12 @@ export function UploadSheet({ record, errorCode, isOpen, onClose }) {
           <SettingsRow icon="trash-outline" label="Delete from this phone" onPress={() => openNextSheet("delete")} />
         </RowGroup>
       </Sheet>
-      <Sheet isOpen={nextSheetName === "move"} title="Move to another project" onClose={closeNextSheet}>
-        <MoveUploadsForm record={record} onDone={closeNextSheet} />
-      </Sheet>
+      <MovePhotosSheet
+        isOpen={nextSheetName === "move"}
+        photos={movedRecords}
+        onMoved={onClose}
+        onClose={closeNextSheet}
+      />
       <ConfirmSheet
         isOpen={nextSheetName === "delete"}
         title={`Delete this ${noun}?`}

@@ -131,7 +131,7 @@ test("switching to the front camera turns the torch off and reverses the heading
 
 test("on a full phone, the warning shows and a failed save is reported", async () => {
   await renderApp({ user, url: "/camera", deviceState: { freeBytes: 0 } });
-  await screen.findByText(/^This phone is almost full/);
+  await screen.findByText("Only 0 KB left on this phone.");
 
   await pressButton("Take photo");
 

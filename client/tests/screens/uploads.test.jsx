@@ -69,8 +69,9 @@ test("the photos of a deleted project are moved together", async () => {
   const otherProject = await createProject(user, { name: "Cedar Court" });
   await openFailedPhoto(2);
 
-  await pressButton("Move to another project");
-  await pressButton("Move all 2 photos");
+  await pressButton(/^Move all 2 photos/);
+  fireEvent.press(await screen.findByRole("radio", { name: "Cedar Court" }));
+  await pressButton("Move 2 photos");
 
   await screen.findByText("All photos are uploaded");
   expect(await listPhotos(user, otherProject)).toHaveLength(2);
