@@ -14,9 +14,9 @@ export const MARKUP_COLORS = {
 
 /** The ratios are fractions of the mean of the image's width and height. */
 export const MARKUP_SIZES = {
-  small: { label: "Small", strokeWidthRatio: 0.005, fontSizeRatio: 0.028 },
-  medium: { label: "Medium", strokeWidthRatio: 0.01, fontSizeRatio: 0.042 },
-  large: { label: "Large", strokeWidthRatio: 0.018, fontSizeRatio: 0.06 },
+  small: { label: "Small", strokeWidthRatio: 0.006, fontSizeRatio: 0.028 },
+  medium: { label: "Medium", strokeWidthRatio: 0.012, fontSizeRatio: 0.042 },
+  large: { label: "Large", strokeWidthRatio: 0.02, fontSizeRatio: 0.06 },
 };
 
 export const MAX_LABEL_LENGTH = 200;

@@ -34,11 +34,14 @@ function getArrowCommands(shape) {
 /** Draws any shape but text. */
 export function drawStroke(canvas, shape) {
   "worklet";
-  const hasSharpCorners = shape.type === "rectangle";
-  const drawOutlined = (draw) => {
-    drawWithPaint({ color: OUTLINE_COLOR, strokeWidth: shape.size * STROKE_OUTLINE_RATIO, hasSharpCorners }, draw);
-    drawWithPaint({ color: MARKUP_COLORS[shape.color].fill, strokeWidth: shape.size, hasSharpCorners }, draw);
-  };
+  const strokeWidth = shape.size * STROKE_OUTLINE_RATIO;
+  const drawOutlined = (draw) =>
+    drawWithPaint({ color: OUTLINE_COLOR, strokeWidth, hasSharpCorners: shape.type === "rectangle" }, (paint) => {
+      draw(paint);
+      paint.setColor(Skia.Color(MARKUP_COLORS[shape.color].fill));
+      paint.setStrokeWidth(shape.size);
+      draw(paint);
+    });
 
   if (shape.type === "rectangle") {
     drawOutlined((paint) => canvas.drawRect(getBounds(shape.points), paint));

@@ -1,5 +1,7 @@
 import { ClipOp, FilterMode, ImageFormat, MipmapMode, Skia } from "@shopify/react-native-skia";
 
+import { splitColorProfile } from "./colorProfile";
+
 // The garbage collector frees Skia's native memory late, so each object here is disposed of explicitly.
 
 function requireResult(result, operation) {
@@ -34,11 +36,14 @@ export function renderImage({ width, height }, draw) {
 
 export const encodeJpeg = (image, quality) => requireResult(image.encodeToBytes(ImageFormat.JPEG, quality), "encode");
 
-/** @returns {{ bytes: Uint8Array, width: number, height: number }} */
+/**
+ * The JPEG has no color profile, so that the caller can add that of its source.
+ * @returns {{ bytes: Uint8Array, width: number, height: number }}
+ */
 export function renderJpeg({ width, height, quality }, draw) {
   const image = renderImage({ width, height }, draw);
   try {
-    return { bytes: encodeJpeg(image, quality), width, height };
+    return { bytes: splitColorProfile(encodeJpeg(image, quality)).pixelBytes, width, height };
   } finally {
     image.dispose();
   }

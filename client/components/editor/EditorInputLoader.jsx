@@ -42,7 +42,7 @@ function VersionLoader({ photo, initialVersionId, onLoad }) {
     return (
       <EmptyState
         icon="layers-outline"
-        title="This version can’t be changed here"
+        title="Can’t change this version"
         message="It was saved by a newer Snapline or by another app. Update Snapline, or start from the original. This version is kept either way."
         action={originalAction}
       />

@@ -1,0 +1,100 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createProject, createTestUser, listPhotos, uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { addMember } from "../../../dev/testing/teamData.mjs";
+import { uploadVersion } from "../../../dev/testing/versionData.mjs";
+import { createTestImage } from "../support/images";
+import { findButton, pressButton, renderApp } from "../support/renderApp";
+
+let user, project, photo;
+
+const findVersionChip = (name, options) => screen.findByRole("radio", { name, ...options });
+const renderPhotoDetail = (viewer = user) => renderApp({ user: viewer, url: `/photos/${photo.id}` });
+
+/** Leaves the Edit screen open with an unsaved rotation. */
+async function startEdit() {
+  const phone = await renderPhotoDetail();
+  await pressButton("Edit");
+  await pressButton("Rotate");
+  return phone;
+}
+
+beforeEach(async () => {
+  user = await createTestUser();
+  project = await createProject(user);
+  photo = await uploadPhoto(user, project, { bytes: await createTestImage({ width: 400, height: 300 }) });
+});
+
+test("a version's sheet has its whole sha256", async () => {
+  const version = await uploadVersion(user, photo);
+  await renderPhotoDetail();
+
+  await pressButton(/Markup/);
+
+  expect(await screen.findByText(version.sha256)).toBeOnTheScreen();
+});
+
+test("an Editor makes the original current", async () => {
+  await uploadVersion(user, photo);
+  await renderPhotoDetail();
+
+  fireEvent.press(await findVersionChip("Original"));
+  await pressButton("Make current");
+
+  await screen.findByText("Original is now the current version");
+  expect(await listPhotos(user, project)).toMatchObject([{ currentVersionId: photo.id }]);
+});
+
+test("a Viewer can view the original but not make it current", async () => {
+  await uploadVersion(user, photo);
+  await renderPhotoDetail(await addMember(user, project, "viewer"));
+
+  fireEvent.press(await findVersionChip("Original"));
+
+  await findVersionChip("Original", { checked: true });
+  expect(screen.queryByRole("button", { name: "Make current" })).toBeNull();
+});
+
+test("a photo that is not on the phone says so offline, and opens when signal returns", async () => {
+  const { deviceStore } = await renderPhotoDetail();
+  await findButton("Edit");
+  deviceStore.setState({ isOnline: false });
+
+  await pressButton("Edit");
+  await screen.findByText("This photo isn’t on your phone");
+  deviceStore.setState({ isOnline: true });
+
+  expect(await findButton("Rotate")).toBeOnTheScreen();
+});
+
+test("a version in an unknown format offers to start from the original", async () => {
+  await uploadVersion(user, photo, { markupJson: '{"formatVersion":2}' });
+  await renderPhotoDetail();
+
+  await pressButton("Edit");
+  await pressButton("Start from the original");
+
+  expect(await findButton("Rotate")).toBeOnTheScreen();
+});
+
+test("an edit that is saved after signal is lost is current and pending", async () => {
+  const { deviceStore } = await startEdit();
+  deviceStore.setState({ isOnline: false });
+
+  await pressButton("Save");
+
+  await findVersionChip("Edit", { checked: true });
+  expect(screen.getByText("Pending")).toBeOnTheScreen();
+});
+
+test("a save that fails keeps the edit for another attempt", async () => {
+  const { adapters } = await startEdit();
+  const writeFile = jest.spyOn(adapters.files, "writeFile").mockRejectedValue(new Error("simulated full disk"));
+  await pressButton("Save");
+  await screen.findByText(/Your changes are still here/);
+  writeFile.mockRestore();
+
+  await pressButton("Save");
+
+  expect(await findVersionChip("Edit", { checked: true })).toBeOnTheScreen();
+});
