@@ -23,6 +23,7 @@ export function useDriveExport(reportId) {
     queryFn: exportId ? () => getDriveExport(http, exportId) : skipToken,
     initialData: { status: "pending" },
     refetchInterval: ({ state }) => state.data.status === "pending" && state.error?.status !== 404 && POLL_INTERVAL_MS,
+    gcTime: 0,
     meta: { isPersisted: false },
   });
 

@@ -7,6 +7,7 @@ import { createDriveFolder, listDriveFolders } from "../api/drives";
 
 // Providers page over files too, so a page can have no folders. Loading continues until the list has this many.
 const PRELOADED_FOLDER_COUNT = 500;
+const CACHE_TIME_MS = 60_000;
 
 export function useDriveFolders({ driveId, parentRef, siteSearch }) {
   const { http } = useUserServices();
@@ -16,6 +17,7 @@ export function useDriveFolders({ driveId, parentRef, siteSearch }) {
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
     staleTime: 0,
+    gcTime: CACHE_TIME_MS,
     meta: { isPersisted: false },
   });
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;

@@ -1,5 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
+import { useIsScreenActive } from "./useDeviceState";
 import { DRIVES_KEY_SEGMENT, invalidateDriveQueries } from "./useDrives";
 import { useUserServices } from "./useSession";
 import { useToast } from "./useToast";
@@ -9,16 +10,18 @@ import { isLinkSyncing } from "../utils/driveLinkStatus";
 import { getErrorMessage } from "../utils/errorMessages";
 import { hasPermission } from "../utils/permissions";
 
-// Errors arrive as live events. Progress is polled, because an event makes every member refetch the whole project.
-const PROGRESS_INTERVAL_MS = 2000;
-
-export function useDriveLinks(project, { shouldPollProgress = false } = {}) {
+/**
+ * Polls while the screen is visible and files are pending. The server publishes no live event for progress, because
+ * that would make every member refetch the whole project.
+ */
+export function useDriveLinks(project, { pollIntervalMs = 10_000 } = {}) {
   const { http } = useUserServices();
+  const isScreenActive = useIsScreenActive();
   return useQuery({
     queryKey: getProjectKey(project.id, DRIVES_KEY_SEGMENT),
     queryFn: () => listDriveLinks(http, project.id),
     enabled: hasPermission(project, "manageSync") && !project.isPending,
-    refetchInterval: ({ state }) => shouldPollProgress && state.data?.some(isLinkSyncing) && PROGRESS_INTERVAL_MS,
+    refetchInterval: ({ state }) => isScreenActive && state.data?.some(isLinkSyncing) && pollIntervalMs,
   });
 }
 

@@ -7,6 +7,7 @@ import { useUserServices } from "./useSession";
 import { useToast } from "./useToast";
 import { disconnectDrive, listDrives } from "../api/drives";
 import { authorizeDrive, completeDriveAuthorization } from "../services/driveAuthorization";
+import { CONNECTION_ERROR_MESSAGES } from "../utils/driveMessages";
 import { getErrorMessage } from "../utils/errorMessages";
 
 /** Every query whose data depends on a drive's connection has this key segment. */
@@ -38,7 +39,7 @@ function useConnectionMutation(mutationFn, onConnected) {
       await invalidateDriveQueries(queryClient);
       onConnected?.(drive);
     },
-    onError: (error) => showToast({ message: getErrorMessage(error), isError: true }),
+    onError: (error) => showToast({ message: getErrorMessage(error, CONNECTION_ERROR_MESSAGES), isError: true }),
   });
 }
 

@@ -17,3 +17,10 @@ export const DRIVE_ERROR_MESSAGES = {
   drive_file_too_large: "This report is over 150 MB, too large to export. Split it into two reports.",
   invalid_folder_name: "Use at least one letter or number in the name.",
 };
+
+/** While a drive is being connected, these codes concern the sign-in rather than a grant or a folder. */
+export const CONNECTION_ERROR_MESSAGES = {
+  drive_reconnect_required: DRIVE_ERROR_MESSAGES.invalid_drive_state,
+  drive_folder_forbidden: DRIVE_ERROR_MESSAGES.drive_access_denied,
+  drive_request_failed: "The drive didn’t accept the sign-in. Try again.",
+};

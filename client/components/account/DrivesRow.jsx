@@ -1,22 +1,31 @@
 import { useRouter } from "expo-router";
+import { useWindowDimensions } from "react-native";
 
 import { useDrives } from "../../hooks/useDrives";
 import { Badge } from "../ui/Badge";
+import { Icon } from "../ui/Icon";
 import { SettingsRow } from "../ui/SettingsRow";
-import { Text } from "../ui/Text";
+
+const RECONNECT_LABEL = "Reconnect drive";
+// In a narrower window, at the default text size, the badge leaves too little room for the row's label.
+const MIN_BADGE_WINDOW_WIDTH = 350;
 
 export function DrivesRow() {
   const router = useRouter();
+  const { width, fontScale } = useWindowDimensions();
   const drives = useDrives().data?.items ?? [];
-  const needsReconnect = drives.some((drive) => drive.needsReconnect);
-  return (
-    <SettingsRow icon="cloud-outline" label="Drives" onPress={() => router.push("/drives")}>
-      {needsReconnect && <Badge label="Reconnect drive" icon="alert-circle" tone="danger" />}
-      {!needsReconnect && drives.length > 0 && (
-        <Text variant="secondary" color="muted">
-          {drives.length} connected
-        </Text>
-      )}
+  const rowProps = { icon: "cloud-outline", label: "Drives", onPress: () => router.navigate("/drives") };
+
+  if (!drives.some((drive) => drive.needsReconnect)) {
+    return <SettingsRow {...rowProps} description={drives.map((drive) => drive.providerName).join(", ")} />;
+  }
+  return width / fontScale >= MIN_BADGE_WINDOW_WIDTH ? (
+    <SettingsRow {...rowProps}>
+      <Badge label={RECONNECT_LABEL} icon="alert-circle" tone="danger" />
+    </SettingsRow>
+  ) : (
+    <SettingsRow {...rowProps} description={RECONNECT_LABEL}>
+      <Icon name="alert-circle" color="danger-text" />
     </SettingsRow>
   );
 }

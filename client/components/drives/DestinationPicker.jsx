@@ -11,7 +11,8 @@ import { QueryFallback } from "../ui/QueryFallback";
 
 /**
  * The content of a screen that chooses a drive, unless `fixedDriveId` does, and then a folder.
- * `action` is `{ label, icon, hint?, mutation, onSuccess? }`; its mutation receives `{ driveId, folderRef }`.
+ * `action` is `{ label, icon, getHint?, mutation, onSuccess? }`. `getHint` and the mutation receive
+ * `{ driveId, folderRef }`.
  */
 export function DestinationPicker({ title, fixedDriveId, action }) {
   const query = useDrives();

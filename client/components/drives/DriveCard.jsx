@@ -41,7 +41,7 @@ export function DriveCard({ drive }) {
         )}
         <View className="flex-row items-center gap-3 px-3">
           <Text variant="secondary" color="muted" className="flex-1 py-2">
-            {drive.projectCount > 0 ? `Used by ${projects}` : "Not used by a project yet"}
+            {drive.projectCount > 0 ? `Sync is on for ${projects}` : "No project syncs here"}
           </Text>
           <Button
             label="Disconnect"

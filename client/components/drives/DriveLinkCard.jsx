@@ -15,7 +15,7 @@ import { Text } from "../ui/Text";
 export function DriveLinkCard({ link }) {
   const router = useRouter();
   const setEnabled = useSetDriveLinkEnabled(link);
-  const handleChooseFolder = () => router.push(`/drive-sync/${link.projectId}?driveId=${link.driveId}`);
+  const handleChooseFolder = () => router.navigate(`/drive-sync/${link.projectId}?driveId=${link.driveId}`);
 
   return (
     <RowGroup>

@@ -10,7 +10,7 @@ import { Banner } from "../ui/Banner";
 function PausedLinkBanner({ link }) {
   const router = useRouter();
   const reconnectAction = useReconnectAction(link);
-  const reviewAction = { label: "Review", onPress: () => router.push(`/project-settings/${link.projectId}`) };
+  const reviewAction = { label: "Review", onPress: () => router.navigate(`/project-settings/${link.projectId}`) };
   const action = getLinkProblem(link).remedies.includes("reconnect") ? reconnectAction : reviewAction;
   return (
     <View className="px-4 pt-2">

@@ -2,7 +2,6 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { DriveLinkCard } from "./DriveLinkCard";
-import { useIsScreenActive } from "../../hooks/useDeviceState";
 import { useDriveLinks } from "../../hooks/useDriveLinks";
 import { useAreDrivesAvailable } from "../../hooks/useDrives";
 import { hasPermission } from "../../utils/permissions";
@@ -11,10 +10,12 @@ import { RowGroup } from "../ui/RowGroup";
 import { SectionTitle } from "../ui/SectionTitle";
 import { SettingsRow } from "../ui/SettingsRow";
 
+const PROGRESS_INTERVAL_MS = 2000;
+
 /** The drive sync part of Project Settings. */
 export function DriveSyncSection({ project }) {
   const router = useRouter();
-  const query = useDriveLinks(project, { shouldPollProgress: useIsScreenActive() });
+  const query = useDriveLinks(project, { pollIntervalMs: PROGRESS_INTERVAL_MS });
   const hasLinks = query.data?.length > 0;
   const areDrivesAvailable = useAreDrivesAvailable();
   if (!hasPermission(project, "manageSync") || project.isPending || !(areDrivesAvailable || hasLinks)) return null;
@@ -31,7 +32,7 @@ export function DriveSyncSection({ project }) {
             icon={hasLinks ? "add" : "cloud-upload-outline"}
             label={hasLinks ? "Add another drive" : "Sync to a drive"}
             description={hasLinks ? undefined : "Copy every photo to your office’s drive, filed by day"}
-            onPress={() => router.push(`/drive-sync/${project.id}`)}
+            onPress={() => router.navigate(`/drive-sync/${project.id}`)}
           />
         </RowGroup>
       ) : (

@@ -14,7 +14,7 @@ export function ExportToDriveAction({ report }) {
     <ActionBarItem
       icon="cloud-upload-outline"
       label="Export to drive"
-      onPress={() => router.push(`/drive-export/${report.id}`)}
+      onPress={() => router.navigate(`/drive-export/${report.id}`)}
     />
   );
 }

@@ -30,6 +30,7 @@ export function FolderBrowser({ drive, path, action, onPathChange }) {
   const provider = DRIVE_PROVIDERS[drive.provider];
   const parent = path.at(-1);
   const parentRef = parent?.ref ?? ROOT_FOLDER_REF;
+  const destination = { driveId: drive.id, folderRef: parentRef };
   const listKind = getListKind(provider, parent);
   const [siteSearch, setSiteSearch] = useState("");
   const [isCreating, setIsCreating] = useState(false);
@@ -76,9 +77,9 @@ export function FolderBrowser({ drive, path, action, onPathChange }) {
       {listKind === "folders" && (
         <BottomBar>
           {action.mutation.error && <Banner message={getErrorMessage(action.mutation.error)} />}
-          {!action.mutation.error && action.hint && (
+          {!action.mutation.error && action.getHint && (
             <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} className="text-center">
-              {action.hint}
+              {action.getHint(destination)}
             </Text>
           )}
           <Button
@@ -86,9 +87,7 @@ export function FolderBrowser({ drive, path, action, onPathChange }) {
             icon={action.icon}
             isLoading={action.mutation.isPending}
             isDisabled={!list.query.data}
-            onPress={() =>
-              action.mutation.mutate({ driveId: drive.id, folderRef: parentRef }, { onSuccess: action.onSuccess })
-            }
+            onPress={() => action.mutation.mutate(destination, { onSuccess: action.onSuccess })}
           />
         </BottomBar>
       )}

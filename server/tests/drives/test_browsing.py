@@ -52,6 +52,13 @@ def test_sharepoint_site_cannot_be_linked(owner, drive, project):
     assert get_error(response) == (409, "drive_folder_missing")
 
 
+@pytest.mark.parametrize("provider", [DriveProvider.GOOGLE_DRIVE])
+def test_google_folder_stays_listed_after_a_move_into_the_users_own_folder(drive):
+    drive.find_item().move_to(drive.account.create_folders("Jobs"))
+
+    assert drive.folder_ref in [folder["ref"] for folder in list_folders(drive)]
+
+
 def test_cursor_for_another_host_is_refused_without_a_request(runtime, drive, monkeypatch):
     sent_requests = []
     monkeypatch.setattr(runtime.adapters.drives.transport, "handle_request", sent_requests.append)

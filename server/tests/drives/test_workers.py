@@ -6,15 +6,18 @@ import socket
 import subprocess
 import sys
 from collections import Counter
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from threading import Thread
 from uuid import uuid4
 
+import httpx
 import pytest
 import uvicorn
 
 from snapline.config.drive_providers import DriveProvider
+from snapline.routes.drives import PROVIDER_THREAD_COUNT
 from snapline_dev.app import create_dev_app
 from snapline_dev.databases import drop_database, prepare_database
 from snapline_dev.drives.store import FakeBehavior, Fault
@@ -29,6 +32,8 @@ from tests.support.reports import create_report, get_report, post_pdf
 PHOTO_COUNT = int(os.environ.get("DRIVE_FAULT_PHOTO_COUNT", 20))
 PHOTOS_PER_DAY = 10
 FAULT_RATE = 0.05
+# The size of the thread pool in which FastAPI runs synchronous routes.
+API_THREAD_COUNT = 40
 TIMEOUT_SECONDS = 120 + 2 * PHOTO_COUNT
 
 
@@ -121,6 +126,22 @@ def test_stalled_drives_delay_no_upload_rendition_or_report(app, owner, project,
         assert wait_until(lambda: not list_jobs(app.state.runtime, photo["id"]))
         assert wait_until(lambda: get_report(owner, report)["status"] == "ready")
         assert [link["syncedCount"] for link in list_links(owner, project)] == [0, 0, 0, 0]
+
+
+def test_stalled_folder_requests_leave_threads_for_other_routes(app, owner, drives):
+    drive = drives[0]
+    base_url = f"http://127.0.0.1:{app.state.runtime.settings.api_port}"
+    client = httpx.Client(base_url=base_url, headers=dict(owner.headers), timeout=60, trust_env=False)
+    set_stalling([drive], True)
+
+    with client, ThreadPoolExecutor(API_THREAD_COUNT) as executor:
+        for index in range(API_THREAD_COUNT):
+            executor.submit(client.post, f"/drives/{drive.id}/folders", json={"parentRef": "root", "name": str(index)})
+        wait_until(lambda: drive.account.stalled_write_count >= PROVIDER_THREAD_COUNT, TIMEOUT_SECONDS)
+        response = client.get("/projects")
+        set_stalling([drive], False)
+
+    assert (response.status_code, drive.account.stalled_write_count) == (200, PROVIDER_THREAD_COUNT)
 
 
 def test_every_photo_arrives_exactly_once_despite_faults_and_a_killed_worker(app, owner, project, drives):

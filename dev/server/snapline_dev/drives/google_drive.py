@@ -16,7 +16,8 @@ from snapline_dev.drives.store import FakeAccount, FakeItem, Store
 FOLDER_MEDIA_TYPE = "application/vnd.google-apps.folder"
 LITERAL = r"'((?:[^'\\]|\\['\\])*)'"
 QUERY_PATTERN = re.compile(
-    rf"{LITERAL} in parents(?: and mimeType = {LITERAL})?(?: and name = {LITERAL})? and trashed = false"
+    rf"\(?{LITERAL} in parents(?: or appProperties has {{ key={LITERAL} and value={LITERAL} }}\))?"
+    rf"(?: and mimeType = {LITERAL})?(?: and name = {LITERAL})? and trashed = false"
 )
 
 
@@ -66,12 +67,14 @@ async def list_files(account: Account, q: str, offset: Annotated[int, Query(alia
     match = QUERY_PATTERN.fullmatch(q)
     if match is None:
         raise _build_error(400, "invalid")
-    parent_id, media_type, name = (re.sub(r"\\(.)", r"\1", literal) for literal in match.groups(""))
+    parent_id, key, value, media_type, name = (re.sub(r"\\(.)", r"\1", literal) for literal in match.groups(""))
     indexed_until = time.monotonic() - account.behavior.index_delay_seconds
+    parent = _get_parent(account, parent_id)
     matches = [
         item
-        for item in _get_parent(account, parent_id).children
-        if name in ("", item.name)
+        for item in (account.root.iter_descendants() if key else parent.children)
+        if (item.parent is parent or item.app_properties.get(key) == value)
+        and name in ("", item.name)
         and (not media_type or item.content is None)
         and item.created_at <= indexed_until
         and not item.is_trashed
@@ -114,7 +117,9 @@ def _create_item(account: FakeAccount, metadata: dict[str, Any], content: bytes 
         raise _build_error(403, "insufficientFilePermissions")
     if account.behavior.is_full and content is not None:
         raise _build_error(403, "storageQuotaExceeded")
-    return _serialize_item(account.add_item(parent, metadata["name"], content, metadata.get("id")))
+    item = account.add_item(parent, metadata["name"], content, metadata.get("id"))
+    item.app_properties = metadata.get("appProperties", {})
+    return _serialize_item(item)
 
 
 def _get_parent(account: FakeAccount, item_id: str) -> FakeItem:

@@ -58,6 +58,7 @@ class FakeItem:
     # None for a folder.
     content: bytes | None = None
     children: list["FakeItem"] = field(default_factory=list)
+    app_properties: dict[str, str] = field(default_factory=dict)
     created_at: float = field(default_factory=time.monotonic)
 
     @property
@@ -67,6 +68,12 @@ class FakeItem:
     @property
     def is_trashed(self) -> bool:
         return self.parent is not None and (self not in self.parent.children or self.parent.is_trashed)
+
+    def move_to(self, folder: "FakeItem") -> None:
+        if self.parent:
+            self.parent.children.remove(self)
+        self.parent = folder
+        folder.children.append(self)
 
     def find_child(self, name: str) -> "FakeItem | None":
         return next((child for child in self.children if child.name.lower() == name.lower()), None)

@@ -33,7 +33,9 @@ ResultT = TypeVar("ResultT")
 SecondUserTransaction = Annotated[UserTransaction, Depends(get_user_transaction, use_cache=False)]
 
 # A slow provider can occupy these threads, but not those that serve uploads and every other route.
-provider_executor = ThreadPoolExecutor(max_workers=32, thread_name_prefix="drive-request")
+PROVIDER_THREAD_COUNT = 32
+
+provider_executor = ThreadPoolExecutor(PROVIDER_THREAD_COUNT, thread_name_prefix="drive-request")
 router = APIRouter(tags=["drives"], route_class=JsonRoute)
 
 

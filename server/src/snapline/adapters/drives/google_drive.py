@@ -31,6 +31,10 @@ UPLOAD_URL = "https://www.googleapis.com/upload/drive/v3/files"
 REVOCATION_URL = "https://oauth2.googleapis.com/revoke"
 FOLDER_MEDIA_TYPE = "application/vnd.google-apps.folder"
 FOLDER_CONDITION = f"mimeType = '{FOLDER_MEDIA_TYPE}'"
+# The drive.file scope cannot see the user's own folders. A folder that was created at the top level has this property,
+# so that it is still listed there after the user has moved it into one of those.
+TOP_LEVEL_PROPERTIES = {"level": "top"}
+TOP_LEVEL_CONDITION = "('root' in parents or appProperties has { key='level' and value='top' })"
 ITEM_ID_PATTERN = re.compile(r"[\w-]+", re.ASCII)
 SHARED_DRIVE_SUPPORT = {"supportsAllDrives": "true"}
 ERROR_CLASSES_BY_REASON: dict[str, type[errors.DriveError]] = {
@@ -84,7 +88,9 @@ class GoogleDriveClient(DriveClient):
         if matches := self._list_children(parent_ref, f"{FOLDER_CONDITION} and name = {_quote_literal(name)}")["files"]:
             return DriveFolder(matches[0]["id"], matches[0]["name"])
         folder_id = reserved_id or self.reserve_item_id()
-        metadata = {"id": folder_id, "name": name, "mimeType": FOLDER_MEDIA_TYPE, "parents": [parent_ref]}
+        metadata: Json = {"id": folder_id, "name": name, "mimeType": FOLDER_MEDIA_TYPE, "parents": [parent_ref]}
+        if parent_ref == ROOT_FOLDER_REF:
+            metadata["appProperties"] = TOP_LEVEL_PROPERTIES
         with suppress(ReservedIdInUseError):
             self._send_authenticated(
                 self._http_client.build_request("POST", f"{API_URL}/files", params=SHARED_DRIVE_SUPPORT, json=metadata)
@@ -130,9 +136,11 @@ class GoogleDriveClient(DriveClient):
         self._send_authenticated(content_request)
 
     def _list_children(self, parent_ref: str, condition: str, cursor: str | None = None) -> Json:
+        is_root = parent_ref == ROOT_FOLDER_REF
+        parent_condition = TOP_LEVEL_CONDITION if is_root else f"{_quote_literal(parent_ref)} in parents"
         return self._get_resource(
             "files",
-            q=f"{_quote_literal(parent_ref)} in parents and {condition} and trashed = false",
+            q=f"{parent_condition} and {condition} and trashed = false",
             fields="nextPageToken,files(id,name,md5Checksum)",
             orderBy="name_natural",
             pageSize=str(PAGE_SIZE),

@@ -1,0 +1,105 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+
+import { createProject, createTestUser, generateEmail, uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { answerConsent, connectDrive, linkDrive, setDriveBehavior } from "../../../dev/testing/drives.mjs";
+import { redirectSystemPath } from "../../app/+native-intent";
+import { findButton, pressButton, renderApp } from "../support/renderApp";
+import { createTestPhone } from "../support/testPhone";
+
+let user;
+let project;
+
+beforeEach(async () => {
+  user = await createTestUser();
+  project = await createProject(user);
+});
+
+function createPhoneThatAnswers(answer) {
+  const phone = createTestPhone();
+  phone.adapters.authBrowser.openSession = (url) => answerConsent(user, url, answer);
+  return phone;
+}
+
+test("connecting a drive shows its account", async () => {
+  const email = generateEmail();
+  await renderApp({ user, url: "/drives", phone: createPhoneThatAnswers({ email }) });
+
+  await pressButton("OneDrive");
+
+  expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test("denying access says what to do", async () => {
+  await renderApp({ user, url: "/drives", phone: createPhoneThatAnswers({ email: user.email, decision: "deny" }) });
+
+  await pressButton("Dropbox");
+
+  expect(await screen.findByText(/^Snapline wasn’t given access/)).toBeOnTheScreen();
+});
+
+test("a return link that launches the app completes the connection", async () => {
+  const email = generateEmail();
+  const { authorizationUrl } = (await user.http.post("/drives/authorizations", { provider: "gdrive" })).data;
+  const { search } = new URL(await answerConsent(user, authorizationUrl, { email }));
+
+  await renderApp({ user, url: `/drives${search}` });
+
+  expect(await screen.findByText(email)).toBeOnTheScreen();
+});
+
+test("a return link does not navigate a running app", () => {
+  expect(redirectSystemPath({ path: "snapline://drives?state=a&code=b", initial: false })).toBeNull();
+});
+
+test("disconnecting removes the drive", async () => {
+  await connectDrive(user);
+  await renderApp({ user, url: "/drives" });
+
+  await pressButton("Disconnect Dropbox");
+  await pressButton("Yes, disconnect");
+
+  expect(await screen.findByText("Connect your office’s drive")).toBeOnTheScreen();
+});
+
+test("the folder list loads every page", async () => {
+  const drive = await connectDrive(user);
+  await setDriveBehavior(user, drive, { pageSize: 1 });
+
+  await renderApp({ user, url: `/drive-sync/${project.id}?driveId=${drive.id}` });
+
+  expect(await findButton("Subcontractors")).toBeOnTheScreen();
+});
+
+test("Back in the folder list goes up one level", async () => {
+  const drive = await connectDrive(user);
+  await renderApp({ user, url: `/drive-sync/${project.id}?driveId=${drive.id}` });
+  await pressButton("Jobs");
+  await findButton("Bids");
+
+  await pressButton("Back");
+
+  expect(await findButton("Accounting")).toBeOnTheScreen();
+});
+
+test("the switch turns sync off", async () => {
+  await linkDrive(user, project, await connectDrive(user));
+  await renderApp({ user, url: `/project-settings/${project.id}` });
+
+  fireEvent(await screen.findByLabelText("Sync to Dropbox"), "valueChange", false);
+
+  expect(await screen.findByLabelText("Off")).toBeOnTheScreen();
+});
+
+test("Try again resumes sync after a full drive has space again", async () => {
+  const drive = await connectDrive(user);
+  await setDriveBehavior(user, drive, { isFull: true });
+  await uploadPhoto(user, project);
+  await linkDrive(user, project, drive);
+  await renderApp({ user, url: `/project-settings/${project.id}` });
+  await screen.findByText(/^The drive is full/);
+  await setDriveBehavior(user, drive, { isFull: false });
+
+  await pressButton("Try again");
+
+  expect(await screen.findByText("1 file copied")).toBeOnTheScreen();
+});
