@@ -67,7 +67,6 @@ export function usePhotoSelection({ photos, query, isAlwaysActive = false }) {
     toggleDay: (localDate) =>
       isDaySelected(localDate) ? deselectPhotos(getDayPhotos(photos, localDate)) : selectDay(localDate),
     selectAll: () => selectDay(ALL_DATES),
-    start: () => setSelectedIds(new Set()),
     clear: () => setSelectedIds(null),
   };
 }

@@ -8,6 +8,8 @@ export function useScrollRestoration(positionRef) {
   const listRef = useRef(null);
 
   function savePosition({ nativeEvent }) {
+    // The last scroll event can arrive after the list has unmounted.
+    if (!listRef.current) return;
     const index = listRef.current.getFirstVisibleIndex();
     const layout = listRef.current.getLayout(index);
     if (layout) positionRef.current = { index, viewOffset: nativeEvent.contentOffset.y - layout.y };
@@ -17,5 +19,5 @@ export function useScrollRestoration(positionRef) {
     if (positionRef.current) listRef.current.scrollToIndex({ ...positionRef.current, animated: false });
   }
 
-  return positionRef ? { ref: listRef, onScroll: savePosition, onLoad: restorePosition } : {};
+  return { ref: listRef, onScroll: savePosition, onLoad: restorePosition };
 }

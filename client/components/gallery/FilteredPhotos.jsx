@@ -4,7 +4,6 @@ import { useGalleryPhotos } from "../../hooks/useGalleryPhotos";
 import { useOpenPhoto } from "../../hooks/useOpenPhoto";
 import { usePhotoSelection } from "../../hooks/usePhotoSelection";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { useScrollRestoration } from "../../hooks/useScrollRestoration";
 import { useUserServices } from "../../hooks/useSession";
 import { invalidateProject } from "../../services/queryCache";
 import { FilterSummary } from "../filters/FilterSummary";
@@ -24,7 +23,6 @@ export function FilteredPhotos({ project, filter, header, footer, emptyState, sc
   const selection = usePhotoSelection(gallery);
   const openPhoto = useOpenPhoto(gallery);
   const refreshProps = usePullToRefresh(() => invalidateProject(queryClient, project.id));
-  const scrollProps = useScrollRestoration(scrollPositionRef);
   const isEmpty = photos.length === 0 && Boolean(query.data || project.isPending);
 
   return (
@@ -43,6 +41,7 @@ export function FilteredPhotos({ project, filter, header, footer, emptyState, sc
           photos={photos}
           dayCounts={dayCounts}
           selection={selection}
+          scrollPositionRef={scrollPositionRef}
           ListFooterComponent={
             <>
               <PagedListFooter query={query} errorMessage="Some photos couldn’t be loaded." />
@@ -53,7 +52,6 @@ export function FilteredPhotos({ project, filter, header, footer, emptyState, sc
           onEndReached={loadNextPage}
           onEndReachedThreshold={1.5}
           {...refreshProps}
-          {...scrollProps}
         />
       )}
       {isEmpty && emptyState}

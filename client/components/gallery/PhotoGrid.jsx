@@ -1,10 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import { useMemo } from "react";
+import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
 import { DayHeader } from "./DayHeader";
 import { PhotoCell } from "./PhotoCell";
 import { GRID_CELL_GAP, GRID_GUTTER, useGridLayout } from "../../hooks/useGridLayout";
+import { useScrollRestoration } from "../../hooks/useScrollRestoration";
 import { buildGalleryItems } from "../../utils/galleryItems";
 import { formatCount } from "../../utils/text";
 
@@ -14,17 +15,22 @@ const formatPhotoCount = ({ photoCount }) => formatCount(photoCount, "photo");
 
 /**
  * A virtualized grid of `photos` under a sticky header for each day. `selection` is a result of usePhotoSelection.
- * `formatDayDetail({ localDate, photoCount, photos })` returns the text at the right of a header. Other props go to the
- * list.
+ * `formatDayDetail({ localDate, photoCount, photos })` returns the text at the right of a header. `scrollPositionRef`
+ * keeps the scroll position after the grid unmounts. Other props go to the list.
  */
 export function PhotoGrid({
   photos,
   dayCounts,
   selection,
+  scrollPositionRef,
   formatDayDetail = formatPhotoCount,
   onPhotoPress,
   ...listProps
 }) {
+  const ownPositionRef = useRef(null);
+  const scrollProps = useScrollRestoration(scrollPositionRef ?? ownPositionRef);
+  // A covered screen can lose its layout. The list would then measure every row as empty and mount them all.
+  const [hasLayout, setHasLayout] = useState(true);
   const { columnCount, cellSize } = useGridLayout();
   const items = useMemo(() => buildGalleryItems({ photos, dayCounts, columnCount }), [photos, dayCounts, columnCount]);
   const headerIndices = useMemo(() => items.flatMap((item, index) => (item.type === "header" ? index : [])), [items]);
@@ -44,15 +50,20 @@ export function PhotoGrid({
   }
 
   return (
-    <FlashList
-      data={items}
-      renderItem={renderItem}
-      keyExtractor={(item) => item.key}
-      getItemType={(item) => item.type}
-      stickyHeaderIndices={headerIndices}
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingBottom: GRID_GUTTER }}
-      {...listProps}
-    />
+    <View className="flex-1" onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}>
+      {hasLayout && (
+        <FlashList
+          data={items}
+          renderItem={renderItem}
+          keyExtractor={(item) => item.key}
+          getItemType={(item) => item.type}
+          stickyHeaderIndices={headerIndices}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={{ paddingBottom: GRID_GUTTER }}
+          {...scrollProps}
+          {...listProps}
+        />
+      )}
+    </View>
   );
 }

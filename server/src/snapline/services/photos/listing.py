@@ -39,16 +39,17 @@ def fetch_photo_page(
     context: Context, condition: ColumnElement[bool], query: PhotoListQuery
 ) -> tuple[list[Photo], str | None]:
     """Returns the photos, with their uploader and current version loaded, and the cursor of the next page."""
+    newest_first = (Photo.captured_at.desc(), Photo.id.desc())
+    # Selecting only ids lets the indexes alone answer a filter. The extra row shows whether a next page exists.
+    page_ids = select(Photo.id).where(condition).order_by(*newest_first).limit(query.limit + 1).correlate(None)
+    if query.cursor:
+        page_ids = page_ids.where(tuple_(Photo.captured_at, Photo.id) < decode_cursor(query.cursor))
     statement = (
         select(Photo)
         .options(joinedload(Photo.uploader), joinedload(Photo.current_version))
-        .where(condition)
-        .order_by(Photo.captured_at.desc(), Photo.id.desc())
-        # The extra row shows whether a next page exists.
-        .limit(query.limit + 1)
+        .where(Photo.id.in_(page_ids))
+        .order_by(*newest_first)
     )
-    if query.cursor:
-        statement = statement.where(tuple_(Photo.captured_at, Photo.id) < decode_cursor(query.cursor))
     rows = list(context.session.scalars(statement))
     photos = rows[: query.limit]
     return photos, encode_cursor(photos[-1].local_captured_at, photos[-1].id) if len(rows) > query.limit else None

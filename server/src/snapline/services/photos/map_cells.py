@@ -1,6 +1,7 @@
 """The photos of a map, grouped into square cells so that a response does not grow with the project."""
 
 from math import floor
+from typing import cast
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, true
@@ -31,7 +32,9 @@ def get_photo_map(context: UserContext, project_id: UUID, photo_filter: PhotoFil
             func.max(Photo.lng),
         ).where(condition)
     ).one()
-    cell_size_deg = MIN_CELL_SIZE_DEG if located_count <= MAX_CELL_COUNT else _choose_cell_size_deg(*extent)
+    cell_size_deg = MIN_CELL_SIZE_DEG
+    if located_count > MAX_CELL_COUNT:
+        cell_size_deg = _choose_cell_size_deg(*cast(list[float], extent))
     return PhotoMapResponse(
         cell_size_deg=cell_size_deg,
         cells=_list_cells(context, condition, cell_size_deg),
