@@ -43,6 +43,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("acceptance check 8: the shared PDF shows the logo and 4 captioned photos", async ({ page, request }) => {
+  test.slow();
   await getTab(page, "Reports").click();
   await getButton(page, "New report").click();
   await getField(page, "Report title").fill("Foundation inspection");

@@ -69,6 +69,10 @@ export function useStartDayReport(projectId) {
       return mergeGalleryPhotos([{ ...page, requestedAtMs }], localPhotos);
     },
     onSuccess({ photos, dayCounts }, date) {
+      if (photos.length === 0) {
+        showToast({ message: "There are no photos from that day yet.", isError: true });
+        return;
+      }
       const title = `Daily report, ${format(parseISO(date), "d MMMM yyyy")}`;
       startReport({ title, photos: photos.slice(0, MAX_ITEM_COUNT) });
       if (dayCounts[date] > MAX_ITEM_COUNT) {

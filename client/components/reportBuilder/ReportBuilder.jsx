@@ -27,7 +27,7 @@ export function ReportBuilder({ draft }) {
   return (
     <FormikProvider value={form}>
       <BuilderHeader draft={draft} />
-      <OfflineBanner message="You’re offline. Generating the PDF needs a connection." />
+      <OfflineBanner message="You’re offline. Generate the PDF later." />
       <ReportItemList
         ref={listRef}
         draft={draft}

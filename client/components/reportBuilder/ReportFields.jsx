@@ -70,7 +70,7 @@ export function ReportFields({ draft }) {
         name="title"
         label="Report title"
         icon="document-text-outline"
-        placeholder="Foundation inspection"
+        placeholder="Name this report"
         returnKeyType="done"
         characterLimit={MAX_REPORT_TITLE_LENGTH}
         onChangeText={handleTitleChange}

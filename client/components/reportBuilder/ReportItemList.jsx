@@ -46,7 +46,14 @@ export function ReportItemList({ ref, draft, unavailablePhotoIds, header }) {
         shouldUpdateActiveItem
         onReorder={({ from, to }) => moveItem(draft.id, draft.items[from], to)}
       />
-      {sheet && <ReportItemSheet draft={draft} {...sheet} onClose={() => setSheet({ ...sheet, isOpen: false })} />}
+      {sheet && (
+        <ReportItemSheet
+          key={sheet.item.key}
+          draft={draft}
+          {...sheet}
+          onClose={() => setSheet({ ...sheet, isOpen: false })}
+        />
+      )}
     </>
   );
 }

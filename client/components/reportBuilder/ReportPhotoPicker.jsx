@@ -1,16 +1,20 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useReducer, useState } from "react";
 import { View } from "react-native";
 
 import { useGalleryPhotos } from "../../hooks/useGalleryPhotos";
 import { useGoBack } from "../../hooks/useGoBack";
 import { usePhotoSelection } from "../../hooks/usePhotoSelection";
 import { useDraftActions } from "../../hooks/useReportDrafts";
+import { EMPTY_FILTER, updateFilter } from "../../utils/photoFilter";
 import { MAX_ITEM_COUNT } from "../../utils/reportItems";
 import { formatCount } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
+import { DateFilter } from "../filters/DateFilter";
+import { TagFilter } from "../filters/TagFilter";
 import { GallerySkeleton } from "../gallery/GallerySkeleton";
 import { PhotoGrid } from "../gallery/PhotoGrid";
+import { SelectionHeader } from "../selection/SelectionHeader";
 import { Banner } from "../ui/Banner";
 import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";
@@ -53,7 +57,8 @@ function PickerGrid({ gallery: { query, dayCounts, loadNextPage }, photos, selec
 export function ReportPhotoPicker({ draft }) {
   const goBack = useGoBack();
   const { addPhotos } = useDraftActions();
-  const gallery = useGalleryPhotos(draft.projectId);
+  const [filter, changeFilter] = useReducer(updateFilter, EMPTY_FILTER);
+  const gallery = useGalleryPhotos(draft.projectId, { filter });
   // The grid must not change while the screen animates out after adding.
   const [includedVersionIds] = useState(() => new Set(draft.items.map((item) => item.versionId)));
   const photos = useMemo(
@@ -73,8 +78,17 @@ export function ReportPhotoPicker({ draft }) {
     <>
       <ScreenHeader title="Add photos" subtitle={`Room for ${formatCount(freeCount, "more photo")}`} />
       <OfflineBanner />
+      {/* Changing the filter would drop selected photos, so the selection's header takes its place. */}
+      {selectedCount > 0 ? (
+        <SelectionHeader selection={selection} />
+      ) : (
+        <View className="flex-row flex-wrap gap-x-2 px-4 pt-2">
+          <DateFilter range={filter} onChange={changeFilter} />
+          <TagFilter projectId={draft.projectId} tags={filter.tags} onChange={(tags) => changeFilter({ tags })} />
+        </View>
+      )}
       <View className="flex-1">
-        <PickerGrid gallery={gallery} photos={photos} selection={selection} />
+        <PickerGrid key={JSON.stringify(filter)} gallery={gallery} photos={photos} selection={selection} />
       </View>
       <BottomBar>
         {selectedCount > freeCount && (

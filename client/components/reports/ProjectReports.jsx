@@ -1,6 +1,5 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 
 import { DraftCard } from "./DraftCard";
 import { ReportCard } from "./ReportCard";
@@ -10,6 +9,7 @@ import { usePagedItems } from "../../hooks/usePagedItems";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useReportDrafts } from "../../hooks/useReportDrafts";
 import { useReports } from "../../hooks/useReports";
+import { useStartReport } from "../../hooks/useStartReport";
 import { hasPermission } from "../../utils/permissions";
 import { LockedFeature } from "../plans/LockedFeature";
 import { EmptyState } from "../ui/EmptyState";
@@ -32,12 +32,10 @@ function ReportList({ query, drafts, reports, onEndReached }) {
   );
 
   return (
-    <FlashList
+    <FlatList
       data={[...drafts.map((draft) => ({ draft })), ...reports.map((report) => ({ report }))]}
       renderItem={renderItem}
       keyExtractor={({ draft, report }) => (draft ? `draft/${draft.id}` : report.id)}
-      getItemType={({ draft }) => (draft ? "draft" : "report")}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListFooterComponent={<PagedListFooter query={query} errorMessage="Some reports couldn’t be loaded." />}
       onEndReached={onEndReached}
       {...refreshProps}
@@ -46,13 +44,16 @@ function ReportList({ query, drafts, reports, onEndReached }) {
 }
 
 function EmptyReportList({ project, query, canBuild }) {
+  const { startReport } = useStartReport(project.id);
+
   if (!query.data && !project.isPending) {
     return <QueryFallback query={query} subject="the reports" skeleton={<ListSkeleton label="Loading reports" />} />;
   }
   const message = canBuild
     ? "Turn photos into a PDF with your logo, and send it to a client or an inspector as a link."
     : "Reports that the team generates will show up here.";
-  return <EmptyState icon="document-text-outline" title="No reports yet" message={message} />;
+  const action = canBuild && { label: "Build the first report", onPress: () => startReport() };
+  return <EmptyState icon="document-text-outline" title="No reports yet" message={message} action={action} />;
 }
 
 /** The Reports sub-tab: this phone's drafts, then the project's reports. */

@@ -49,7 +49,7 @@ function GalleryLinkForm({ project, photos }) {
   return (
     <>
       <Card className="gap-2.5 p-3">
-        <Text weight="semibold">Anyone with the link sees, without signing in:</Text>
+        <Text weight="semibold">Anyone with the link will see:</Text>
         <IconList icon="eye-outline" lines={listExposedData(photos)} />
       </Card>
       <View>

@@ -31,7 +31,7 @@ export function ShareLinksSection({ project }) {
         <SettingsRow
           icon="add"
           label="Share a gallery link"
-          description="A web page of the photos, with no sign-in"
+          description="A web page that needs no account"
           onPress={() => setOpenSheet("create")}
         />
         {query.data?.map((link) => (

@@ -12,8 +12,8 @@ from snapline.services.photos.renditions import read_rendition
 
 # With the text, the fonts and the logo, a PDF stays under 45 MB.
 MAX_TOTAL_IMAGE_BYTES = 42_000_000
-# The long edge in pixels and the JPEG quality of each round. The first still prints at over 200 dpi.
-COMPRESSION_LEVELS = [(1024, 65), (800, 50), (640, 35)]
+# The long edge in pixels and the JPEG quality of each round. The first keeps the size of a preview.
+COMPRESSION_LEVELS = [(1280, 50), (900, 45), (640, 35)]
 
 
 def load_report_images(

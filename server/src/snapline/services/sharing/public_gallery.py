@@ -66,7 +66,9 @@ def get_gallery_page(context: Context, share_token: str, query: PublicGalleryQue
         photo_count=project.photo_count if link.photo_ids is None else _count_selected_photos(context, link),
         expiry_date=format_date(link.expires_at) if link.expires_at else None,
         days=[
-            PublicDay(day, f"{day:%A} {format_date(day)}", day_counts[day], list(map(_build_public_photo, day_photos)))
+            PublicDay(
+                day, f"{day:%A} {format_date(day)}", day_counts.get(day, 0), list(map(_build_public_photo, day_photos))
+            )
             for day, day_photos in groupby(photos, key=lambda photo: photo.local_date)
         ],
         next_cursor=next_cursor,

@@ -47,7 +47,7 @@ def render_report_pdf(content: ReportContent) -> bytes:
             _draw_page_body(canvas, content, page, page_index)
             page_frame.draw_footer(canvas, content, page, page_index + 1, page_count)
             canvas.showPage()
-        return bytes(canvas.getpdfdata())
+        return bytes(canvas.getpdfdata())  # type: ignore[no-untyped-call]
 
 
 def _create_canvas(content: ReportContent) -> Canvas:
@@ -55,7 +55,7 @@ def _create_canvas(content: ReportContent) -> Canvas:
         "report.pdf",
         pagesize=PAGE_DIMENSIONS[content.page_size],
         # The default, Helvetica, would be listed as a font that is not embedded.
-        initialFontName=load_font(FontWeight.REGULAR.value).fontName,
+        initialFontName=load_font(FontWeight.REGULAR.value).fontName,  # type: ignore[arg-type]
     )
     canvas.setTitle(content.title)
     canvas.setAuthor(content.author_name)

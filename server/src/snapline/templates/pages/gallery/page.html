@@ -25,8 +25,10 @@
     <div class="muted">
       {% if gallery.project.address %}{{ gallery.project.address }} · {% endif %}
       {{ format_photo_count(gallery.photo_count) }}
-      {% if gallery.expiry_date %} · Available until {{ gallery.expiry_date }}{% endif %}
     </div>
+    {% if gallery.expiry_date %}
+    <small class="muted">Available until {{ gallery.expiry_date }}</small>
+    {% endif %}
   </div>
   {% if gallery.next_cursor or query.cursor or query.end_date %}
   <form class="date-form" action="{{ gallery_path }}">
