@@ -72,7 +72,7 @@ export function PhotoViewer({ photo, onPhotoChange }) {
       </View>
       <PhotoActionBar photo={viewedPhoto} onDeleted={handleDeleted}>
         <EditorActions photo={viewedPhoto} />
-        <AddToReportAction photos={[viewedPhoto]} />
+        <AddToReportAction photos={[{ ...viewedPhoto, versionId: viewedPhoto.currentVersionId }]} />
       </PhotoActionBar>
     </>
   );

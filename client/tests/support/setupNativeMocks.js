@@ -21,3 +21,9 @@ jest.mock("react-native-reanimated/mock", () => ({
   ...jest.requireActual("react-native-reanimated/mock"),
   useReducedMotion: () => true,
 }));
+jest.mock("react-native-reorderable-list", () => ({
+  __esModule: true,
+  default: require("react-native").FlatList,
+  useIsActive: () => false,
+  useReorderableDrag: () => undefined,
+}));
