@@ -27,7 +27,11 @@ export function MapScaleBar({ scale, bottomInset }) {
       className="absolute left-4 mb-3"
       style={{ bottom: bottomInset, pointerEvents: "none" }}
     >
-      <Text variant="badge" maxFontSizeMultiplier={1.3} className="pl-1">
+      <Text
+        variant="badge"
+        maxFontSizeMultiplier={1.3}
+        className="ml-1 self-start overflow-hidden rounded bg-background px-1"
+      >
         {formatDistance(distanceM)}
       </Text>
       <Animated.View style={barStyle}>
