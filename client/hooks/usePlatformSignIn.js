@@ -6,6 +6,7 @@ import { useCurrentUser } from "./useCurrentUser";
 import { useSession } from "./useSession";
 import { listPlatformProviders, signInWithPlatform } from "../api/auth";
 import { requestPlatformCredential } from "../services/platformCredentials";
+import { displayNameSchema } from "../utils/authSchemas";
 
 /** The providers that the server has configured and this phone supports. It is empty until the server has answered. */
 export function useAvailableProviders() {
@@ -42,7 +43,8 @@ export function usePlatformSignIn() {
     // Apple provides the name only once, so it is stored until the server has received it.
     const nameKey = `platformDisplayName/${provider}`;
     if (credential.displayName) await keyValueStorage.setValue(nameKey, credential.displayName);
-    const displayName = await keyValueStorage.getValue(nameKey);
+    const storedName = await keyValueStorage.getValue(nameKey);
+    const displayName = displayNameSchema.isValidSync(storedName) ? storedName : null;
     const authResponse = await signInWithPlatform(http, { ...credential, displayName });
     await keyValueStorage.deleteValue(nameKey);
     return authResponse;

@@ -7,6 +7,7 @@ from tests.support.members import find_membership, get_membership_url, invite_me
 from tests.support.photos import upload_photo
 from tests.support.projects import add_member, create_project
 from tests.support.queries import count_queries
+from tests.support.reports import create_gallery_link
 from tests.support.responses import get_error
 
 
@@ -102,6 +103,18 @@ def test_removal_cancels_the_invitations_that_the_member_sent(owner, project, ad
     remove_member(owner, project, admin)
 
     assert admin.post(f"/invitations/{code}/accept").status_code == 404
+
+
+def test_removal_revokes_only_the_whole_project_links_that_the_member_created(owner, project, photo, admin):
+    links = [
+        create_gallery_link(admin, project),
+        create_gallery_link(admin, project, photoIds=[photo["id"]]),
+        create_gallery_link(owner, project),
+    ]
+
+    remove_member(owner, project, admin)
+
+    assert [admin.get(link["shareUrl"]).status_code for link in links] == [404, 200, 200]
 
 
 def test_leaving_removes_the_project_from_the_list(project, editor):

@@ -11,8 +11,6 @@ from snapline.adapters.identity import create_identity_providers
 from snapline.app import create_app
 from snapline.config.sign_in_settings import SignInSettings
 from snapline.models.platform_identity import AppleGrant, PlatformIdentity, SignInNonce
-from snapline.models.user import User
-from snapline.services.credentials import revoke_credentials
 from snapline_dev.identity_providers import KEY_ID, FakeIdentityServer, fake_identity_server
 from tests.support.accounts import create_test_user, generate_email
 from tests.support.jobs import list_jobs, run_jobs
@@ -41,13 +39,13 @@ def unconfigured_app(settings, runtime):
     )
 
 
-def revoke_apple_user(runtime, user):
-    """Revokes the user's credentials as an account deletion does, and returns the id of the Apple grant."""
+def delete_apple_account(runtime, user):
+    """Returns the id of the account's Apple grant."""
     with runtime.begin_transaction() as context:
         grant_id = context.session.scalar(
             select(AppleGrant.id).join(PlatformIdentity).where(PlatformIdentity.user_id == user.user_id)
         )
-        revoke_credentials(context, context.session.get(User, user.user_id))
+    user.post("/me/deletion", json={"platform": create_credential(user.app, "apple", user.email)}).raise_for_status()
     return grant_id
 
 
@@ -174,16 +172,16 @@ def test_sign_in_returns_503_while_apple_is_unavailable(app, monkeypatch):
     assert get_error(post_credential(app, create_credential(app))) == (503, "provider_unavailable")
 
 
-def test_revoking_credentials_revokes_the_apple_refresh_token(app, runtime):
+def test_account_deletion_revokes_the_apple_refresh_token(app, runtime):
     user = sign_in_with_platform(app, "apple")
 
-    run_jobs(runtime, revoke_apple_user(runtime, user))
+    run_jobs(runtime, delete_apple_account(runtime, user))
 
     assert f"refresh:apple:{user.email}" in fake_identity_server.revoked_tokens
 
 
 def test_revocation_stays_queued_while_apple_is_unavailable(app, runtime, monkeypatch):
-    grant_id = revoke_apple_user(runtime, sign_in_with_platform(app, "apple"))
+    grant_id = delete_apple_account(runtime, sign_in_with_platform(app, "apple"))
     monkeypatch.setattr(fake_identity_server, "is_available", False)
 
     run_jobs(runtime, grant_id)

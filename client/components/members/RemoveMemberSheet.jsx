@@ -12,10 +12,11 @@ function getRemovalTexts({ status, role, email, displayName }) {
       cancelLabel: "Keep invitation",
       resultMessage: "Invitation cancelled",
     };
-  const invitationNote = role === "admin" ? " Any open invitations they sent are cancelled." : "";
+  const adminNote =
+    role === "admin" ? " Their open invitations and their links to the whole project stop working." : "";
   return {
     title: `Remove ${displayName}?`,
-    message: `They lose access right away. The photos they uploaded stay in the project, under their name.${invitationNote}`,
+    message: `They lose access right away. The photos they uploaded stay in the project, under their name.${adminNote}`,
     confirmLabel: "Remove",
     resultMessage: `${displayName} was removed`,
   };

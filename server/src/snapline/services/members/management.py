@@ -5,6 +5,7 @@ from uuid import UUID
 from sqlalchemy import delete, func, select
 from sqlalchemy.orm import joinedload
 
+from snapline.models.gallery_link import GalleryLink
 from snapline.models.membership import Membership, MembershipStatus, Role
 from snapline.models.photo import Photo
 from snapline.schemas.members import MemberListItem, MembershipResponse
@@ -58,24 +59,21 @@ def change_role(context: UserContext, project_id: UUID, membership_id: UUID, rol
 
 
 def remove_member(context: UserContext, project_id: UUID, membership_id: UUID) -> None:
-    """Cancels an invitation, or removes a member together with the open invitations that could readmit them."""
+    """Cancels an invitation, or removes a member."""
     membership = _lock_managed_membership(context, project_id, membership_id)
     publish_project_change(context, project_id)
     if membership.status == MembershipStatus.INVITED:
         notify_invitee(context, membership)
         context.session.delete(membership)
     else:
-        membership.status = MembershipStatus.REMOVED
-        context.session.execute(
-            delete(Membership).filter_by(inviter_membership_id=membership.id, status=MembershipStatus.INVITED)
-        )
+        _end_membership(context, membership)
 
 
 def leave_project(context: UserContext, project_id: UUID) -> None:
     if lock_project_access(context, project_id, Permission.VIEW).role == Role.OWNER:
         raise ConflictError("owner_cannot_leave", f"the owner must transfer the project first: projectId={project_id}")
     publish_project_change(context, project_id)
-    get_caller_membership(context, project_id).status = MembershipStatus.REMOVED
+    _end_membership(context, get_caller_membership(context, project_id))
 
 
 def transfer_ownership(context: UserContext, project_id: UUID, membership_id: UUID) -> ProjectResponse:
@@ -101,3 +99,14 @@ def _lock_managed_membership(context: UserContext, project_id: UUID, membership_
             "owner_protected", f"only a transfer changes the owner's membership: id={membership_id}"
         )
     return membership
+
+
+def _end_membership(context: UserContext, membership: Membership) -> None:
+    """Also deletes the member's open invitations and whole-project links, through which they could keep access."""
+    membership.status = MembershipStatus.REMOVED
+    context.session.execute(
+        delete(Membership).filter_by(inviter_membership_id=membership.id, status=MembershipStatus.INVITED)
+    )
+    context.session.execute(
+        delete(GalleryLink).filter_by(project_id=membership.project_id, created_by=membership.user_id, photo_ids=None)
+    )

@@ -10,6 +10,7 @@ from snapline.schemas.fields import Email
 from snapline.services.auth_sessions import start_session
 from snapline.services.context import Context
 from snapline.services.credentials import claim_account
+from snapline.services.email_verification import send_verification_mail
 from snapline.services.errors import AuthenticationError, ConflictError, InvalidInputError
 from snapline.services.mail import MailContent, queue_mail
 from snapline.services.platform_auth.apple_grants import store_apple_grant
@@ -38,6 +39,7 @@ def _create_identity(context: Context, request: PlatformSignInRequest, verified:
     if user is None:
         user = create_user(context, email, request.display_name or email.partition("@")[0], password_hash=None)
         user.email_verified_at = context.now if verified.is_email_proven else None
+        send_verification_mail(context, user)
     elif verified.is_email_proven:
         queue_mail(context, email, _build_link_notice(request.provider))
         claim_account(context, user)
