@@ -9,6 +9,7 @@ import uvicorn
 from snapline.adapters import create_adapters
 from snapline.adapters.media_storage import generate_keyset
 from snapline.app import build_api
+from snapline.config.limits import MAX_SOCKET_MESSAGE_BYTES
 from snapline.config.settings import DatabaseSettings, Settings
 from snapline.config.tiers import MAX_SEAT_COUNT, Tier
 from snapline.models.database import migrate_database
@@ -27,7 +28,9 @@ def main() -> None:
 def serve_api() -> None:
     """Serve the API on API_HOST and API_PORT."""
     settings = Settings()
-    uvicorn.run("snapline.main:app", host=settings.api_host, port=settings.api_port)
+    uvicorn.run(
+        "snapline.main:app", host=settings.api_host, port=settings.api_port, ws_max_size=MAX_SOCKET_MESSAGE_BYTES
+    )
 
 
 @main.command("migrate")

@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import { ScrollView } from "react-native";
 
 import { OfflineBanner } from "../../../../components/app/OfflineBanner";
 import { Screen } from "../../../../components/app/Screen";
@@ -28,16 +29,18 @@ export default function ProjectsScreen() {
       {!projects && (
         <QueryFallback query={query} subject="your projects" skeleton={<ListSkeleton label="Loading projects" />} />
       )}
-      {isEmpty && <OwnInvitations />}
       {isEmpty && (
-        <EmptyState
-          icon="business-outline"
-          title="Create your first project"
-          message="A project holds the photos of one job, for the whole crew."
-          action={newProjectAction}
-        />
+        <ScrollView contentContainerClassName="grow">
+          <OwnInvitations />
+          <EmptyState
+            icon="business-outline"
+            title="Create your first project"
+            message="A project holds the photos of one job, for the whole crew."
+            action={newProjectAction}
+          />
+          <JoinWithCodeButton />
+        </ScrollView>
       )}
-      {isEmpty && <JoinWithCodeButton />}
       {projects?.length > 0 && <ProjectList projects={projects} {...refreshProps} />}
     </Screen>
   );
