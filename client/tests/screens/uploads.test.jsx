@@ -41,6 +41,16 @@ test("offline, the tab counts the photos and the screen says that they are saved
   expect(await screen.findByText("2 photos are saved on this phone")).toBeOnTheScreen();
 });
 
+test("signing out with pending photos warns first", async () => {
+  const phone = await createPhoneWithPhotos(3);
+  phone.deviceStore.setState({ isOnline: false });
+  await renderApp({ phone, url: "/account" });
+
+  await pressButton("Sign out");
+
+  expect(await screen.findByText(/^This phone has the only copy of 3 photos/)).toBeOnTheScreen();
+});
+
 test("an upload shows its progress", async () => {
   const phone = await createPhoneWithPhotos(1);
   interceptUploads(phone, ({ onUploadProgress, signal }) => {
