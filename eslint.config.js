@@ -4,6 +4,8 @@ const { defineConfig, globalIgnores } = require("eslint/config");
 const expoConfig = require("eslint-config-expo/flat");
 const globals = require("globals");
 
+const hermesRestrictions = require("./dev/scripts/hermesRestrictions.cjs");
+
 // A directory may import from its own layer and from the layers after it.
 const CLIENT_LAYERS = [["app"], ["components"], ["hooks"], ["services"], ["store", "api"], ["utils", "config"]];
 
@@ -58,7 +60,16 @@ module.exports = defineConfig([
           ],
         },
       ],
-      "no-restricted-globals": ["error", "__DEV__", "document", "localStorage", "window"],
+      "no-restricted-globals": [
+        "error",
+        "__DEV__",
+        "document",
+        "localStorage",
+        "window",
+        ...hermesRestrictions.globals,
+      ],
+      "no-restricted-properties": ["error", ...hermesRestrictions.properties],
+      "no-restricted-syntax": ["error", hermesRestrictions.iteratorHelpers],
     },
   },
   {
@@ -68,6 +79,7 @@ module.exports = defineConfig([
       "no-restricted-imports": ["error", { name: "axios", message: "Only client/api imports axios." }],
       "no-restricted-syntax": [
         "error",
+        hermesRestrictions.iteratorHelpers,
         {
           selector: "CallExpression[callee.object.name=/^(http|anonymousHttp)$/]",
           message: "Requests belong in client/api.",

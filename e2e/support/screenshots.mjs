@@ -1,3 +1,6 @@
+import { expect } from "@playwright/test";
+
+import { findSeriousViolations } from "./accessibility.mjs";
 import { resolveFromRoot } from "../../dev/scripts/processes.mjs";
 
 export const DEMO_OWNER = { email: "maria@example.com", password: "snapline-demo" };
@@ -18,11 +21,18 @@ export async function emulateDevice({ page }) {
   await cdpSession.send("Emulation.setSafeAreaInsetsOverride", { insets });
 }
 
-/** Writes screenshots/<device>/<name>.dark.png and .light.png. */
+async function expectNoSeriousViolations(page, name, colorScheme) {
+  // Only contrast depends on the theme.
+  const violations = await findSeriousViolations(page, colorScheme === "dark" ? ["color-contrast"] : undefined);
+  expect.soft(violations, `axe violations in ${name}.${colorScheme}`).toEqual([]);
+}
+
+/** Writes screenshots/<device>/<name>.dark.png and .light.png. At phone size, it also checks accessibility. */
 export async function saveScreenshots(page, name) {
   for (const colorScheme of ["dark", "light"]) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_DURATION_MS);
     await page.screenshot({ path: resolveFromRoot("screenshots", DEVICE_NAME, `${name}.${colorScheme}.png`) });
+    if (DEVICE_NAME === "phone") await expectNoSeriousViolations(page, name, colorScheme);
   }
 }
