@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
@@ -13,6 +12,7 @@ import { Banner } from "../ui/Banner";
 import { EmptyState } from "../ui/EmptyState";
 import { PagedListFooter } from "../ui/PagedListFooter";
 import { QueryFallback } from "../ui/QueryFallback";
+import { VirtualList } from "../ui/VirtualList";
 
 const ROW_CLASS_NAME = "w-full max-w-content self-center px-4 pt-3";
 
@@ -61,7 +61,7 @@ export function DailyLog({ project }) {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={days}
       renderItem={({ item: day }) => (
         <View className={ROW_CLASS_NAME}>
@@ -69,7 +69,6 @@ export function DailyLog({ project }) {
         </View>
       )}
       keyExtractor={(day) => day.date}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ paddingBottom: 16 }}
       ListHeaderComponent={<PendingPhotosBanner project={project} />}
       ListFooterComponent={<PagedListFooter query={query} errorMessage="Some days couldn’t be loaded." />}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo } from "react";
 import { View } from "react-native";
 
@@ -18,6 +17,7 @@ import { EmptyState } from "../ui/EmptyState";
 import { PagedListFooter } from "../ui/PagedListFooter";
 import { QueryFallback } from "../ui/QueryFallback";
 import { RowText } from "../ui/RowText";
+import { VirtualList } from "../ui/VirtualList";
 
 function DaySummary({ project, localDate, photos }) {
   const names = [...new Map(photos.map((photo) => [photo.uploaderId, photo.uploaderName])).values()];
@@ -55,7 +55,7 @@ export function DayTimeline({ project, localDate }) {
   return (
     <>
       <SelectionHeader selection={selection} />
-      <FlashList
+      <VirtualList
         data={entries}
         renderItem={({ item, index }) => (
           <TimelineEntry
@@ -66,7 +66,6 @@ export function DayTimeline({ project, localDate }) {
           />
         )}
         keyExtractor={([firstPhoto]) => firstPhoto.id}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={<DaySummary project={project} localDate={localDate} photos={photos} />}
         ListFooterComponent={<PagedListFooter query={query} errorMessage="Some photos couldn’t be loaded." />}
         {...refreshProps}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
 
 import { DeletedPhotoRow } from "./DeletedPhotoRow";
@@ -16,6 +15,7 @@ import { ListSkeleton } from "../ui/ListSkeleton";
 import { PagedListFooter } from "../ui/PagedListFooter";
 import { QueryFallback } from "../ui/QueryFallback";
 import { Text } from "../ui/Text";
+import { VirtualList } from "../ui/VirtualList";
 
 const RETENTION_TEXT = "Deleted photos stay here for 30 days. After that they’re gone for good.";
 
@@ -52,11 +52,10 @@ export function RecentlyDeleted({ project }) {
       return <EmptyState icon="trash-outline" title="Nothing to restore" message={RETENTION_TEXT} />;
     return (
       <>
-        <FlashList
+        <VirtualList
           data={photos}
           renderItem={renderRow}
           keyExtractor={(photo) => photo.id}
-          maintainVisibleContentPosition={{ disabled: true }}
           ListHeaderComponent={
             <Text variant="secondary" color="muted" className="w-full max-w-content self-center px-4 pb-3 pt-1">
               {RETENTION_TEXT}

@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { View } from "react-native";
 
 import { DriveRowsSkeleton } from "./DriveRowsSkeleton";
@@ -9,6 +8,7 @@ import { QueryFallback } from "../ui/QueryFallback";
 import { RowText } from "../ui/RowText";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
+import { VirtualList } from "../ui/VirtualList";
 
 const ICONS_BY_KIND = { folder: "folder", site: "people", library: "library" };
 const ROW_CLASS_NAME = "min-h-14 flex-row items-center gap-3 border-b border-border py-2";
@@ -43,12 +43,11 @@ export function FolderList({ query, folders, loadNextPage, subject, emptyMessage
   return (
     <View className="w-full max-w-content flex-1 self-center">
       {query.data ? (
-        <FlashList
+        <VirtualList
           data={folders}
           keyExtractor={(folder) => folder.ref}
           renderItem={({ item }) => <FolderRow folder={item} onOpen={onOpen} />}
           contentContainerStyle={{ paddingHorizontal: 16, paddingBottom: 16 }}
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           ListHeaderComponent={

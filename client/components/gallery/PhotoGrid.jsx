@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import { useMemo, useRef, useState } from "react";
 import { View } from "react-native";
 
@@ -8,6 +7,7 @@ import { GRID_CELL_GAP, GRID_GUTTER, useGridLayout } from "../../hooks/useGridLa
 import { useScrollRestoration } from "../../hooks/useScrollRestoration";
 import { buildGalleryItems } from "../../utils/galleryItems";
 import { formatCount } from "../../utils/text";
+import { VirtualList } from "../ui/VirtualList";
 
 const ROW_STYLE = { gap: GRID_CELL_GAP, paddingBottom: GRID_CELL_GAP, paddingHorizontal: GRID_GUTTER };
 
@@ -52,13 +52,12 @@ export function PhotoGrid({
   return (
     <View className="flex-1" onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}>
       {hasLayout && (
-        <FlashList
+        <VirtualList
           data={items}
           renderItem={renderItem}
           keyExtractor={(item) => item.key}
           getItemType={(item) => item.type}
           stickyHeaderIndices={headerIndices}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingBottom: GRID_GUTTER }}
           {...scrollProps}
           {...listProps}
