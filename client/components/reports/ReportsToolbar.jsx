@@ -17,7 +17,6 @@ export function ReportsToolbar({ project }) {
       <View className="flex-row flex-wrap justify-between gap-x-2">
         <Button
           label="Today’s report"
-          icon="today-outline"
           variant="secondary"
           isCompact
           isLoading={startDayReport.isPending}
