@@ -1,15 +1,10 @@
-import { useStore } from "zustand";
-
-import { useUserServices } from "./useSession";
+import { usePreference } from "./usePreference";
 
 const MAX_RECENT_SEARCH_COUNT = 6;
 
 /** The user's latest searches on this phone, newest first. */
 export function useRecentSearches() {
-  const { preferencesStore } = useUserServices();
-  const recentSearches = useStore(preferencesStore, (state) => state.recentSearches);
-
-  const saveSearches = (searches) => preferencesStore.setState({ recentSearches: searches });
+  const [recentSearches, saveSearches] = usePreference("recentSearches");
   const omitSearch = (text) => recentSearches.filter((search) => search.toLowerCase() !== text.toLowerCase());
 
   return {

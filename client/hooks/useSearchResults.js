@@ -1,11 +1,11 @@
 import { keepPreviousData, useInfiniteQuery } from "@tanstack/react-query";
-import { formatISO } from "date-fns";
 
 import { useAdapters } from "./useAdapters";
 import { usePagedItems } from "./usePagedItems";
 import { useUserServices } from "./useSession";
 import { getProjectKey, PROJECT_LIST_KEY } from "../api/queryKeys";
 import { searchAllProjects, searchProject } from "../api/search";
+import { formatIsoDate } from "../utils/dateRanges";
 
 /**
  * The photos that match `text` in one project, or in all of them when `projectId` is null. `summary` is the first page.
@@ -14,7 +14,7 @@ import { searchAllProjects, searchProject } from "../api/search";
 export function useSearchResults(projectId, text) {
   const { localization } = useAdapters();
   const { http } = useUserServices();
-  const referenceDate = formatISO(new Date(), { representation: "date" });
+  const referenceDate = formatIsoDate(new Date());
   const params = { q: text, referenceDate, ...localization.getLocale() };
   // A change to any project invalidates the keys under that of the project list.
   const scopeKey = projectId ? getProjectKey(projectId) : PROJECT_LIST_KEY;

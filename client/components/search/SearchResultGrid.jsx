@@ -14,7 +14,8 @@ import { PagedListFooter } from "../ui/PagedListFooter";
 export function SearchResultGrid({ results: { query, photos, summary, loadNextPage }, hasProjectNames, onPhotoOpen }) {
   const projects = useProjects().data ?? [];
   const selection = usePhotoSelection({ photos, query });
-  const openPhoto = useOpenPhoto({ photos, totalCount: summary.photoCount, loadNextPage });
+  const isTotalCapped = summary.isCapped && query.hasNextPage;
+  const openPhoto = useOpenPhoto({ photos, totalCount: summary.photoCount, isTotalCapped, loadNextPage });
   const refreshProps = usePullToRefresh(query.refetch);
   const dayCounts = useMemo(() => Object.assign({}, ...query.data.pages.map((page) => page.dayCounts)), [query.data]);
 

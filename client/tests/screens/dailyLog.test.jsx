@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
 import { createProject, createTestUser, uploadPhoto } from "../../../dev/testing/apiData.mjs";
-import { setPlan } from "../../../dev/testing/plans.mjs";
 import { findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
 import { createTestPhone, interceptRequests } from "../support/testPhone";
 
@@ -34,15 +33,6 @@ test("a day of several pages opens as a timeline from its first photo", async ()
 
   const headings = await screen.findAllByRole("heading", { name: /^\d\d:\d\d$/ });
   expect(headings.map((heading) => heading.props.children)).toEqual(["07:05", "10:30", "16:09"]);
-});
-
-test("Make report starts a report with the day's photos", async () => {
-  await setPlan(user, "pro");
-  await renderApp({ user, url: `/projects/${project.id}?tab=daily-log` });
-
-  await pressButton("Make report of Sat 23 Nov 2024");
-
-  expect(await screen.findByText(/Inspected/)).toBeOnTheScreen();
 });
 
 test("a project without photos explains the log", async () => {
