@@ -15,7 +15,7 @@ export function usePhotoSequence(photo) {
   const { sequenceId } = useLocalSearchParams();
   const listSequence = useStore(photoSequenceStore, (sequences) => sequences[sequenceId]);
   const gallery = useGalleryPhotos(photo.projectId, { isEnabled: !listSequence });
-  const { photos, totalCount = 0, loadNextPage } = listSequence ?? gallery;
+  const { photos, totalCount = 0, isTotalCapped, loadNextPage } = listSequence ?? gallery;
   const index = photos.findIndex(({ id }) => id === photo.id);
   const isInGallery = index !== -1;
   const isNearEnd = isInGallery && photos.length - index <= PREFETCH_DISTANCE;
@@ -26,5 +26,5 @@ export function usePhotoSequence(photo) {
   }, [isNearEnd, index]);
 
   if (!isInGallery) return { photos: [photo], index: 0, totalCount: 1, isInGallery };
-  return { photos, index, totalCount: Math.max(photos.length, totalCount), isInGallery };
+  return { photos, index, totalCount: Math.max(photos.length, totalCount), isTotalCapped, isInGallery };
 }

@@ -5,6 +5,7 @@ import { createStore } from "zustand";
  * @typedef {object} PhotoSequence
  * @property {object[]} photos The loaded photos, in display order.
  * @property {number} [totalCount] Over all pages. Omitted when it is unknown.
+ * @property {boolean} [isTotalCapped] Whether the list has more photos than `totalCount`.
  * @property {() => void} [loadNextPage]
  */
 

@@ -22,7 +22,7 @@ const MAX_IMAGE_HEIGHT_RATIO = 0.45;
 export function PhotoViewer({ photo, onPhotoChange }) {
   const goBack = useGoBack();
   const { width, height: windowHeight } = useWindowDimensions();
-  const { photos, index, totalCount, isInGallery } = usePhotoSequence(photo);
+  const { photos, index, totalCount, isTotalCapped, isInGallery } = usePhotoSequence(photo);
   const versionView = useVersionView(photo);
   const { currentPhoto, viewedPhoto } = versionView;
   const [bodyHeight, setBodyHeight] = useState(0);
@@ -47,7 +47,7 @@ export function PhotoViewer({ photo, onPhotoChange }) {
         title={`${formatDayLabel(photo.localDate)}, ${getLocalTime(photo.capturedAt)}`}
         subtitle={joinDetails(
           photo.uploaderName,
-          isInGallery && `${formatNumber(index + 1)} of ${formatNumber(totalCount)}`,
+          isInGallery && `${formatNumber(index + 1)} of ${formatNumber(totalCount)}${isTotalCapped ? "+" : ""}`,
         )}
       >
         <IconButton
