@@ -86,6 +86,26 @@ def test_rendition_is_upright(owner, project, orientation):
     assert thumbnail.getpixel((10, 5)) == pytest.approx(RED, abs=8)
 
 
+def create_rotated_jpeg():
+    exif = Image.Exif()
+    exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
+    return encode_image(Image.new("RGB", (80, 40)), exif=exif, dpi=(72, 72))
+
+
+def test_unreadable_exif_is_ignored(owner, project):
+    tiff_header = b"MM\x00*"
+    photo = upload_photo(owner, project, create_rotated_jpeg().replace(tiff_header, b"????", 1))
+
+    assert download_rendition(owner, photo, "thumbnail").size == (80, 40)
+
+
+def test_rendition_is_upright_when_another_exif_tag_has_the_wrong_type(owner, project):
+    make_tag, rational_tag = (tag.to_bytes(2) for tag in (ExifTags.Base.Make, ExifTags.Base.XResolution))
+    photo = upload_photo(owner, project, create_rotated_jpeg().replace(make_tag, rational_tag, 1))
+
+    assert download_rendition(owner, photo, "thumbnail").size == (40, 80)
+
+
 @pytest.mark.parametrize(
     ("mode", "color", "options", "expected_color"),
     [

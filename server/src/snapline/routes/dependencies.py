@@ -15,7 +15,7 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from snapline.services.auth_sessions import begin_user_transaction
 from snapline.services.context import Context, Runtime, UserContext
 from snapline.services.errors import AuthenticationError
-from snapline.services.tokens import TokenAudience, decode_token
+from snapline.services.tokens import TokenAudience, TokenClaims, decode_token
 
 bearer_scheme = HTTPBearer(auto_error=False)
 
@@ -29,14 +29,18 @@ async def get_anonymous_transaction(request: Request) -> AbstractContextManager[
     return get_runtime(request).begin_transaction()
 
 
-async def get_user_transaction(
+async def get_token_claims(
     request: Request, credentials: Annotated[HTTPAuthorizationCredentials | None, Depends(bearer_scheme)]
-) -> AbstractContextManager[UserContext]:
+) -> TokenClaims:
     if credentials is None:
         raise AuthenticationError("missing_token", "the Authorization header has no bearer token")
-    runtime = get_runtime(request)
-    claims = decode_token(runtime.settings, credentials.credentials, TokenAudience.ACCESS)
-    return begin_user_transaction(runtime, claims)
+    return decode_token(get_runtime(request).settings, credentials.credentials, TokenAudience.ACCESS)
+
+
+async def get_user_transaction(
+    request: Request, claims: Annotated[TokenClaims, Depends(get_token_claims)]
+) -> AbstractContextManager[UserContext]:
+    return begin_user_transaction(get_runtime(request), claims)
 
 
 async def get_client_address(request: Request) -> str:

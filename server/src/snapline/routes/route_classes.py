@@ -1,7 +1,6 @@
 """Checks that run before FastAPI parses a request body, which it does before it resolves dependencies."""
 
 from collections.abc import Callable, Coroutine
-from contextlib import AbstractContextManager
 from typing import Any
 
 from fastapi import HTTPException, Request, Response
@@ -10,8 +9,8 @@ from fastapi.routing import APIRoute
 from starlette.types import Message
 
 from snapline.config.limits import MAX_JSON_BODY_BYTES, MAX_UPLOAD_BODY_BYTES
-from snapline.routes.dependencies import bearer_scheme, get_user_transaction
-from snapline.services.context import UserContext
+from snapline.routes.dependencies import bearer_scheme, get_runtime, get_token_claims
+from snapline.services.auth_sessions import verify_session
 
 
 class JsonRoute(APIRoute):
@@ -52,12 +51,6 @@ class UploadRoute(JsonRoute):
     max_body_bytes = MAX_UPLOAD_BODY_BYTES
 
     async def prepare_request(self, request: Request) -> Request:
-        transaction = await get_user_transaction(request, await bearer_scheme(request))
-        await run_in_threadpool(_verify_session, transaction)
+        claims = await get_token_claims(request, await bearer_scheme(request))
+        await run_in_threadpool(verify_session, get_runtime(request), claims)
         return await super().prepare_request(request)
-
-
-def _verify_session(transaction: AbstractContextManager[UserContext]) -> None:
-    """Entering the transaction raises AuthenticationError when the token's session has ended."""
-    with transaction:
-        pass

@@ -1,9 +1,10 @@
 """JPEG validation and resizing."""
 
+import struct
 from functools import lru_cache
 from io import BytesIO
 
-from PIL import ExifTags, Image, ImageCms, ImageOps, UnidentifiedImageError
+from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from snapline.config.limits import MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS
 from snapline.schemas.photos import Rendition
@@ -13,6 +14,15 @@ PREVIEW_LONG_EDGE_PX = 1280
 THUMBNAIL_LONG_EDGE_PX = 480
 RENDITION_JPEG_QUALITY = 80
 TRANSPOSED_ORIENTATIONS = {5, 6, 7, 8}
+TRANSPOSITIONS_BY_ORIENTATION = {
+    2: Image.Transpose.FLIP_LEFT_RIGHT,
+    3: Image.Transpose.ROTATE_180,
+    4: Image.Transpose.FLIP_TOP_BOTTOM,
+    5: Image.Transpose.TRANSPOSE,
+    6: Image.Transpose.ROTATE_270,
+    7: Image.Transpose.TRANSVERSE,
+    8: Image.Transpose.ROTATE_90,
+}
 
 
 def validate_jpeg(content: bytes) -> tuple[int, int]:
@@ -27,7 +37,7 @@ def validate_jpeg(content: bytes) -> tuple[int, int]:
             # Decoding at one eighth of the size still reads all of the compressed data.
             image.draft("L", (1, 1))
             image.load()
-            orientation = image.getexif().get(ExifTags.Base.Orientation)
+            orientation = _read_orientation(image)
     except Image.DecompressionBombError as error:
         raise TooLargeError("image_too_large", f"image has too many pixels: limit={MAX_PHOTO_PIXELS}") from error
     except UnidentifiedImageError as error:
@@ -43,10 +53,24 @@ def render_renditions(content: bytes) -> dict[Rendition, bytes]:
         preview_size = _fit_size(image.size, PREVIEW_LONG_EDGE_PX)
         image.draft(None, preview_size)
         preview = image.resize(preview_size, Image.Resampling.HAMMING)
-    ImageOps.exif_transpose(preview, in_place=True)
-    preview = convert_to_srgb(preview)
+    preview = convert_to_srgb(apply_orientation(preview))
     thumbnail = preview.resize(_fit_size(preview.size, THUMBNAIL_LONG_EDGE_PX), Image.Resampling.HAMMING)
     return {Rendition.PREVIEW: _encode_jpeg(preview), Rendition.THUMBNAIL: _encode_jpeg(thumbnail)}
+
+
+def apply_orientation(image: Image.Image) -> Image.Image:
+    """Returns `image` upright. ImageOps.exif_transpose also rewrites the EXIF, which fails on any malformed tag."""
+    transposition = TRANSPOSITIONS_BY_ORIENTATION.get(_read_orientation(image))
+    return image if transposition is None else image.transpose(transposition)
+
+
+def _read_orientation(image: Image.Image) -> int:
+    """Returns 1 (upright) when the EXIF is unreadable, as image viewers do."""
+    try:
+        orientation: int = image.getexif().get(ExifTags.Base.Orientation, 1)
+    except (IndexError, SyntaxError, struct.error):
+        return 1
+    return orientation
 
 
 def _fit_size(size: tuple[int, int], long_edge_px: int) -> tuple[int, int]:

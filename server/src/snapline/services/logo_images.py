@@ -2,11 +2,11 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps, UnidentifiedImageError
+from PIL import Image, UnidentifiedImageError
 
 from snapline.config.limits import MAX_LOGO_BYTES, MAX_PHOTO_PIXELS
 from snapline.services.errors import InvalidInputError, TooLargeError
-from snapline.services.images import convert_to_srgb
+from snapline.services.images import apply_orientation, convert_to_srgb
 
 LOGO_FORMATS = ["PNG", "JPEG", "WEBP", "GIF", "BMP"]
 MAX_LOGO_SIZE_PX = (1024, 1024)
@@ -31,7 +31,7 @@ def _decode_image(content: bytes) -> Image.Image:
         if image.width * image.height > MAX_PHOTO_PIXELS:
             raise Image.DecompressionBombError
         image.load()
-        ImageOps.exif_transpose(image, in_place=True)
+        return apply_orientation(image)
     except Image.DecompressionBombError as error:
         raise TooLargeError("image_too_large", f"logo has too many pixels: limit={MAX_PHOTO_PIXELS}") from error
     except UnidentifiedImageError as error:
@@ -39,7 +39,6 @@ def _decode_image(content: bytes) -> Image.Image:
     # Pillow's PNG decoder raises SyntaxError and ValueError for a damaged chunk.
     except (OSError, SyntaxError, ValueError) as error:
         raise InvalidInputError("corrupt_image", f"logo is truncated or corrupt: {error}") from error
-    return image
 
 
 def _convert_to_rgba(image: Image.Image) -> Image.Image:
