@@ -50,6 +50,9 @@ test("map", async ({ page }) => {
   await showLayout(page, "Map");
   await getPins(page).first().waitFor();
   await saveScreenshots(page, "map-site");
+  await getButton(page, "View").click();
+  await saveScreenshots(page, "map-list");
+  await getButton(page, "Back to the map").click();
   await zoomMap(page, "Zoom in", 2);
   await saveScreenshots(page, "map-close");
   await getPins(page, /^Photo pin/)
@@ -61,8 +64,6 @@ test("map", async ({ page }) => {
   await saveScreenshots(page, "map-region");
   await zoomMap(page, "Zoom out", 4);
   await saveScreenshots(page, "map-world");
-  await getButton(page, "View").click();
-  await saveScreenshots(page, "map-list");
 });
 
 test("Recently Deleted", async ({ page }) => {

@@ -21,7 +21,7 @@ export function MapControls({ canZoomIn, canZoomOut, bottomInset, onZoom, onShow
         accessible
         role="img"
         aria-label="North is up"
-        className="absolute left-4 top-3 items-center"
+        className="absolute left-3 top-3 items-center rounded-lg bg-background px-1.5 pb-0.5 pt-1"
         style={{ pointerEvents: "none" }}
       >
         <Icon name="triangle" size={13} />
