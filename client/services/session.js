@@ -13,12 +13,13 @@ const CREDENTIALS_KEY = "credentials";
 export function createSession({ adapters, apiUrl }) {
   if (!apiUrl) throw new Error("apiUrl is missing: set EXPO_PUBLIC_API_URL when building the app");
 
-  const { appState, network, secureStorage } = adapters;
+  const { appState, crashReporter, network, secureStorage } = adapters;
   const httpOptions = { apiUrl, transport: network.httpTransport };
   const anonymousHttp = createHttpClient(httpOptions);
   const store = createSessionStore();
   const pendingInvitationStore = createPendingInvitationStore(adapters.keyValueStorage);
   let restoration;
+  let pendingSignIn;
 
   // Services and hooks read the connection and foreground state from these two managers.
   onlineManager.setEventListener(network.subscribe);
@@ -37,10 +38,17 @@ export function createSession({ adapters, apiUrl }) {
     store.setState({ status: "signedIn", isExpired: false, userServices });
   }
 
+  async function startSession({ user: { id, email, displayName }, refreshToken, accessToken }) {
+    const credentials = { user: { id, email, displayName }, refreshToken };
+    await secureStorage.setValue(CREDENTIALS_KEY, credentials);
+    await startUserServices({ ...credentials, accessToken });
+  }
+
   async function endSession({ isExpired }) {
     const { userServices } = store.getState();
     userServices.stop();
-    await secureStorage.deleteValue(CREDENTIALS_KEY);
+    // The services have stopped, so a keychain error must not leave the signed-in screens open.
+    await secureStorage.deleteValue(CREDENTIALS_KEY).catch((error) => crashReporter.reportError(error));
     await userServices.deleteCachedData();
     store.setState({ status: "signedOut", isExpired });
   }
@@ -66,11 +74,13 @@ export function createSession({ adapters, apiUrl }) {
       return restoration;
     },
 
-    /** @param {import("../api/schema").AuthResponse} authResponse */
-    async signIn({ user: { id, email, displayName }, refreshToken, accessToken }) {
-      const credentials = { user: { id, email, displayName }, refreshToken };
-      await secureStorage.setValue(CREDENTIALS_KEY, credentials);
-      await startUserServices({ ...credentials, accessToken });
+    /**
+     * Only the first of overlapping sign-ins takes effect. A second set of services would outlive the sign-out.
+     * @param {import("../api/schema").AuthResponse} authResponse
+     */
+    async signIn(authResponse) {
+      if (store.getState().status === "signedIn") return;
+      await (pendingSignIn ??= startSession(authResponse).finally(() => (pendingSignIn = null)));
     },
 
     /** Pending uploads stay on the phone, and resume when their author signs in again. */
