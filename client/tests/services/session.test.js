@@ -1,6 +1,12 @@
 import { createTestUser } from "../../../dev/testing/apiData.mjs";
 import { getCurrentUser } from "../../api/users";
-import { createTestPhone, interceptRequests, startServices } from "../support/testPhone";
+import {
+  createNetworkError,
+  createTestPhone,
+  createTestSession,
+  interceptRequests,
+  startServices,
+} from "../support/testPhone";
 
 test("concurrent 401 responses share one refresh", async () => {
   const phone = createTestPhone();
@@ -42,4 +48,55 @@ test("an HTML page with status 200 is an error", async () => {
   const { http } = await startServices(phone, await createTestUser());
 
   await expect(getCurrentUser(http)).rejects.toMatchObject({ code: "unexpected_response" });
+});
+
+test("signing out completes when the keychain fails", async () => {
+  const phone = createTestPhone();
+  const { session } = await startServices(phone, await createTestUser());
+  jest.spyOn(phone.adapters.secureStorage, "deleteValue").mockRejectedValue(new Error("keychain unavailable"));
+
+  await session.signOut();
+
+  expect(session.store.getState().status).toBe("signedOut");
+});
+
+test("a refresh stores the rotated refresh token", async () => {
+  const phone = createTestPhone();
+  const { tokenManager } = await startServices(phone, await createTestUser());
+
+  await tokenManager.getAccessToken();
+
+  const { refreshToken } = await phone.adapters.secureStorage.getValue("credentials");
+  expect(refreshToken).toBe(tokenManager.getRefreshToken());
+});
+
+test("a refresh response that arrives after signing out stores no credentials", async () => {
+  const phone = createTestPhone();
+  let releaseRequests;
+  const releasePromise = new Promise((resolve) => (releaseRequests = resolve));
+  interceptRequests(phone, async (config, sendRequest) => {
+    if (config.url === "/auth/logout") throw createNetworkError(config);
+    await releasePromise;
+    return sendRequest(config);
+  });
+  const { session, tokenManager } = await startServices(phone, await createTestUser());
+  const refreshPromise = tokenManager.getAccessToken();
+
+  await session.signOut();
+  releaseRequests();
+  await Promise.allSettled([refreshPromise]);
+
+  expect(phone.host.secureMap.size).toBe(0);
+});
+
+test("repeated sign-ins start one set of services", async () => {
+  const { authResponse } = await createTestUser();
+  const session = await createTestSession(createTestPhone());
+  const startedServices = new Set();
+  session.store.subscribe(({ userServices }) => startedServices.add(userServices));
+
+  await Promise.all([session.signIn(authResponse), session.signIn(authResponse)]);
+  await session.signIn(authResponse);
+
+  expect(startedServices.size).toBe(1);
 });
