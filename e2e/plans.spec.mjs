@@ -90,6 +90,7 @@ test("a photo that storage blocked waits in Uploads, and uploads after the upgra
   await capturePhotos(page);
 
   await getTab(page, "Uploads").click();
+  await getText(page, "Your storage is full").click();
   await getButton(page, "Upgrade").click();
   await getButton(page, "Start 14-day free trial").click();
 

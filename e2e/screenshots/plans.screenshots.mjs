@@ -48,7 +48,12 @@ test("seats", async ({ page }) => {
   await user.http.post("/billing/seats", { email: "priya.raman@example.com" });
   await expect(getText(page, "3 of 4 seats in use")).toBeVisible();
   await saveScreenshots(page, "seats");
-  await getButton(page, "Reassign the seat of luis@example.com").click();
+  await getText(page, "priya.raman@example.com").click();
+  await saveScreenshots(page, "seats-actions");
+  await getButton(page, "Take back seat").click();
+  await expect(getText(page, "2 of 4 seats in use")).toBeVisible();
+  await getText(page, "luis@example.com").click();
+  await getButton(page, "Give it to someone else").click();
   await saveScreenshots(page, "seats-reassign");
 });
 

@@ -53,7 +53,7 @@ export function CompanyForm({ company }) {
           name="contactLine"
           label="Contact line"
           icon="call-outline"
-          hint="Phone, email, website or license number."
+          hint="Phone, email, website or licence number."
           autoCapitalize="none"
           autoCorrect={false}
           enterKeyHint="done"

@@ -32,7 +32,7 @@ export function AccountDeletion({ preview }) {
     <>
       <ScrollContent>
         <Text color="text-secondary">
-          You’re signed out everywhere at once, and we erase your data within 30 days. This can’t be undone.
+          You’ll be signed out everywhere, and we’ll erase your data within 30 days. This can’t be undone.
         </Text>
         {hasPrerequisites && (
           <View className="gap-2">

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { useRestoreProject } from "../../hooks/useDeletedProjects";
 import { formatShortDate } from "../../utils/dates";
 import { getErrorMessage } from "../../utils/errorMessages";
+import { canUpgradeResolve } from "../../utils/planLimits";
 import { formatCount, joinDetails } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
@@ -13,7 +14,7 @@ export function DeletedProjectCard({ project }) {
   const { mutate: restoreProject, error, isPending } = useRestoreProject(project.id);
   const description = joinDetails(
     formatCount(project.photoCount, "photo"),
-    `Erased on ${formatShortDate(project.purgeAt)}`,
+    `Kept until ${formatShortDate(project.purgeAt)}`,
   );
   return (
     <Card className="gap-3 p-3.5">
@@ -27,7 +28,7 @@ export function DeletedProjectCard({ project }) {
           onPress={() => restoreProject()}
         />
       </View>
-      {error && <Banner message={getErrorMessage(error)} />}
+      {error && !canUpgradeResolve(error.code) && <Banner message={getErrorMessage(error)} />}
     </Card>
   );
 }

@@ -13,7 +13,7 @@ const KEPT_ITEMS = [
 export function DeletionEffects({ preview: { unsharedProjects, assignedSeatCount }, erasedUploadCount }) {
   const erasedItems = [
     "Your profile, company, logo and drive connections",
-    ...unsharedProjects.map(({ name, photoCount }) => `${name}, with its ${formatCount(photoCount, "photo")}`),
+    ...unsharedProjects.map(({ name, photoCount }) => `${name} (${formatCount(photoCount, "photo")})`),
     assignedSeatCount > 0 && `${formatCount(assignedSeatCount, "seat")} that you gave out`,
     erasedUploadCount > 0 && `${formatCount(erasedUploadCount, "photo")} that only this phone has`,
   ];

@@ -6,6 +6,7 @@ import { SeatCountField } from "./SeatCountField";
 import { TierCard } from "./TierCard";
 import { usePlan, usePriceList } from "../../hooks/usePlan";
 import { getPaywallHeading } from "../../utils/planText";
+import { Banner } from "../ui/Banner";
 import { CardsSkeleton } from "../ui/CardsSkeleton";
 import { QueryFallback } from "../ui/QueryFallback";
 import { ScreenIntro } from "../ui/ScreenIntro";
@@ -49,6 +50,9 @@ export function PlanChooser({ reason }) {
           ))}
         </View>
         <SeatCountField priceList={priceList} seatCount={seatCount} onChange={setChosenSeatCount} />
+        {plan.subscription?.seatCount > seatCount && (
+          <Banner tone="warning" message="If you’ve given out more seats than this, the newest are taken back." />
+        )}
       </ScrollContent>
       <PaywallFooter
         plan={plan}

@@ -3,46 +3,39 @@ import { View } from "react-native";
 
 import { SeatSheet } from "./SeatSheet";
 import { useReleaseSeat } from "../../hooks/useSeats";
+import { getErrorMessage } from "../../utils/errorMessages";
 import { Avatar } from "../ui/Avatar";
-import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
-import { IconButton } from "../ui/IconButton";
+import { Banner } from "../ui/Banner";
+import { Button } from "../ui/Button";
+import { Icon } from "../ui/Icon";
 import { RowText } from "../ui/RowText";
+import { Sheet } from "../ui/Sheet";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
 export function SeatRow({ seat }) {
   const [openSheetName, setOpenSheetName] = useState(null);
-  const { mutateAsync: releaseSeat } = useReleaseSeat();
+  const { mutate: releaseSeat, error, isPending } = useReleaseSeat();
   const closeSheet = () => setOpenSheetName(null);
 
   return (
-    <View className="min-h-16 flex-row items-center py-2 pl-3 pr-1">
-      <View className="flex-1 flex-row items-center gap-3">
+    <>
+      <Touchable className="min-h-16 flex-row items-center gap-3 px-3 py-2" onPress={() => setOpenSheetName("actions")}>
         <Avatar name={seat.email} />
         <RowText label={seat.email} description={seat.isActive ? "Active" : "Starts once they verify this email"} />
-      </View>
-      <IconButton
-        icon="swap-horizontal"
-        size={20}
-        color="muted"
-        label={`Reassign the seat of ${seat.email}`}
-        onPress={() => setOpenSheetName("reassign")}
-      />
-      <IconButton
-        icon="close"
-        size={20}
-        color="muted"
-        label={`Take back the seat of ${seat.email}`}
-        onPress={() => setOpenSheetName("release")}
-      />
+        <Icon name="chevron-forward" color="muted" />
+      </Touchable>
+      <Sheet isOpen={openSheetName === "actions"} title={seat.email} onClose={closeSheet}>
+        <Text color="text-secondary">
+          Without the seat they go back to their own plan. They keep their photos and stay on your projects.
+        </Text>
+        {error && <Banner message={getErrorMessage(error)} />}
+        <View className="gap-2">
+          <Button label="Give it to someone else" onPress={() => setOpenSheetName("reassign")} />
+          <Button label="Take back seat" variant="outline" isLoading={isPending} onPress={() => releaseSeat(seat.id)} />
+        </View>
+      </Sheet>
       <SeatSheet seat={seat} isOpen={openSheetName === "reassign"} onClose={closeSheet} />
-      <ConfirmRequestSheet
-        isOpen={openSheetName === "release"}
-        title="Take back this seat?"
-        message={`${seat.email} goes back to their own plan. They keep their photos and stay on your projects.`}
-        confirmLabel="Take back seat"
-        isDestructive
-        onConfirm={() => releaseSeat(seat.id)}
-        onClose={closeSheet}
-      />
-    </View>
+    </>
   );
 }

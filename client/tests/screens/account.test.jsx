@@ -34,7 +34,8 @@ test("a reassigned seat shows its new holder", async () => {
   await user.http.post("/billing/seats", { email: "first@example.com" });
   await renderApp({ user, url: "/seats" });
 
-  await pressButton("Reassign the seat of first@example.com");
+  await pressButton(/first@example.com/);
+  await pressButton("Give it to someone else");
   await fillFields({ Email: " Second@Example.com" });
   await pressButton("Give seat");
 

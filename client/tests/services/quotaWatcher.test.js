@@ -1,6 +1,9 @@
+import { QueryObserver } from "@tanstack/react-query";
+
 import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
 import { fillStorage, setPlan } from "../../../dev/testing/plans.mjs";
 import { addMember } from "../../../dev/testing/teamData.mjs";
+import { PROJECT_LIST_KEY } from "../../api/queryKeys";
 import { capturePhoto, getRecord, waitForState } from "../support/captures";
 import { createTestPhone, startServices, terminateApp } from "../support/testPhone";
 
@@ -23,6 +26,13 @@ test("a blocked upload is not sent again while storage is full", async () => {
 });
 
 test("a member's blocked upload resumes when the owner upgrades", async () => {
+  // The Projects tab keeps this query active.
+  new QueryObserver(services.queryClient, {
+    queryKey: PROJECT_LIST_KEY,
+    queryFn: () => [project],
+    staleTime: 0,
+  }).subscribe(() => {});
+
   await setPlan(owner, "essential");
 
   await waitForState(services, record, "uploaded");

@@ -17,7 +17,7 @@
     <li>You’re signed out everywhere. Photos that your phone hasn’t uploaded yet can no longer be uploaded.</li>
     <li>Your profile is erased within 30 days.</li>
     {% for project in preview.unshared_projects %}
-    <li><strong>{{ project.name }}</strong> is erased, with its {{ format_photo_count(project) }}.</li>
+    <li><strong>{{ project.name }}</strong> ({{ format_photo_count(project) }}) is erased.</li>
     {% endfor %}
     {% if preview.assigned_seat_count %}
     <li>The people who have your seats lose them.</li>
