@@ -13,6 +13,7 @@ import { Button } from "../../components/ui/Button";
 import { ScrollContent } from "../../components/ui/ScrollContent";
 import { useCreateProject } from "../../hooks/useProjects";
 import { getErrorMessage } from "../../utils/errorMessages";
+import { canUpgradeResolve } from "../../utils/planLimits";
 import { EMPTY_PROJECT_FORM, projectFormSchema, toProjectFields } from "../../utils/projectForm";
 
 export default function NewProjectScreen() {
@@ -39,7 +40,7 @@ export default function NewProjectScreen() {
         </FormikProvider>
       </ScrollContent>
       <BottomBar>
-        {error && <Banner message={getErrorMessage(error)} />}
+        {error && !canUpgradeResolve(error.code) && <Banner message={getErrorMessage(error)} />}
         <Button label="Create project" isLoading={isPending} onPress={form.submitForm} />
       </BottomBar>
       <UnsavedChangesGuard isEnabled={form.dirty && !project} subject="this project" />
