@@ -1,5 +1,6 @@
-import { createTestUser } from "../../dev/testing/apiData.mjs";
-import { getButton, getField, getTab, getText, signIn } from "../support/app.mjs";
+import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
+import { setPlan } from "../../dev/testing/plans.mjs";
+import { getButton, getField, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
 
@@ -41,4 +42,32 @@ test("first project", async ({ page }) => {
   await getButton(page, "Create project").click();
   await expect(getText(page, "No photos yet")).toBeVisible();
   await saveScreenshots(page, "gallery-empty");
+});
+
+test("many projects, with the longest name", async ({ page }) => {
+  const user = await createTestUser();
+  await setPlan(user, "pro");
+  for (let lotNumber = 1; lotNumber <= 7; lotNumber++)
+    await createProject(user, { name: `Cedar Court, Lot ${lotNumber}`, address: `${lotNumber}0 Cedar Ct` });
+  await createProject(user, {
+    name: "Providence St. Vincent Medical Center East Pavilion Seismic Upgrade, Phase Three",
+    address: "9205 Southwest Barnes Road, Portland, Oregon 97225",
+  });
+  await signIn(page, user);
+  await expect(getField(page, "Find a project")).toBeVisible();
+  await setDeviceState(page, { isOnline: false });
+  await saveScreenshots(page, "projects-offline");
+  await getField(page, "Find a project").fill("barnes");
+  await saveScreenshots(page, "projects-search");
+  await getField(page, "Find a project").fill("harbor");
+  await saveScreenshots(page, "projects-search-empty");
+});
+
+test("invalid new project", async ({ page }) => {
+  await signIn(page, await createTestUser());
+  await getButton(page, "New project").click();
+  await getField(page, "Site centre (optional)").fill("behind the church");
+  await getField(page, "Site radius in metres").fill("0");
+  await getButton(page, "Create project").click();
+  await saveScreenshots(page, "new-project-invalid");
 });

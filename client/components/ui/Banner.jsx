@@ -4,10 +4,12 @@ import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { TONES } from "./tones";
 import { Touchable } from "./Touchable";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 
 /** An inline message. `action` is `{ label, onPress }`. */
-export function Banner({ message, tone = "danger", icon = "alert-circle", action }) {
+export function Banner({ message, tone = "danger", icon = "alert-circle", action, isAnnounced = tone === "danger" }) {
   const { className, color } = TONES[tone];
+  useAnnouncement(isAnnounced && message);
   return (
     <View role="alert" className={`min-h-12 flex-row items-center gap-2.5 rounded-lg px-3.5 ${className}`}>
       <Icon name={icon} color={color} />

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 
-// Keeps a field's hint or error, and the start of the next control, above the keyboard.
-const KEYBOARD_CLEARANCE = 96;
+// Keeps a field's hint or error above the keyboard and a FormBottomBar.
+const KEYBOARD_CLEARANCE = 120;
 
 /** The scrolling body of a form or a settings screen. It keeps the focused field above the keyboard. */
 export function ScrollContent({ className = "", children }) {

@@ -9,6 +9,7 @@ import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./IconButton";
+import { SheetContainer } from "./SheetProvider";
 import { Text } from "./Text";
 import { TextInputContext } from "./TextField";
 import { ThemeScope } from "./ThemeScope";
@@ -28,6 +29,7 @@ const SheetBackground = ({ style }) => <View style={[style, { borderTopLeftRadiu
 export function Sheet({ isOpen, onClose, title, hasUnsavedInput = false, children }) {
   const modalRef = useRef(null);
   const isPresentedRef = useRef(false);
+  const isDismissRequestedRef = useRef(false);
   const scheme = useThemeScheme();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
@@ -40,14 +42,22 @@ export function Sheet({ isOpen, onClose, title, hasUnsavedInput = false, childre
     if (isOpen === isPresentedRef.current) return;
     isPresentedRef.current = isOpen;
     Keyboard.dismiss();
+    isDismissRequestedRef.current ||= !isOpen;
     if (isOpen) modalRef.current.present();
     else modalRef.current.dismiss();
   }, [isOpen]);
 
   function handleDismiss() {
+    const wasRequested = isDismissRequestedRef.current;
+    isDismissRequestedRef.current = false;
     if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
+    if (wasRequested) {
+      // `isOpen` became true again during the closing animation, which ignores present().
+      modalRef.current?.present();
+    } else {
+      isPresentedRef.current = false;
+      onClose();
+    }
   }
 
   const renderBackdrop = useCallback(
@@ -76,6 +86,7 @@ export function Sheet({ isOpen, onClose, title, hasUnsavedInput = false, childre
       backgroundStyle={{ backgroundColor: colors.background }}
       backgroundComponent={SheetBackground}
       backdropComponent={renderBackdrop}
+      containerComponent={SheetContainer}
       handleComponent={null}
       enablePanDownToClose={!hasUnsavedInput}
       keyboardBlurBehavior="restore"

@@ -5,6 +5,7 @@ import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { FONT_FAMILIES } from "../../config/theme";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useThemeColors } from "../../hooks/useTheme";
 import { formatNumber } from "../../utils/text";
 
@@ -33,6 +34,8 @@ export function TextField({ label, icon, hint, error, characterLimit, isPassword
   const colors = useThemeColors();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+
+  useAnnouncement(error && `${label}: ${error}`);
 
   function handleFocus(event) {
     setIsFocused(true);

@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
 import Animated, { FadeIn } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -19,7 +19,6 @@ export function ToastProvider({ children }) {
 
   useEffect(() => {
     if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       () => setToast(null),
       toast.action || toast.isError ? LONG_DURATION_MS : SHORT_DURATION_MS,
@@ -43,6 +42,7 @@ export function ToastProvider({ children }) {
           <Animated.View entering={FadeIn} style={{ borderRadius: 8, boxShadow: RAISED_SHADOW }}>
             <Banner
               message={toast.message}
+              isAnnounced
               {...(!toast.isError && { tone: "inverse", icon: "checkmark-circle" })}
               action={toast.action && { label: toast.action.label, onPress: handleActionPress }}
             />

@@ -1,0 +1,42 @@
+import { getButton, getField, getTab, setDeviceState, signIn } from "./support/app.mjs";
+import { expect, test } from "./support/fixtures.mjs";
+import { createProject, createTestUser, uploadPhoto } from "../dev/testing/apiData.mjs";
+
+test("a sheet that is reopened while it closes opens again", async ({ page }) => {
+  await signIn(page, await createTestUser());
+  await getTab(page, "Account").click();
+  const signOutRow = await getButton(page, "Sign out").elementHandle();
+  await signOutRow.click();
+  const firstDialog = await page.getByRole("dialog").elementHandle();
+
+  await getButton(page, "Close").click();
+  await signOutRow.dispatchEvent("click");
+  await firstDialog.waitForElementState("hidden");
+
+  await expect(page.getByRole("dialog")).toBeInViewport();
+});
+
+test("a photo that failed to download appears when the connection returns", async ({ page }) => {
+  const user = await createTestUser();
+  await uploadPhoto(user, await createProject(user));
+  await page.route("**/file?*", async (route) => {
+    await setDeviceState(page, { isOnline: false });
+    await route.abort();
+  });
+  await Promise.all([page.waitForEvent("requestfailed"), signIn(page, user)]);
+
+  await page.unrouteAll({ behavior: "wait" });
+  await setDeviceState(page, { isOnline: true });
+
+  await expect(getButton(page, /^Alder Street/).locator("img")).toHaveJSProperty("naturalWidth", 480);
+});
+
+test("submitting a form focuses its first invalid field", async ({ page }) => {
+  await signIn(page, await createTestUser());
+  await getButton(page, "New project").click();
+  await getField(page, "Site radius in metres").fill("0");
+
+  await getButton(page, "Create project").click();
+
+  await expect(getField(page, "Project name")).toBeFocused();
+});
