@@ -43,8 +43,8 @@ function createProject(platform, testPattern) {
 }
 
 module.exports = {
-  // Only screens and adapters have code that depends on the platform.
-  projects: [createProject("ios", "**"), createProject("android", "{screens,adapters}")],
+  // Only screens, components and adapters have code that depends on the platform.
+  projects: [createProject("ios", "**"), createProject("android", "{screens,components,adapters}")],
   globalSetup: resolveSupportFile("startServer.mjs"),
   globalTeardown: resolveSupportFile("stopServer.mjs"),
   testTimeout: 120_000,

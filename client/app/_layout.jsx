@@ -1,7 +1,7 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 
+import { SheetProvider } from "../components/ui/SheetProvider";
 import { ToastProvider } from "../components/ui/ToastProvider";
 import { THEME_COLORS } from "../config/theme";
 import { useSessionState } from "../hooks/useSession";
@@ -18,7 +18,7 @@ export default function RootLayout() {
     <ThemeProvider value={NAVIGATION_THEMES[useThemeScheme()]}>
       <StatusBar style="auto" />
       <ToastProvider>
-        <BottomSheetModalProvider>
+        <SheetProvider>
           <Stack screenOptions={{ headerShown: false, animation: "fade" }}>
             <Stack.Protected guard={isSignedIn}>
               <Stack.Screen name="(app)" />
@@ -27,7 +27,7 @@ export default function RootLayout() {
               <Stack.Screen name="(auth)" />
             </Stack.Protected>
           </Stack>
-        </BottomSheetModalProvider>
+        </SheetProvider>
       </ToastProvider>
     </ThemeProvider>
   );

@@ -8,8 +8,8 @@ import { ScreenHeader } from "../../components/app/ScreenHeader";
 import { UnsavedChangesGuard } from "../../components/app/UnsavedChangesGuard";
 import { ProjectFields } from "../../components/projects/ProjectFields";
 import { Banner } from "../../components/ui/Banner";
-import { BottomBar } from "../../components/ui/BottomBar";
 import { Button } from "../../components/ui/Button";
+import { FormBottomBar } from "../../components/ui/FormBottomBar";
 import { ScrollContent } from "../../components/ui/ScrollContent";
 import { useCreateProject } from "../../hooks/useProjects";
 import { getErrorMessage } from "../../utils/errorMessages";
@@ -36,13 +36,13 @@ export default function NewProjectScreen() {
       <OfflineBanner message="You’re offline. The project will sync later." />
       <ScrollContent>
         <FormikProvider value={form}>
-          <ProjectFields />
+          <ProjectFields autoFocus />
         </FormikProvider>
       </ScrollContent>
-      <BottomBar>
+      <FormBottomBar>
         {error && !canUpgradeResolve(error.code) && <Banner message={getErrorMessage(error)} />}
         <Button label="Create project" isLoading={isPending} onPress={form.submitForm} />
-      </BottomBar>
+      </FormBottomBar>
       <UnsavedChangesGuard isEnabled={form.dirty && !project} subject="this project" />
     </Screen>
   );

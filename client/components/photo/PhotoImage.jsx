@@ -1,6 +1,8 @@
 import { Image } from "expo-image";
+import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { useIsOnline } from "../../hooks/useDeviceState";
 import { useLocalVersion } from "../../hooks/useLocalVersion";
 import { usePhotoSource } from "../../hooks/usePhotoSource";
 
@@ -11,14 +13,19 @@ export function PhotoImage({ photo, versionId: requestedVersionId, rendition, fi
   const localVersion = useLocalVersion(photo);
   const versionId = requestedVersionId ?? localVersion?.id ?? photo.currentVersionId;
   const source = usePhotoSource({ photoId: photo.id, versionId, rendition, fileUrl });
+  const isOnline = useIsOnline();
+  const [hasFailed, setHasFailed] = useState(false);
   return (
     <Image
+      // expo-image does not repeat a failed download. A new key does, once there is a connection.
+      key={hasFailed && isOnline}
       source={source}
       recyclingKey={versionId}
       cachePolicy="memory-disk"
       transition={FADE_DURATION_MS}
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
+      onError={() => setHasFailed(true)}
       {...imageProps}
     />
   );

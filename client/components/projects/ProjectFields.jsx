@@ -3,7 +3,7 @@ import { useNextField } from "../../hooks/useNextField";
 import { FormField } from "../ui/FormField";
 
 /** The fields of projectFormSchema. */
-export function ProjectFields() {
+export function ProjectFields({ autoFocus }) {
   const [addressRef, focusAddressProps] = useNextField();
   return (
     <>
@@ -13,6 +13,7 @@ export function ProjectFields() {
         icon="business-outline"
         hint="Stamped on every photo."
         autoCapitalize="words"
+        autoFocus={autoFocus}
         {...focusAddressProps}
       />
       <FormField
@@ -29,6 +30,7 @@ export function ProjectFields() {
         icon="radio-button-on-outline"
         hint="How far from the centre still counts as on site."
         inputMode="numeric"
+        enterKeyHint="done"
       />
     </>
   );

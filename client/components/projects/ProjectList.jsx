@@ -1,12 +1,17 @@
+import { useState } from "react";
 import { FlatList, View } from "react-native";
 
 import { CurrentSiteCard } from "./CurrentSiteCard";
 import { ProjectCard } from "./ProjectCard";
 import { useSiteProject } from "../../hooks/useSiteProject";
+import { findMatchingProjects } from "../../utils/projectSearch";
 import { JoinWithCodeButton } from "../invitations/JoinWithCodeButton";
 import { OwnInvitations } from "../invitations/OwnInvitations";
+import { SearchBox } from "../search/SearchBox";
+import { EmptyState } from "../ui/EmptyState";
 import { SectionTitle } from "../ui/SectionTitle";
 
+const MIN_SEARCHABLE_PROJECT_COUNT = 7;
 const ITEM_CLASS_NAME = "w-full max-w-content gap-4 self-center px-4 pb-3";
 
 const renderProject = ({ item }) => (
@@ -15,31 +20,51 @@ const renderProject = ({ item }) => (
   </View>
 );
 
+const NO_MATCHES_STATE = (
+  <EmptyState icon="search-outline" title="No project matches" message="Try part of its name or address." />
+);
+
 /** The user's projects, with the site that they are on first. Other props go to the list. */
 export function ProjectList({ projects, ...listProps }) {
+  const [searchText, setSearchText] = useState("");
+  const isSearching = searchText.trim() !== "";
   const siteProject = useSiteProject(projects);
   const otherProjects = projects.filter((project) => project !== siteProject);
-  const siteCard = siteProject && (
-    <View className={ITEM_CLASS_NAME}>
-      <CurrentSiteCard project={siteProject} />
-      {otherProjects.length > 0 && <SectionTitle>Other projects</SectionTitle>}
-    </View>
+  const header = (
+    <>
+      <OwnInvitations />
+      {siteProject && (
+        <View className={ITEM_CLASS_NAME}>
+          <CurrentSiteCard project={siteProject} />
+          {otherProjects.length > 0 && <SectionTitle>Other projects</SectionTitle>}
+        </View>
+      )}
+    </>
   );
+  const contentProps = isSearching
+    ? { data: findMatchingProjects(projects, searchText), ListEmptyComponent: NO_MATCHES_STATE }
+    : { data: otherProjects, ListHeaderComponent: header, ListFooterComponent: JoinWithCodeButton };
 
   return (
-    <FlatList
-      data={otherProjects}
-      renderItem={renderProject}
-      keyExtractor={(project) => project.id}
-      ListHeaderComponent={
-        <>
-          <OwnInvitations />
-          {siteCard}
-        </>
-      }
-      ListFooterComponent={JoinWithCodeButton}
-      contentContainerStyle={{ paddingVertical: 8 }}
-      {...listProps}
-    />
+    <>
+      {(isSearching || projects.length >= MIN_SEARCHABLE_PROJECT_COUNT) && (
+        <SearchBox
+          label="Find a project"
+          placeholder="Find by name or address"
+          value={searchText}
+          onChangeText={setSearchText}
+          onClear={() => setSearchText("")}
+        />
+      )}
+      <FlatList
+        renderItem={renderProject}
+        keyExtractor={(project) => project.id}
+        contentContainerStyle={{ paddingVertical: 8 }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...contentProps}
+        {...listProps}
+      />
+    </>
   );
 }

@@ -58,6 +58,8 @@ export function PhotoSearch({ projectId, autoFocus }) {
   return (
     <>
       <SearchBox
+        label="Search photos"
+        placeholder="Search in your own words"
         value={text}
         autoFocus={autoFocus && isOnline}
         onChangeText={setText}

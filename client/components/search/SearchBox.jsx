@@ -6,7 +6,7 @@ import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { INPUT_STYLE } from "../ui/TextField";
 
-export function SearchBox({ value, autoFocus, onChangeText, onSubmit, onClear }) {
+export function SearchBox({ label, placeholder, value, autoFocus, onChangeText, onSubmit, onClear }) {
   const colors = useThemeColors();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -25,8 +25,8 @@ export function SearchBox({ value, autoFocus, onChangeText, onSubmit, onClear })
         <TextInput
           ref={inputRef}
           role="searchbox"
-          aria-label="Search photos"
-          placeholder="Search in your own words"
+          aria-label={label}
+          placeholder={placeholder}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           style={[INPUT_STYLE, { color: colors.text }]}
@@ -38,7 +38,7 @@ export function SearchBox({ value, autoFocus, onChangeText, onSubmit, onClear })
           autoFocus={autoFocus}
           value={value}
           onChangeText={onChangeText}
-          onSubmitEditing={() => onSubmit(value)}
+          onSubmitEditing={() => onSubmit?.(value)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
         />

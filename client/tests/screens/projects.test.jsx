@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { createProject, createTestUser, uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { setPlan } from "../../../dev/testing/plans.mjs";
 import { fillFields, pressButton, renderApp } from "../support/renderApp";
 import { createNetworkError, createTestPhone, interceptRequests } from "../support/testPhone";
 
@@ -16,6 +17,16 @@ test("a project shows its photo count and last activity", async () => {
   await renderApp({ user });
 
   expect(await screen.findByLabelText("1 photo, Just now")).toBeOnTheScreen();
+});
+
+test("a long list can be searched", async () => {
+  await setPlan(user, "pro");
+  for (let lotNumber = 1; lotNumber <= 7; lotNumber++) await createProject(user, { name: `Lot ${lotNumber}` });
+  await renderApp({ user });
+
+  await fillFields({ "Find a project": "lot 3" });
+
+  expect(screen.getByText(/^Lot/)).toHaveTextContent("Lot 3");
 });
 
 test("Retry loads the list after a failure", async () => {
