@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 
+import { getTemporaryPath } from "../utils/storagePaths";
+
 // Paths are relative to the app's private document directory, whose absolute path changes when iOS updates the app.
 const resolveFile = (path) => new File(Paths.document, path);
 const resolveDirectory = (path) => new Directory(Paths.document, path);
@@ -15,9 +17,12 @@ async function deleteFile(path) {
   if (file.exists) file.delete();
 }
 
-/** `writeContent(file)` fills a temporary file that is then renamed, so that `path` never holds partial content. */
+/**
+ * `writeContent(file)` fills a temporary file that is then renamed, so that `path` never holds partial content.
+ * The library deletes `path` before the rename, so a termination between the two leaves only the temporary file.
+ */
 async function replaceFile(path, writeContent) {
-  const temporaryPath = `${path}.tmp`;
+  const temporaryPath = getTemporaryPath(path);
   try {
     await writeContent(prepareFile(temporaryPath));
     resolveFile(temporaryPath).moveSync(resolveFile(path), { overwrite: true });

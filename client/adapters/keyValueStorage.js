@@ -10,7 +10,8 @@ export const keyValueStorage = {
 
   async listValues(keyPrefix) {
     const entries = await AsyncStorage.multiGet(await listKeys(keyPrefix));
-    return entries.map(([, json]) => JSON.parse(json));
+    // A key is listed without a value when its deletion is under way or was interrupted.
+    return entries.filter(([, json]) => json !== null).map(([, json]) => JSON.parse(json));
   },
 
   async deleteValues(keyPrefix) {

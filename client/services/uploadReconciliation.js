@@ -1,4 +1,10 @@
-import { getFramePath, getMetadataPath, getProjectsDirectory } from "../utils/storagePaths";
+import {
+  getFramePath,
+  getMetadataPath,
+  getProjectsDirectory,
+  getTargetPath,
+  getTemporaryPath,
+} from "../utils/storagePaths";
 import { getCurrentPath, isOriginal, isPending, isStamped } from "../utils/uploadRecords";
 
 /**
@@ -10,8 +16,9 @@ export async function reconcileUploads({ files, uploadStorage, userId }) {
   // An unreadable index is rebuilt like a missing one.
   const indexEntries = await uploadStorage.listIndexEntries().catch(() => []);
   const entriesByMetadataPath = new Map(indexEntries.map((entry) => [getMetadataPath(entry.localPath), entry]));
-  const metadataPaths = [...filePaths].filter((path) => path.endsWith(".json"));
+  const metadataPaths = [...filePaths].map(getTargetPath).filter((path) => path.endsWith(".json"));
   const hasImage = (record) => filePaths.has(getCurrentPath(record));
+  const readMetadata = (path) => uploadStorage.readMetadata(path).catch(() => null);
   const repairs = [];
   const records = [];
 
@@ -19,8 +26,8 @@ export async function reconcileUploads({ files, uploadStorage, userId }) {
     const entry = entriesByMetadataPath.get(metadataPath);
     if (entry && isOriginal(entry) && hasImage(entry) && filePaths.has(metadataPath)) return entry;
 
-    const metadata = await uploadStorage.readMetadata(metadataPath).catch(() => null);
-    const record = metadata ?? entry;
+    const metadata = await readMetadata(metadataPath);
+    const record = metadata ?? (await readMetadata(getTemporaryPath(metadataPath))) ?? entry;
     if (!record) return null;
     if (hasImage(record)) {
       if (!entry || !metadata) repairs.push(() => uploadStorage.writeRecord(record));
@@ -39,8 +46,10 @@ export async function reconcileUploads({ files, uploadStorage, userId }) {
     if (record) records.push(record);
   }
 
+  // A temporary metadata file can be a record's only one. The next write of that record replaces it.
+  const keptPaths = new Set(records.map(({ localPath }) => getTemporaryPath(getMetadataPath(localPath))));
   const obsoletePaths = [
-    ...[...filePaths].filter((path) => path.endsWith(".tmp")),
+    ...[...filePaths].filter((path) => path !== getTargetPath(path) && !keptPaths.has(path)),
     ...records
       .filter((record) => isStamped(record) && hasImage(record))
       .map((record) => getFramePath(record.localPath))

@@ -8,3 +8,7 @@ export const getImagePath = (userId, { projectId, id }) => `${getProjectsDirecto
 
 export const getFramePath = (localPath) => localPath.replace(/\.jpg$/, ".frame.jpg");
 export const getMetadataPath = (localPath) => localPath.replace(/\.jpg$/, ".json");
+
+/** Where the `files` adapter writes new content before it renames that file to `path`. */
+export const getTemporaryPath = (path) => `${path}.tmp`;
+export const getTargetPath = (temporaryPath) => temporaryPath.replace(/\.tmp$/, "");

@@ -1,4 +1,5 @@
 // expo-file-system and AsyncStorage run on the in-memory implementations that those libraries ship for tests.
+import AsyncStorage from "@react-native-async-storage/async-storage";
 import { File, Paths } from "expo-file-system";
 import * as SecureStore from "expo-secure-store";
 
@@ -96,6 +97,12 @@ describe("keyValueStorage", () => {
 
   test("listValues returns the values under a prefix", async () => {
     expect(await keyValueStorage.listValues("a/")).toEqual([{ key: "a/1" }, { key: "a/2" }]);
+  });
+
+  test("listValues omits a key that has no value", async () => {
+    AsyncStorage.getAllKeys.mockResolvedValueOnce(["a/1", "a/deleted"]);
+
+    expect(await keyValueStorage.listValues("a/")).toEqual([{ key: "a/1" }]);
   });
 
   test("deleteValues leaves other prefixes", async () => {

@@ -20,7 +20,7 @@ const defineAction = (weight, action, value = fc.constant(null)) => ({
 const scheduleArbitrary = fc.array(
   fc.oneof(
     defineAction(8, "capture"),
-    defineAction(4, "terminateBeforeWrite", fc.nat(14)),
+    defineAction(4, "terminateAtWrite", fc.record({ writeIndex: fc.nat(14), isInterrupted: fc.boolean() })),
     defineAction(3, "setOnline", fc.boolean()),
     defineAction(3, "failRequests", fc.array(fc.constantFrom(...REQUEST_FAULTS), { minLength: 1, maxLength: 4 })),
     defineAction(2, "switchAccount", fc.nat(1)),

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
 import { addMember } from "../../../dev/testing/teamData.mjs";
-import { getMetadataPath } from "../../utils/storagePaths";
+import { getMetadataPath, getTemporaryPath } from "../../utils/storagePaths";
 import { getRecord, queuePhotos, waitForState } from "../support/captures";
 import { createTestPhone, startServices, terminateApp } from "../support/testPhone";
 
@@ -59,6 +59,19 @@ test("a lost metadata file is rebuilt from the index", async () => {
   await restartApp();
 
   expect(JSON.parse(await phone.adapters.files.readText(getMetadataPath(record.localPath)))).toEqual(record);
+});
+
+test("a record without an index entry survives a termination while its metadata file is replaced", async () => {
+  const [record] = await queuePhotos(services, project);
+  const { fileMap, keyValueMap } = phone.host;
+  const metadataPath = getMetadataPath(record.localPath);
+  fileMap.set(getTemporaryPath(metadataPath), fileMap.get(metadataPath));
+  fileMap.delete(metadataPath);
+  keyValueMap.clear();
+
+  await restartApp();
+
+  expect(getRecord(services, record.id)).toEqual(record);
 });
 
 test("a pending record whose image is gone is shown as failed", async () => {

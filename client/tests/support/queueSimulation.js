@@ -75,7 +75,7 @@ export async function runSchedule(schedule, { server, ...phoneOptions }) {
     },
 
     terminate: () => phone.terminateApp(),
-    terminateBeforeWrite: (_services, writeIndex) => phone.terminateBeforeWrite(writeIndex),
+    terminateAtWrite: (_services, options) => phone.terminateAtWrite(options),
     setOnline: (_services, isOnline) => phone.deviceStore.setState({ isOnline }),
     failRequests: (_services, faults) => phone.requestFaults.push(...faults),
     advanceTime: (_services, durationMs) => jest.advanceTimersByTime(durationMs),
@@ -107,7 +107,7 @@ export async function runSchedule(schedule, { server, ...phoneOptions }) {
       await phone.runTicks(tickCount);
     }
 
-    phone.terminateBeforeWrite(Infinity);
+    phone.terminateAtWrite({ writeIndex: Infinity });
     phone.requestFaults.length = 0;
     phone.deviceStore.setState({ isOnline: true });
     const pendingRecords = [];

@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { createPortalResponse, createResponseError } from "./captures";
 import { createNetworkError, createTestPhone } from "./testPhone";
 import { createSession } from "../../services/session";
+import { getTemporaryPath } from "../../utils/storagePaths";
 
 const TICK_DURATION_MS = 100;
 const WRITE_FUNCTION_PATTERN = /^(write|import|set|delete)/;
@@ -21,6 +22,7 @@ export function createSimulatedPhone({ server, frameBytes, imageFonts }) {
   const serverRequests = new Set();
   const requestFaults = [];
   let remainingWriteCount = Infinity;
+  let shouldInterruptWrite = false;
   let app;
 
   /** To the code of a terminated app, no call starts or returns. */
@@ -29,12 +31,19 @@ export function createSimulatedPhone({ server, frameBytes, imageFonts }) {
     if (callingApp.isTerminated) await waitForever();
   }
 
+  /** The state of the phone's files between the deletion of `path` and the rename of its replacement. */
+  function interruptFileWrite(path, content) {
+    host.fileMap.set(getTemporaryPath(path), new Blob([content]));
+    host.fileMap.delete(path);
+  }
+
   function wrapStorage(adapter, callingApp) {
     const wrapFunction =
       (name) =>
       async (...parameters) => {
         await waitWhileAlive(callingApp);
         if (WRITE_FUNCTION_PATTERN.test(name) && remainingWriteCount-- === 0) {
+          if (shouldInterruptWrite && name === "writeFile") interruptFileWrite(...parameters);
           terminateApp();
           await waitForever();
         }
@@ -97,7 +106,12 @@ export function createSimulatedPhone({ server, frameBytes, imageFonts }) {
     requestFaults,
     terminateApp,
     getSession: () => app.session,
-    terminateBeforeWrite: (writeIndex) => (remainingWriteCount = writeIndex),
+
+    /** Terminates the app before that storage write or, with `isInterrupted`, in the middle of it. */
+    terminateAtWrite({ writeIndex, isInterrupted = false }) {
+      remainingWriteCount = writeIndex;
+      shouldInterruptWrite = isInterrupted;
+    },
 
     /** A terminated app is launched again on the next tick. */
     async runTicks(tickCount) {
