@@ -4,15 +4,17 @@ from dataclasses import dataclass
 
 from limits.strategies import RateLimiter
 
+from snapline.adapters.directory_object_store import DirectoryObjectStore
 from snapline.adapters.drives import Drives
 from snapline.adapters.event_bus import EventBus
 from snapline.adapters.identity import IdentityProviders, create_identity_providers
 from snapline.adapters.job_queue import JobQueue
 from snapline.adapters.mailer import Mailer, SmtpMailer
 from snapline.adapters.media_storage import MediaStorage
-from snapline.adapters.object_store import DirectoryObjectStore
+from snapline.adapters.object_store import ObjectStore
 from snapline.adapters.purchase_verifier import PurchaseVerifier
 from snapline.adapters.rate_limiter import create_rate_limiter
+from snapline.adapters.s3_object_store import S3ObjectStore
 from snapline.config.settings import Settings
 
 
@@ -29,10 +31,13 @@ class Adapters:
     purchase_verifier: PurchaseVerifier | None
 
 
+def create_object_store(settings: Settings) -> ObjectStore:
+    return DirectoryObjectStore(settings.media_directory) if settings.media_directory else S3ObjectStore(settings)
+
+
 def create_adapters(settings: Settings) -> Adapters:
-    object_store = DirectoryObjectStore(settings.media_directory)
     return Adapters(
-        media_storage=MediaStorage(object_store, settings.media_keyset.get_secret_value()),
+        media_storage=MediaStorage(create_object_store(settings), settings.media_keyset.get_secret_value()),
         job_queue=JobQueue(settings.redis_url, settings.redis_key_prefix),
         drives=Drives(settings),
         event_bus=EventBus(settings.redis_url, settings.redis_key_prefix),

@@ -7,9 +7,13 @@ from typing import BinaryIO
 import tink
 from tink import secret_key_access, streaming_aead
 
-from snapline.adapters.object_store import DirectoryObjectStore
+from snapline.adapters.object_store import ObjectStore
+from snapline.adapters.stream_errors import preserve_errors
 
 CHUNK_SIZE_BYTES = 1024 * 1024
+
+# Raised by a read when the ciphertext was altered, or when the keyset lacks its key.
+DecryptionError = tink.TinkError
 
 streaming_aead.register()
 
@@ -27,15 +31,16 @@ def load_cipher(keyset_json: str) -> streaming_aead.StreamingAead:
 class MediaStorage:
     """An object's key is its associated data, so a ciphertext copied to another key fails to decrypt."""
 
-    def __init__(self, object_store: DirectoryObjectStore, keyset_json: str) -> None:
-        self._object_store = object_store
+    def __init__(self, object_store: ObjectStore, keyset_json: str) -> None:
+        self.object_store = object_store
         self._cipher = load_cipher(keyset_json)
 
     @contextmanager
     def open_writer(self, key: str) -> Iterator[BinaryIO]:
         """The stream is not seekable. On an exception, nothing is stored."""
         with (
-            self._object_store.open_writer(key) as ciphertext,
+            self.object_store.open_writer(key) as stream,
+            preserve_errors(stream) as ciphertext,
             self._cipher.new_encrypting_stream(ciphertext, key.encode()) as plaintext,
         ):
             yield plaintext
@@ -44,7 +49,8 @@ class MediaStorage:
     def open_reader(self, key: str) -> Iterator[BinaryIO]:
         """Raises FileNotFoundError when no object has `key`."""
         with (
-            self._object_store.open_reader(key) as ciphertext,
+            self.object_store.open_reader(key) as stream,
+            preserve_errors(stream) as ciphertext,
             self._cipher.new_decrypting_stream(ciphertext, key.encode()) as plaintext,
         ):
             yield plaintext
@@ -63,4 +69,4 @@ class MediaStorage:
                 yield chunk
 
     def delete(self, key: str) -> None:
-        self._object_store.delete(key)
+        self.object_store.delete(key)

@@ -7,8 +7,10 @@ from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
+from snapline.adapters.object_store import StorageUnavailableError
 from snapline.schemas.base import ErrorResponse
 from snapline.services import errors
 
@@ -63,6 +65,16 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_error(_request: Request, error: OperationalError) -> JSONResponse:
         logger.error("database unavailable: %s", error.orig)
         return build_error_response(503, "database_unavailable", "the database is unavailable")
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(_request: Request, error: PoolTimeoutError) -> JSONResponse:
+        logger.error("no free database connection: %s", error)
+        return build_error_response(503, "database_unavailable", "every database connection is in use")
+
+    @app.exception_handler(StorageUnavailableError)
+    async def handle_storage_error(_request: Request, error: StorageUnavailableError) -> JSONResponse:
+        logger.error("media storage unavailable: %s", error)
+        return build_error_response(503, "storage_unavailable", "media storage is unavailable")
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:

@@ -7,7 +7,8 @@ from datetime import timedelta
 from functools import partial
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, update
+from sqlalchemy import delete, select, update
+from structlog.contextvars import bound_contextvars
 
 from snapline.adapters.job_queue import DEFAULT_QUEUE_NAME
 from snapline.models.job import Job
@@ -46,11 +47,13 @@ def enqueue_job(context: Context, job_type: JobType, subject_id: UUID) -> None:
 
 def dispatch_overdue_jobs(context: Context) -> None:
     """Dispatches the jobs whose message was lost, whose worker died, or whose retry delay has passed."""
-    jobs = context.session.scalars(
-        update(Job)
+    overdue_ids = (
+        select(Job.id)
         .where(Job.available_at <= context.now, Job.dispatched_at <= context.now - REDISPATCH_DELAY)
-        .values(dispatched_at=context.now)
-        .returning(Job)
+        .with_for_update(skip_locked=True)
+    )
+    jobs = context.session.scalars(
+        update(Job).where(Job.id.in_(overdue_ids)).values(dispatched_at=context.now).returning(Job)
     )
     for job in jobs:
         _dispatch_after_commit(context, job)
@@ -76,7 +79,8 @@ def run_job(runtime: Runtime, job_types: Mapping[str, JobType], job_id: UUID) ->
         job.attempt_count += 1
 
     try:
-        job_type.handler(runtime, job.subject_id)
+        with bound_contextvars(job_id=str(job.id)):
+            job_type.handler(runtime, job.subject_id)
     except Exception:
         logger.exception("job failed: name=%s, id=%s, attempt_count=%d", job.name, job.id, job.attempt_count)
         retry_delay = FIRST_RETRY_DELAY * 2 ** min(job.attempt_count - 1, MAX_RETRY_EXPONENT)
@@ -85,6 +89,7 @@ def run_job(runtime: Runtime, job_types: Mapping[str, JobType], job_id: UUID) ->
     else:
         with runtime.begin_transaction() as context:
             context.session.execute(delete(Job).where(Job.id == job_id))
+        logger.info("job finished: name=%s, id=%s, attempt_count=%d", job.name, job.id, job.attempt_count)
 
 
 def _dispatch_after_commit(context: Context, job: Job) -> None:

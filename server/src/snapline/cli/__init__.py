@@ -1,42 +1,91 @@
 """The operator's command line: `snapline --help`."""
 
 import json
+import sys
 from datetime import UTC, datetime, time
 
 import click
 import uvicorn
+from pydantic import ValidationError
+from sqlalchemy.exc import OperationalError
 
 from snapline.adapters import create_adapters
 from snapline.adapters.media_storage import generate_keyset
+from snapline.adapters.object_store import StorageUnavailableError
 from snapline.app import build_api
+from snapline.cli.key_rotation import rotate_key
+from snapline.cli.storage import verify_storage
 from snapline.config.limits import MAX_SOCKET_MESSAGE_BYTES
+from snapline.config.logs import configure_logging
 from snapline.config.settings import DatabaseSettings, Settings
 from snapline.config.tiers import MAX_SEAT_COUNT, Tier
-from snapline.models.database import migrate_database
+from snapline.models.database import list_pending_revisions, lock_migrations, migrate_database
 from snapline.services.context import Runtime
 from snapline.services.plans.account_plans import get_account_plan
 from snapline.services.plans.subscriptions import save_subscription
 from snapline.services.users import find_user_by_email
 
+# Longer than the idle timeout of common proxies, which answer 502 when the server closes a connection that they reuse.
+KEEP_ALIVE_TIMEOUT_SECONDS = 125
 
-@click.group()
+
+class OperatorGroup(click.Group):
+    """Reports an invalid setting or an unavailable system without a traceback."""
+
+    def invoke(self, ctx: click.Context) -> object:
+        try:
+            return super().invoke(ctx)
+        except ValidationError as error:
+            lines = [
+                ": ".join([*(str(name).upper() for name in entry["loc"]), entry["msg"]]) for entry in error.errors()
+            ]
+            raise click.ClickException("\n  ".join(["invalid settings", *lines])) from error
+        except OperationalError as error:
+            raise click.ClickException(f"database unavailable: {error.orig}") from error
+        except StorageUnavailableError as error:
+            raise click.ClickException(f"media storage unavailable: {error}") from error
+
+
+@click.group(cls=OperatorGroup)
 def main() -> None:
     """Operate a Snapline server. Settings come from environment variables."""
+
+
+main.add_command(rotate_key)
+main.add_command(verify_storage)
 
 
 @main.command("serve")
 def serve_api() -> None:
     """Serve the API on API_HOST and API_PORT."""
     settings = Settings()
+    configure_logging(settings.log_level)
     uvicorn.run(
-        "snapline.main:app", host=settings.api_host, port=settings.api_port, ws_max_size=MAX_SOCKET_MESSAGE_BYTES
+        "snapline.main:app",
+        host=settings.api_host,
+        port=settings.api_port,
+        workers=settings.api_process_count,
+        forwarded_allow_ips=settings.trusted_proxies,
+        timeout_graceful_shutdown=settings.shutdown_timeout_seconds,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
+        server_header=False,
+        log_config=None,
+        # It would record share tokens and invitation codes. RequestLogMiddleware replaces it.
+        access_log=False,
     )
 
 
 @main.command("migrate")
 def apply_migrations() -> None:
     """Bring the database at DATABASE_URL to the current schema."""
-    migrate_database(DatabaseSettings().database_url)
+    database_url = DatabaseSettings().database_url
+    with (
+        lock_migrations(database_url),
+        click.progressbar(list_pending_revisions(database_url), label="Migrations", file=sys.stderr) as revisions,
+    ):
+        for revision in revisions:
+            migrate_database(database_url, revision)
 
 
 @main.command("generate-keyset")

@@ -1,0 +1,76 @@
+"""An object store on a local or network file system."""
+
+import os
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from datetime import UTC, datetime
+from pathlib import Path
+from typing import BinaryIO
+from uuid import uuid4
+
+from snapline.adapters.object_store import ObjectStore, StorageUnavailableError, StoredObject, convert_errors
+
+
+class DirectoryObjectStore(ObjectStore):
+    """Stores each object as a file whose path below `root_directory` is its key."""
+
+    def __init__(self, root_directory: Path) -> None:
+        self._root_directory = root_directory
+
+    @contextmanager
+    def open_reader(self, key: str) -> Iterator[BinaryIO]:
+        with convert_errors(), (self._root_directory / key).open("rb") as stream:
+            yield stream
+
+    @contextmanager
+    def open_writer(self, key: str) -> Iterator[BinaryIO]:
+        path = self._root_directory / key
+        temporary_path = path.with_name(f"{path.name}.{uuid4()}.tmp")
+        with convert_errors():
+            _create_directory(path.parent)
+            descriptor = os.open(temporary_path, os.O_WRONLY | os.O_CREAT | os.O_EXCL, 0o600)
+            try:
+                with os.fdopen(descriptor, "wb") as stream:
+                    yield stream
+                    stream.flush()
+                    os.fsync(descriptor)
+                temporary_path.replace(path)
+                _sync_directory(path.parent)
+            finally:
+                temporary_path.unlink(missing_ok=True)
+
+    def delete(self, key: str) -> None:
+        """Also deletes what a killed writer of `key` left."""
+        path = self._root_directory / key
+        with convert_errors():
+            for file_path in [path, *path.parent.glob(f"{path.name}.*.tmp")]:
+                file_path.unlink(missing_ok=True)
+
+    def list_objects(self) -> Iterator[StoredObject]:
+        with convert_errors():
+            for directory, _, file_names in os.walk(self._root_directory):
+                for path in (Path(directory, file_name) for file_name in file_names):
+                    # Another process can rename or delete a file after its directory was read.
+                    with suppress(FileNotFoundError):
+                        modified_at = datetime.fromtimestamp(path.stat().st_mtime, UTC)
+                        yield StoredObject(path.relative_to(self._root_directory).as_posix(), modified_at)
+
+    def check_access(self) -> None:
+        if not os.access(self._root_directory, os.R_OK | os.W_OK | os.X_OK):
+            raise StorageUnavailableError(f"directory is missing or not writable: path={self._root_directory}")
+
+
+def _create_directory(directory: Path) -> None:
+    """Like mkdir(parents=True), and syncs the entry of each directory that it creates."""
+    if not directory.is_dir():
+        _create_directory(directory.parent)
+        directory.mkdir(exist_ok=True)
+        _sync_directory(directory.parent)
+
+
+def _sync_directory(directory: Path) -> None:
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

@@ -1,0 +1,26 @@
+"""Settings of media storage: a directory, or a bucket of an S3-compatible store."""
+
+from pathlib import Path
+from typing import Self
+
+from pydantic import SecretStr, model_validator
+from pydantic_settings import BaseSettings
+
+
+class StorageSettings(BaseSettings):
+    # A Tink keyset in JSON, as `snapline generate-keyset` prints it.
+    media_keyset: SecretStr
+    media_directory: Path | None = None
+    s3_bucket: str | None = None
+    # None selects Amazon S3.
+    s3_endpoint_url: str | None = None
+    s3_region: str = "us-east-1"
+    # None selects boto3's default credentials, such as the machine's IAM role.
+    s3_access_key_id: str | None = None
+    s3_secret_access_key: SecretStr | None = None
+
+    @model_validator(mode="after")
+    def validate_storage_settings(self) -> Self:
+        if (self.media_directory is None) == (self.s3_bucket is None):
+            raise ValueError("exactly one of MEDIA_DIRECTORY and S3_BUCKET must be set")
+        return self

@@ -1,0 +1,1 @@
+"""Operations on all of media storage, which the command line runs."""
