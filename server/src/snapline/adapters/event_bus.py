@@ -2,12 +2,14 @@
 
 import logging
 from collections.abc import AsyncIterator, Sequence
-from concurrent.futures import ThreadPoolExecutor
 from contextlib import asynccontextmanager
+from functools import partial
 from uuid import UUID
 
 import redis
 import redis.asyncio
+
+from snapline.adapters.background_publisher import BackgroundPublisher
 
 REDIS_TIMEOUT_SECONDS = 2
 
@@ -33,11 +35,10 @@ class EventBus:
         self._redis_url = redis_url
         self._key_prefix = key_prefix
         self._redis = redis.Redis.from_url(redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS)
-        self._executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="event-publish")
+        self._publisher = BackgroundPublisher("event-publish")
 
     def publish_message(self, user_ids: Sequence[UUID], message: str) -> None:
-        """Publishes from a background thread, so that an unreachable Redis does not delay the caller."""
-        self._executor.submit(self._publish_to_channels, user_ids, message)
+        self._publisher.submit_call(partial(self._publish_to_channels, user_ids, message))
 
     @asynccontextmanager
     async def open_subscription(self, user_id: UUID) -> AsyncIterator[Subscription]:

@@ -37,7 +37,7 @@ class Runtime:
     def __init__(self, settings: Settings, adapters: Adapters) -> None:
         self.settings = settings
         self.adapters = adapters
-        self.engine = create_database_engine(settings.database_url)
+        self.engine = create_database_engine(settings.database_url, settings.database_max_connections)
         self._session_factory = sessionmaker(self.engine, expire_on_commit=False)
 
     @contextmanager

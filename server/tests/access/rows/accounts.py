@@ -32,6 +32,8 @@ def build_verification_call(scene):
 
 ROWS = [
     AccessRow("GET /health", Audience.ANYONE),
+    AccessRow("GET /health/live", Audience.ANYONE),
+    AccessRow("GET /health/ready", Audience.ANYONE),
     AccessRow("POST /auth/signup", Audience.ANYONE, build_signup_call),
     AccessRow("POST /auth/login", Audience.ANYONE, build_login_call),
     AccessRow("POST /auth/refresh", Audience.ANYONE, build_refresh_token_call),
