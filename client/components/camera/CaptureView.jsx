@@ -15,6 +15,7 @@ import { useCameraSettings } from "../../hooks/useCameraSettings";
 import { useCapture } from "../../hooks/useCapture";
 import { useCaptureProject } from "../../hooks/useCaptureProject";
 import { useCaptureTags } from "../../hooks/useCaptureTags";
+import { useDeferredClose } from "../../hooks/useDeferredClose";
 import { useSensors } from "../../hooks/useSensors";
 import { getLocalDate } from "../../utils/dates";
 import { getSiteStatus } from "../../utils/projectSites";
@@ -43,6 +44,9 @@ export function CaptureView({ projects, locationAccess }) {
   });
   const [tags, setTags] = useCaptureTags({ projectId: project.id, localDate: getLocalDate(capturedAt) });
   const capture = useCapture({ cameraRef, readSample, onSaved: setLastPhoto });
+  // Unmounting the preview cancels the picture that it is taking.
+  const isPreviewMounted = isFocused || capture.isPending;
+  useDeferredClose(capture.isPending);
 
   return (
     <>
@@ -51,7 +55,7 @@ export function CaptureView({ projects, locationAccess }) {
       </CameraHeader>
       <Viewfinder
         preview={
-          isFocused && (
+          isPreviewMounted && (
             <LivePreview key={settings.facing} ref={cameraRef} {...settings} onStatusChange={setCameraStatus} />
           )
         }

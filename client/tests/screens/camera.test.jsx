@@ -1,4 +1,4 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
 import { waitUntil } from "../support/captures";
@@ -38,6 +38,23 @@ test("a captured photo is pending in the gallery until it is uploaded", async ()
   phone.deviceStore.setState({ isOnline: true });
 
   expect(await findButton(/^Photo by Maria Reyes .*Uploaded/)).toBeOnTheScreen();
+});
+
+test("closing the camera waits for the picture that is being taken", async () => {
+  const { adapters } = await renderApp({ user, url: `/projects/${project.id}` });
+  const { importFile } = adapters.files;
+  let finishCapture;
+  const captureFinished = new Promise((resolve) => (finishCapture = resolve));
+  adapters.files.importFile = (...parameters) => captureFinished.then(() => importFile(...parameters));
+  await pressTab("Camera");
+  await pressButton("Take photo");
+  await screen.findByRole("button", { name: "Take photo", disabled: true });
+
+  await pressButton("Close camera");
+
+  expect(screen.getByTestId("camera-preview")).toBeOnTheScreen();
+  finishCapture();
+  await waitFor(() => expect(screen.queryByTestId("camera-preview")).not.toBeOnTheScreen());
 });
 
 test("the picker defaults to the site that contains the position", async () => {
