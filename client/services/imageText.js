@@ -2,7 +2,7 @@ import { FontWeight, Skia } from "@shopify/react-native-skia";
 
 const UNBOUNDED_WIDTH = 1_000_000;
 
-/** @typedef {{ provider: import("@shopify/react-native-skia").SkTypefaceFontProvider, families: string[] }} FontSet */
+/** @typedef {{ builder: import("@shopify/react-native-skia").SkParagraphBuilder, families: string[] }} FontSet */
 
 /**
  * @param {Uint8Array[]} fontFiles In fallback order.
@@ -15,7 +15,8 @@ export function createFontSet(fontFiles) {
     provider.registerFont(Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(bytes)), family);
     return family;
   });
-  return { provider, families };
+  // A builder owns Skia's caches of typefaces and shaped text, and cannot be disposed of on a phone, so one is shared.
+  return { builder: Skia.ParagraphBuilder.Make({}, provider), families };
 }
 
 const fontSetsByAdapter = new WeakMap();
@@ -30,8 +31,8 @@ export async function loadFontSet(imageFonts) {
 /** Returns a laid-out paragraph that wraps at `maxWidth`. The caller disposes of it. */
 export function createParagraph({ text, fontSet, fontSize, color, isBold = false, maxWidth = UNBOUNDED_WIDTH }) {
   const fontStyle = { weight: isBold ? FontWeight.Bold : FontWeight.Normal };
-  const builder = Skia.ParagraphBuilder.Make({}, fontSet.provider);
-  const paragraph = builder
+  fontSet.builder.reset();
+  const paragraph = fontSet.builder
     .pushStyle({ fontFamilies: fontSet.families, fontSize, fontStyle, color: Skia.Color(color) })
     .addText(text)
     .build();

@@ -23,7 +23,7 @@ export const VERSION_JPEG_QUALITY = 90;
 // The largest texture that every phone's GPU supports.
 const MAX_DISPLAY_EDGE_PX = 4096;
 // Behind an appended band, and beside a narrow crop.
-const BACKDROP_COLOR = "#475569";
+export const BACKDROP_COLOR = "#475569";
 
 /**
  * @typedef {object} VersionScene

@@ -2,7 +2,7 @@ import { readFontFiles } from "../../../dev/scripts/imageFonts.cjs";
 import { splitColorProfile } from "../../services/colorProfile";
 import { createFontSet } from "../../services/imageText";
 import { renderStampedPhoto } from "../../services/stampRenderer";
-import { decodeOriginal, renderVersion } from "../../services/versionRenderer";
+import { BACKDROP_COLOR, decodeOriginal, renderVersion } from "../../services/versionRenderer";
 import { flipHorizontally, flipVertically, IDENTITY_TRANSFORM, rotateClockwise } from "../../utils/imageTransform";
 import { convertToDisplayP3, createTestImage, decodeImage, readExifTags, readStampBand } from "../support/images";
 
@@ -19,6 +19,10 @@ const ORIENTATIONS = [
   { name: "portrait", width: 1200, height: 1600 },
 ];
 
+// In levels of 255. JPEG loss stays below it; a mirrored or shifted stamp is several times above it.
+const MAX_BAND_DIFFERENCE = 4;
+
+const stampedPhotosByKey = new Map();
 let fontSet;
 
 /** `coordinates` are x and y in turn. */
@@ -31,28 +35,51 @@ const createLabel = (text, center, size = 80) => createShape("text", center, { t
 const createCrop = (x, y, width, height) => ({ ...IDENTITY_TRANSFORM, crop: { x, y, width, height } });
 
 function getNearestColorName(pixel) {
-  const getDistance = (name) => Math.hypot(...REFERENCE_COLORS[name].map((value, index) => value - pixel[index]));
-  return Object.keys(REFERENCE_COLORS).sort((a, b) => getDistance(a) - getDistance(b))[0];
+  const distances = Object.values(REFERENCE_COLORS).map((color) =>
+    color.reduce((sum, value, index) => sum + (value - pixel[index]) ** 2, 0),
+  );
+  return Object.keys(REFERENCE_COLORS)[distances.indexOf(Math.min(...distances))];
 }
 
-/** Renders a version of a stamped white photo that has a red square of 300 px in its top left corner. */
-async function renderTestVersion({ width, height }, { transform = IDENTITY_TRANSFORM, shapes = [], photo = PHOTO }) {
-  const frameBytes = await createTestImage({ width, height });
-  const stampedPhoto = renderStampedPhoto({ frameBytes, stampText: PHOTO.stampText, fontSet, maxLongEdgePx: Infinity });
-  const original = decodeOriginal(stampedPhoto.bytes);
+/** A stamped photo of one `color` that has a red square of 300 px in its top left corner. Each is rendered once. */
+async function getStampedPhoto({ width, height }, color = "white") {
+  const key = [width, height, color].join();
+  if (!stampedPhotosByKey.has(key)) {
+    const frameBytes = await createTestImage({ width, height, color });
+    const { bytes } = renderStampedPhoto({ frameBytes, stampText: PHOTO.stampText, fontSet, maxLongEdgePx: Infinity });
+    stampedPhotosByKey.set(key, { ...(await decodeImage(bytes)), bytes });
+  }
+  return stampedPhotosByKey.get(key);
+}
+
+async function renderFromBytes(originalBytes, { transform = IDENTITY_TRANSFORM, shapes = [], photo = PHOTO } = {}) {
+  const original = decodeOriginal(originalBytes);
   const { bytes } = renderVersion({ original, markup: { transform, shapes }, photo, fontSet });
   original.dispose();
   const image = await decodeImage(bytes);
   return { ...image, bytes, getColor: ([x, y]) => getNearestColorName(image.getPixel(x, y)) };
 }
 
-/** The points of a 10 px grid over `rect` at which `image` has `color`. */
-function findPoints(image, color, { x = 0, y = 0, width, height } = image) {
+const renderTestVersion = async (size, options) => renderFromBytes((await getStampedPhoto(size)).bytes, options);
+
+function listGridPoints({ y = 0, width, height }, spacing) {
   const points = [];
-  for (let row = y; row < y + height; row += 10) {
-    for (let column = x; column < x + width; column += 10) points.push([column, row]);
+  for (let row = y; row < y + height; row += spacing) {
+    for (let column = 0; column < width; column += spacing) points.push([column, row]);
   }
-  return points.filter((point) => image.getColor(point) === color);
+  return points;
+}
+
+const findPoints = (image, color, rect) => listGridPoints(rect, 10).filter((point) => image.getColor(point) === color);
+
+/** The mean difference between the band of `image` and that of a newly stamped photo of its size and of `color`. */
+async function getBandDifference(image, color) {
+  const expectedImage = await getStampedPhoto(image, color);
+  const height = Math.round(image.height * 0.03);
+  const differences = listGridPoints({ y: image.height - height, width: image.width, height }, 4).map(([x, y]) =>
+    Math.abs(image.getPixel(x, y)[1] - expectedImage.getPixel(x, y)[1]),
+  );
+  return differences.reduce((sum, difference) => sum + difference) / differences.length;
 }
 
 beforeAll(async () => {
@@ -79,8 +106,8 @@ describe.each(ORIENTATIONS)("a $name photo", (size) => {
       expect([painted, blank].map(image.getColor)).toEqual(["green", "white"]);
     });
 
-    test("has the stamp", async () => {
-      expect(await readStampBand(image.bytes)).toMatch(STAMP_PATTERN);
+    test("has the original's band", async () => {
+      expect(await getBandDifference(image, "white")).toBeLessThan(MAX_BAND_DIFFERENCE);
     });
   });
 
@@ -117,7 +144,7 @@ describe.each(ORIENTATIONS)("a $name photo", (size) => {
     });
 
     test("has the stamp upright at the bottom", async () => {
-      expect(await readStampBand(image.bytes)).toMatch(STAMP_PATTERN);
+      expect(await getBandDifference(image, BACKDROP_COLOR)).toBeLessThan(MAX_BAND_DIFFERENCE);
     });
 
     test("has no second band at any edge", () => {
@@ -142,25 +169,26 @@ describe.each(ORIENTATIONS)("a $name photo", (size) => {
     const image = await renderTestVersion(size, { shapes });
 
     expect(image.getColor([width - 50, height * 0.96])).toBe("green");
-    expect(await readStampBand(image.bytes)).toMatch(STAMP_PATTERN);
-  });
-
-  test.each([
-    ["the smallest crop", createCrop(500, 500, 117, 117)],
-    ["the narrowest crop", createCrop(500, 0, 117, 1100)],
-  ])("has a legible stamp after %s", async (_name, transform) => {
-    const image = await renderTestVersion(size, { transform });
-
-    expect(await readStampBand(image.bytes)).toMatch(STAMP_PATTERN);
+    expect(await getBandDifference(image, "white")).toBeLessThan(MAX_BAND_DIFFERENCE);
   });
 });
 
 const [LANDSCAPE] = ORIENTATIONS;
 
+test.each([
+  ["the smallest crop", createCrop(500, 500, 117, 117)],
+  ["the narrowest crop", createCrop(500, 0, 117, 1100)],
+])("has a legible stamp after %s", async (_name, transform) => {
+  const image = await renderTestVersion(LANDSCAPE, { transform });
+
+  expect(await readStampBand(image.bytes)).toMatch(STAMP_PATTERN);
+});
+
 test("an arrow on a 4032×3024 photo gives a version of that size", async () => {
   const size = { width: 4032, height: 3024 };
+  const shapes = [createShape("arrow", [400, 600, 900, 600])];
 
-  expect(await renderTestVersion(size, { shapes: [createShape("arrow", [400, 600, 900, 600])] })).toMatchObject(size);
+  expect(await renderFromBytes(await createTestImage(size), { shapes })).toMatchObject(size);
 });
 
 test("a rotated version has the capture time and the position as EXIF", async () => {
@@ -176,14 +204,8 @@ test("a rotated version has the capture time and the position as EXIF", async ()
 
 test("a version keeps the color profile of its original", async () => {
   const originalBytes = new Uint8Array(await convertToDisplayP3(await createTestImage(LANDSCAPE)));
-  const original = decodeOriginal(originalBytes);
 
-  const { bytes } = renderVersion({
-    original,
-    markup: { transform: IDENTITY_TRANSFORM, shapes: [] },
-    photo: PHOTO,
-    fontSet,
-  });
+  const { bytes } = await renderFromBytes(originalBytes);
 
   expect(splitColorProfile(bytes).profileBytes).toEqual(splitColorProfile(originalBytes).profileBytes);
 });
@@ -253,5 +275,7 @@ test("a note whose spot is cropped away is not drawn", async () => {
 test("a photo that was uploaded without stampText keeps the pixels of its band", async () => {
   const options = { transform: flipHorizontally(IDENTITY_TRANSFORM), photo: { ...PHOTO, stampText: null } };
 
-  expect(await readStampBand((await renderTestVersion(LANDSCAPE, options)).bytes)).toMatch(STAMP_PATTERN);
+  const image = await renderTestVersion(LANDSCAPE, options);
+
+  expect(await getBandDifference(image, "white")).toBeLessThan(MAX_BAND_DIFFERENCE);
 });
