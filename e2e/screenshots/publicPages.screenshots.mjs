@@ -39,5 +39,8 @@ for (const [viewportName, viewport] of Object.entries(VIEWPORTS)) {
     await page.getByLabel("Choose a file").setInputFiles(file);
     await page.getByText("Original photo").waitFor();
     await saveScreenshots(page, `public-verify-${viewportName}`);
+    await page.getByLabel("Choose a file").setInputFiles({ ...file, buffer: file.buffer.subarray(1) });
+    await page.getByText("No match").waitFor();
+    await saveScreenshots(page, `public-verify-no-match-${viewportName}`);
   });
 }

@@ -1,4 +1,5 @@
 from dataclasses import replace
+from io import BytesIO
 from itertools import combinations
 
 import pytest
@@ -9,6 +10,7 @@ from snapline.models.report import PageSize
 from snapline.services.reports.images import limit_total_size
 from snapline.services.reports.pdf.content import ItemContent, Letterhead, ReportContent
 from snapline.services.reports.pdf.document import render_report_pdf
+from snapline.services.reports.pdf.output import write_pdf
 from tests.support.photos import create_jpeg, encode_image
 from tests.support.reports import extract_text, parse_pdf
 
@@ -28,7 +30,7 @@ LONGEST_DESCRIPTIONS = {
 
 def build_item(title="Footing forms", description="Checked for level.", size=LANDSCAPE):
     metadata = {"Taken": "2026-11-23 09:41 -08:00", "Position": "Location unavailable", "Photographer": "Maria Reyes"}
-    return ItemContent(title, description, create_jpeg(size), size[0] / size[1], metadata, {"SHA-256": "0" * 64})
+    return ItemContent(title, description, size[0] / size[1], metadata, {"SHA-256": "0" * 64})
 
 
 def render_items(items, **fields):
@@ -41,7 +43,11 @@ def render_items(items, **fields):
         verify_url="https://snapline.example/verify",
         items=items,
     )
-    return render_report_pdf(replace(content, **fields))
+    jpegs = [create_jpeg((round(120 * item.aspect_ratio), 120)) for item in items]
+    output = BytesIO()
+    with render_report_pdf(replace(content, **fields), jpegs) as document:
+        write_pdf(document, output)
+    return output.getvalue()
 
 
 def render_longest_texts(description, size, page_size):
@@ -164,12 +170,17 @@ class TestLongestTexts:
 
 
 def test_images_within_the_size_limit_are_unchanged():
-    images = [create_jpeg(LANDSCAPE), create_jpeg(PORTRAIT)]
+    original_images = [create_jpeg(LANDSCAPE), create_jpeg(PORTRAIT)]
+    images = list(original_images)
 
-    assert limit_total_size(images, sum(map(len, images))) == images
+    limit_total_size(images, sum(map(len, images)))
+
+    assert images == original_images
 
 
 def test_images_of_pure_noise_are_recompressed_to_their_share_of_the_size_limit():
-    images = limit_total_size([create_jpeg((1280, 1280))] * 2, max_total_bytes=420_000)
+    images = [create_jpeg((1280, 1280))] * 2
+
+    limit_total_size(images, max_total_bytes=420_000)
 
     assert sum(map(len, images)) <= 420_000

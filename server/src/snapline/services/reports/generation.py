@@ -1,14 +1,12 @@
 """Requesting a PDF, and the job that renders and stores it."""
 
-import hashlib
 import logging
-import shutil
 import time
 from collections.abc import Callable
 from datetime import timedelta
-from io import BytesIO
 from uuid import UUID, uuid4
 
+from pikepdf import Pdf
 from sqlalchemy import select
 
 from snapline.models.report import Report, ReportPdf, ReportStatus
@@ -20,10 +18,12 @@ from snapline.services.live_events import publish_project_change
 from snapline.services.media_deletion import schedule_media_deletion
 from snapline.services.plans.entitlements import release_report_quota, reserve_report_quota
 from snapline.services.reports.access import lock_managed_report
+from snapline.services.reports.images import iter_report_images
 from snapline.services.reports.items import require_project_photos
 from snapline.services.reports.listing import get_report
-from snapline.services.reports.pdf.document import count_pages, render_report_pdf
-from snapline.services.reports.snapshot import ReportSnapshot, build_content, load_snapshot
+from snapline.services.reports.pdf.document import render_report_pdf
+from snapline.services.reports.pdf.output import write_pdf
+from snapline.services.reports.snapshot import build_content, load_snapshot
 
 PROGRESS_INTERVAL_SECONDS = 0.25
 
@@ -58,9 +58,12 @@ def render_report(runtime: Runtime, report_id: UUID) -> None:
             return
         snapshot = load_snapshot(context, report)
     try:
-        pdf_bytes = render_report_pdf(build_content(runtime, snapshot, _create_progress_recorder(runtime, report)))
-        with runtime.begin_transaction() as context:
-            _store_pdf(context, snapshot, pdf_bytes)
+        versions = [item.version for item in snapshot.items]
+        jpegs = iter_report_images(runtime.adapters.media_storage, versions, _create_progress_recorder(runtime, report))
+        content = build_content(runtime, snapshot)
+        with render_report_pdf(content, jpegs) as document, runtime.begin_transaction() as context:
+            if current_report := _lock_unchanged_report(context, report):
+                _store_pdf(context, current_report, document)
     except Exception:
         logger.exception("report rendering failed: id=%s", report_id)
         with runtime.begin_transaction() as context:
@@ -97,27 +100,25 @@ def _create_progress_recorder(runtime: Runtime, report: Report) -> Callable[[int
     return record_progress
 
 
-def _store_pdf(context: Context, snapshot: ReportSnapshot, pdf_bytes: bytes) -> None:
-    report = _lock_unchanged_report(context, snapshot.report)
-    if report is None:
-        return
+def _store_pdf(context: Context, report: Report, document: Pdf) -> None:
     if report.pdf:
         report.pdf.superseded_at = context.now
         schedule_media_deletion(context, [report.pdf.remote_key])
         context.session.flush()
     # A job that runs again after a crash overwrites the file of its earlier attempt.
-    pdf = ReportPdf(
-        report_id=report.id,
-        remote_key=f"reports/{report.id.hex[:2]}/{report.id}.{report.generation_id}",
-        sha256=hashlib.sha256(pdf_bytes).hexdigest(),
-        size_bytes=len(pdf_bytes),
-        page_count=count_pages(len(snapshot.items)),
-        created_at=context.now,
+    remote_key = f"reports/{report.id.hex[:2]}/{report.id}.{report.generation_id}"
+    with context.adapters.media_storage.open_writer(remote_key) as stream:
+        digest = write_pdf(document, stream)
+    context.session.add(
+        ReportPdf(
+            report_id=report.id,
+            remote_key=remote_key,
+            sha256=digest.sha256,
+            size_bytes=digest.size_bytes,
+            page_count=len(document.pages),
+            created_at=context.now,
+        )
     )
-    context.session.add(pdf)
-    # The cipher copies what it is given, so the file goes in chunks.
-    with context.adapters.media_storage.open_writer(pdf.remote_key) as stream:
-        shutil.copyfileobj(BytesIO(pdf_bytes), stream)
     _set_status(context, report, ReportStatus.READY)
 
 

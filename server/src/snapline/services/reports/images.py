@@ -1,6 +1,6 @@
 """The images that a PDF embeds: each version's preview, recompressed only when the file would be too large."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from io import BytesIO
 
 from PIL import Image
@@ -16,26 +16,27 @@ MAX_TOTAL_IMAGE_BYTES = 42_000_000
 COMPRESSION_LEVELS = [(1280, 50), (900, 45), (640, 35)]
 
 
-def load_report_images(
+def iter_report_images(
     storage: MediaStorage, versions: Sequence[PhotoVersion], on_progress: Callable[[int], None]
-) -> list[bytes]:
+) -> Iterator[bytes]:
     """`on_progress` receives the number of images that have been read."""
     images = []
     for version in versions:
         images.append(read_rendition(storage, version, Rendition.PREVIEW))
         on_progress(len(images))
-    return limit_total_size(images, MAX_TOTAL_IMAGE_BYTES)
+    limit_total_size(images, MAX_TOTAL_IMAGE_BYTES)
+    # The PDF copies each image, so the list releases it.
+    while images:
+        yield images.pop(0)
 
 
-def limit_total_size(images: Sequence[bytes], max_total_bytes: int) -> list[bytes]:
-    """Recompresses the largest images first, and stops as soon as the total is within `max_total_bytes`."""
-    results = list(images)
+def limit_total_size(images: list[bytes], max_total_bytes: int) -> None:
+    """Recompresses `images` in place, the largest first, until their total is within `max_total_bytes`."""
     for long_edge_px, quality in COMPRESSION_LEVELS:
-        for index in sorted(range(len(results)), key=lambda index: len(results[index]), reverse=True):
-            if sum(map(len, results)) <= max_total_bytes:
-                return results
-            results[index] = _recompress_jpeg(images[index], long_edge_px, quality)
-    return results
+        for index in sorted(range(len(images)), key=lambda index: len(images[index]), reverse=True):
+            if sum(map(len, images)) <= max_total_bytes:
+                return
+            images[index] = _recompress_jpeg(images[index], long_edge_px, quality)
 
 
 def resize_logo(logo_png: bytes, max_size_px: tuple[int, int]) -> bytes:

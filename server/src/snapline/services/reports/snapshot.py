@@ -1,6 +1,6 @@
 """Reads a report's rows in one transaction, and turns them into the content of its PDF outside of any."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from sqlalchemy import select
@@ -14,7 +14,7 @@ from snapline.models.report import Report, ReportItem
 from snapline.services.companies import get_branding
 from snapline.services.context import Context, Runtime
 from snapline.services.photos.formatting import format_date_range, format_photo_metadata
-from snapline.services.reports.images import load_report_images, resize_logo
+from snapline.services.reports.images import resize_logo
 from snapline.services.reports.pdf.content import ItemContent, Letterhead, ReportContent
 from snapline.services.sharing.urls import get_verify_url
 
@@ -47,8 +47,7 @@ def load_snapshot(context: Context, report: Report) -> ReportSnapshot:
     )
 
 
-def build_content(runtime: Runtime, snapshot: ReportSnapshot, on_progress: Callable[[int], None]) -> ReportContent:
-    images = load_report_images(runtime.adapters.media_storage, [item.version for item in snapshot.items], on_progress)
+def build_content(runtime: Runtime, snapshot: ReportSnapshot) -> ReportContent:
     days = [item.photo.local_date for item in snapshot.items]
     return ReportContent(
         title=snapshot.report.title,
@@ -57,7 +56,7 @@ def build_content(runtime: Runtime, snapshot: ReportSnapshot, on_progress: Calla
         letterhead=_build_letterhead(runtime, snapshot.company, snapshot.project),
         page_size=snapshot.report.page_size,
         verify_url=get_verify_url(runtime.settings),
-        items=list(map(_build_item_content, snapshot.items, images)),
+        items=list(map(_build_item_content, snapshot.items)),
     )
 
 
@@ -72,7 +71,7 @@ def _build_letterhead(runtime: Runtime, company: Company, project: Project) -> L
     )
 
 
-def _build_item_content(item: ReportItem, jpeg: bytes) -> ItemContent:
+def _build_item_content(item: ReportItem) -> ItemContent:
     if item.version.kind == VersionKind.ORIGINAL:
         hashes_by_label = {"SHA-256": item.version.sha256}
     else:
@@ -83,7 +82,6 @@ def _build_item_content(item: ReportItem, jpeg: bytes) -> ItemContent:
     return ItemContent(
         title=item.title,
         description=item.description,
-        jpeg=jpeg,
         aspect_ratio=item.version.width / item.version.height,
         metadata_by_label=format_photo_metadata(item.photo),
         hashes_by_label=hashes_by_label,

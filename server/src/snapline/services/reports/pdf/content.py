@@ -1,4 +1,4 @@
-"""What a PDF shows, as text and image bytes."""
+"""What a PDF shows, apart from its photos."""
 
 from dataclasses import dataclass
 
@@ -9,8 +9,6 @@ from snapline.models.report import PageSize
 class ItemContent:
     title: str
     description: str
-    # An upright RGB JPEG.
-    jpeg: bytes
     aspect_ratio: float
     metadata_by_label: dict[str, str]
     hashes_by_label: dict[str, str]

@@ -1,9 +1,12 @@
 """Pagination: two items on each page."""
 
+from collections.abc import Iterable
 from dataclasses import replace
+from io import BytesIO
 from math import ceil
 from threading import Lock
 
+from pikepdf import Pdf
 from reportlab import rl_config
 from reportlab.lib import pagesizes
 from reportlab.pdfgen.canvas import Canvas
@@ -13,6 +16,7 @@ from snapline.services.reports.pdf import page_frame
 from snapline.services.reports.pdf.content import ItemContent, ReportContent
 from snapline.services.reports.pdf.fonts import FontWeight, load_font
 from snapline.services.reports.pdf.item import draw_item
+from snapline.services.reports.pdf.photos import embed_photo
 from snapline.services.reports.pdf.theme import Box, draw_rule
 
 ITEMS_PER_PAGE = 2
@@ -22,37 +26,50 @@ VERTICAL_MARGIN = 28
 SECTION_GAP = 12
 SLOT_GAP = 20
 LETTERHEAD_FORM_NAME = "letterhead"
+FOOTER_FORM_NAME = "footer"
 
-# ASCII85 would make every image a quarter larger.
+# ASCII85 would make every stream a quarter larger.
 rl_config.useA85 = 0
 # ReportLab's fonts are process-wide objects that are not thread-safe.
 _render_lock = Lock()
 
 
-def count_pages(item_count: int) -> int:
-    return ceil(item_count / ITEMS_PER_PAGE)
+def render_report_pdf(content: ReportContent, jpegs: Iterable[bytes]) -> Pdf:
+    """`jpegs` has the photo of each of `content.items`. The caller closes the result."""
+    document = Pdf.open(_typeset_pages(content))
+    pages = list(document.pages)
+    for index, jpeg in enumerate(jpegs):
+        embed_photo(document, pages[index // ITEMS_PER_PAGE], index + 1, jpeg)
+    return document
 
 
-def render_report_pdf(content: ReportContent) -> bytes:
+def _typeset_pages(content: ReportContent) -> BytesIO:
+    output = BytesIO()
     width, height = PAGE_DIMENSIONS[content.page_size]
     page = Box(HORIZONTAL_MARGIN, height - VERTICAL_MARGIN, width - 2 * HORIZONTAL_MARGIN, height - 2 * VERTICAL_MARGIN)
-    page_count = count_pages(len(content.items))
+    page_count = ceil(len(content.items) / ITEMS_PER_PAGE)
     with _render_lock:
-        canvas = _create_canvas(content)
+        canvas = _create_canvas(content, output)
         canvas.beginForm(LETTERHEAD_FORM_NAME)
         page_frame.draw_letterhead(canvas, content.letterhead, page)
+        canvas.endForm()
+        canvas.beginForm(FOOTER_FORM_NAME)
+        link_area = page_frame.draw_footer(canvas, content, page)
         canvas.endForm()
         for page_index in range(page_count):
             canvas.doForm(LETTERHEAD_FORM_NAME)
             _draw_page_body(canvas, content, page, page_index)
-            page_frame.draw_footer(canvas, content, page, page_index + 1, page_count)
+            canvas.doForm(FOOTER_FORM_NAME)
+            canvas.linkURL(content.verify_url, (link_area.left, link_area.bottom, link_area.right, link_area.top))
+            page_frame.draw_page_number(canvas, page, page_index + 1, page_count)
             canvas.showPage()
-        return bytes(canvas.getpdfdata())  # type: ignore[no-untyped-call]
+        canvas.save()
+    return output
 
 
-def _create_canvas(content: ReportContent) -> Canvas:
+def _create_canvas(content: ReportContent, output: BytesIO) -> Canvas:
     canvas = Canvas(
-        "report.pdf",
+        output,
         pagesize=PAGE_DIMENSIONS[content.page_size],
         # The default, Helvetica, would be listed as a font that is not embedded.
         initialFontName=load_font(FontWeight.REGULAR.value).fontName,  # type: ignore[arg-type]

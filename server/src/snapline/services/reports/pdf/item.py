@@ -1,13 +1,13 @@
 """One item in its half of a page: the photo on the left, its caption on the right and its hashes below."""
 
 from dataclasses import dataclass, replace
-from io import BytesIO
 
 from reportlab.pdfgen.canvas import Canvas
 
 from snapline.services.reports.pdf.caption import Caption, build_caption, draw_caption, fit_caption
 from snapline.services.reports.pdf.content import ItemContent
 from snapline.services.reports.pdf.metadata_table import MetadataTable, build_metadata_table, draw_metadata_table
+from snapline.services.reports.pdf.photos import draw_photo_reference
 from snapline.services.reports.pdf.text import TextBlock, draw_text
 from snapline.services.reports.pdf.theme import HASH_STYLE, Box
 
@@ -34,27 +34,12 @@ class ItemLayout:
         return min(self.metadata_top - self.metadata.height, self.photo.top - self.caption.height)
 
 
-@dataclass(frozen=True)
-class JpegSource:
-    """An image that ReportLab embeds as it is. Its ImageReader would decode the pixels only to compute a name."""
-
-    name: str
-    content: bytes
-
-    def __str__(self) -> str:
-        return self.name
-
-    def jpeg_fh(self) -> BytesIO:
-        return BytesIO(self.content)
-
-
 def draw_item(canvas: Canvas, item: ItemContent, number: int, slot: Box) -> None:
     hashes = TextBlock([f"{label}  {sha256}" for label, sha256 in item.hashes_by_label.items()], HASH_STYLE)
     body = replace(slot, height=slot.height - HASH_GAP - hashes.height)
     layout = _build_standard_layout(item, body) or _build_compact_layout(item, body)
 
-    photo = layout.photo
-    canvas.drawImage(JpegSource(f"photo-{number}", item.jpeg), photo.left, photo.bottom, photo.width, photo.height)
+    draw_photo_reference(canvas, number, layout.photo)
     draw_caption(canvas, layout.caption, number, layout.caption_left, slot.top)
     draw_metadata_table(canvas, layout.metadata, layout.metadata_left, layout.metadata_top)
     draw_text(canvas, hashes, slot.left, layout.bottom - HASH_GAP)

@@ -18,7 +18,7 @@ LOGO_GAP = 10
 COLUMN_GAP = 20
 MAX_TITLE_HEIGHT = 40
 FOOTER_HEIGHT = 26
-FOOTER_PADDING = 6
+FOOTER_TEXT_HEIGHT = 20
 PAGE_NUMBER_WIDTH = 70
 
 
@@ -49,17 +49,22 @@ def draw_title_block(canvas: Canvas, content: ReportContent, area: Box) -> float
     return title.height + subtitle.height
 
 
-def draw_footer(canvas: Canvas, content: ReportContent, page: Box, page_number: int, page_count: int) -> None:
+def draw_footer(canvas: Canvas, content: ReportContent, page: Box) -> Box:
+    """Returns the area of the line that names the verification page."""
     style = theme.FOOTER_STYLE
     draw_rule(canvas, page.left, page.right, page.bottom + FOOTER_HEIGHT)
-    top = page.bottom + FOOTER_HEIGHT - FOOTER_PADDING
+    top = page.bottom + FOOTER_TEXT_HEIGHT
     draw_text(canvas, _shorten_line(content.title, page.width - PAGE_NUMBER_WIDTH), page.left, top)
-    draw_text(canvas, TextBlock([f"Page {page_number} of {page_count}"], style), page.right, top, is_right_aligned=True)
 
     top -= style.line_height
     notice = f"Made with Snapline. Check that this report or a photo file is unchanged at {content.verify_url}"
     draw_text(canvas, fit_text(notice, style, page.width, style.line_height), page.left, top)
-    canvas.linkURL(content.verify_url, (page.left, page.bottom, page.left + measure_width(notice, style), top))
+    return Box(page.left, top, measure_width(notice, style), style.line_height)
+
+
+def draw_page_number(canvas: Canvas, page: Box, page_number: int, page_count: int) -> None:
+    block = TextBlock([f"Page {page_number} of {page_count}"], theme.FOOTER_STYLE)
+    draw_text(canvas, block, page.right, page.bottom + FOOTER_TEXT_HEIGHT, is_right_aligned=True)
 
 
 def _shorten_line(text: str, width: float) -> TextBlock:

@@ -77,19 +77,22 @@ def fit_text(text: str, style: TextStyle, width: float, height: float) -> TextBl
 def draw_text(canvas: Canvas, block: TextBlock, x: float, top: float, *, is_right_aligned: bool = False) -> None:
     """`x` is the block's left edge, or its right edge when `is_right_aligned`."""
     style = block.style
-    text_object = canvas.beginText()
+    text_object = canvas.beginText(x, top - style.size * BASELINE_OFFSET_EM)
     text_object.setFillColor(style.color)
+    text_object.setLeading(style.line_height)
     current_font_name = None
-    for line_index, line in enumerate(block.lines):
-        text_object.setTextOrigin(
-            x - measure_width(line, style) if is_right_aligned else x,
-            top - style.size * BASELINE_OFFSET_EM - line_index * style.line_height,
-        )
-        for font_name, run in split_font_runs(line, style.weight):
+    for line in block.lines:
+        if is_right_aligned:
+            text_object.setTextOrigin(x - measure_width(line, style), text_object.getY())
+        runs = split_font_runs(line, style.weight)
+        for run_number, (font_name, run) in enumerate(runs, start=1):
             if font_name != current_font_name:
-                text_object.setFont(font_name, style.size)
+                text_object.setFont(font_name, style.size, style.line_height)
                 current_font_name = font_name
-            text_object.textOut(run)
+            if run_number < len(runs):
+                text_object.textOut(run)
+            else:
+                text_object.textLine(run)
     canvas.drawText(text_object)
 
 
