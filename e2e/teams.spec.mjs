@@ -7,11 +7,12 @@ import {
   getText,
   openApp,
   openProject,
+  setDeviceState,
   signIn,
 } from "./support/app.mjs";
 import { expect } from "./support/fixtures.mjs";
 import { test } from "./support/secondPhone.mjs";
-import { createProject, createTestUser, generateEmail, uploadPhoto } from "../dev/testing/apiData.mjs";
+import { createProject, createTestUser, generateEmail, listPhotos, uploadPhoto } from "../dev/testing/apiData.mjs";
 import { addMember, waitForMail } from "../dev/testing/teamData.mjs";
 
 const getPhotoActions = (page) => getButton(page, /^(Mark up|Edit|Delete)$/);
@@ -104,4 +105,26 @@ test("a mailed invitation outlasts a restart and a sign-up", async ({ page, seco
 
   await expect(page.getByRole("heading", { name: project.name })).toBeVisible();
   await expect(getButton(secondPage, /^Sam Ortiz/)).toBeVisible();
+});
+
+test("an unverified member who signs in with Apple confirms their project, and their pending photo uploads", async ({
+  page,
+}) => {
+  const { owner, project, member } = await createTeam("editor");
+  await openProjectAs(page, member, project);
+  await setDeviceState(page, { isOnline: false });
+  await capturePhotos(page);
+  await getTab(page, "Account").click();
+  await getButton(page, "Sign out").click();
+  await page
+    .getByRole("dialog")
+    .getByRole("button", { name: /^Sign out/ })
+    .click();
+  await expect(getButton(page, "Sign in")).toBeVisible();
+  await setDeviceState(page, { isOnline: true, platformAccount: { email: member.email } });
+
+  await getButton(page, "Continue with Apple").click();
+  await getButton(page, `It’s mine: ${project.name}`).click();
+
+  await expect.poll(() => listPhotos(owner, project)).toHaveLength(1);
 });

@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
-import { useRouter } from "expo-router";
+import { useRouter, useSegments } from "expo-router";
 import { useStore } from "zustand";
 
 import { useSession, useUserServices } from "./useSession";
@@ -40,13 +40,15 @@ export function useOwnInvitations() {
 function useAcceptance(acceptInvitation) {
   const { http, queryClient } = useUserServices();
   const router = useRouter();
+  // From a screen that covers the tabs, navigate() would push a second tab navigator over that screen.
+  const openRoute = useSegments().includes("(tabs)") ? router.navigate : router.dismissTo;
   const showToast = useToast();
   return useMutation({
     mutationFn: (variables) => acceptInvitation(http, variables),
     onSuccess({ projectId, role }) {
       queryClient.invalidateQueries({ queryKey: OWN_INVITATIONS_KEY });
       queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
-      router.navigate(`/projects/${projectId}`, { withAnchor: true });
+      openRoute(`/projects/${projectId}`, { withAnchor: true });
       showToast({ message: `You joined as ${ROLES[role].phrase}` });
     },
   });

@@ -8,8 +8,8 @@ import { listPlatformProviders, signInWithPlatform } from "../api/auth";
 import { requestPlatformCredential } from "../services/platformCredentials";
 import { displayNameSchema } from "../utils/authSchemas";
 
-/** The providers that the server has configured and this phone supports. It is empty until the server has answered. */
-export function useAvailableProviders() {
+/** The providers that the server has configured and this phone supports. Until it answers, `placeholder`. */
+export function useAvailableProviders(placeholder = []) {
   const { platformSignIn } = useAdapters();
   const { anonymousHttp } = useSession();
 
@@ -19,13 +19,13 @@ export function useAvailableProviders() {
     return providers.filter((_provider, index) => availabilities[index]);
   }
 
-  return useQuery({ queryKey: ["platformProviders"], queryFn: listAvailableProviders }).data ?? [];
+  return useQuery({ queryKey: ["platformProviders"], queryFn: listAvailableProviders }).data ?? placeholder;
 }
 
 /** The available providers that sign in as the current user. */
 export function useLinkedProviders() {
   const { platformProviders = [] } = useCurrentUser();
-  return useAvailableProviders().filter((provider) => platformProviders.includes(provider));
+  return useAvailableProviders(platformProviders).filter((provider) => platformProviders.includes(provider));
 }
 
 /** Returns `requestCredential(provider)`. */

@@ -42,3 +42,12 @@ export async function addMember(inviter, project, role, { displayName = "Linh Ng
 export async function verifyEmail(user) {
   await user.http.post("/me/email-verification/confirm", { code: await waitForCode(user.email, /Verify/) });
 }
+
+/** Sets the same password with a mailed code. Resolves to `user` with the tokens of the new session. */
+export async function resetPassword(user) {
+  const { email, password: newPassword, http } = user;
+  await http.post("/auth/password-reset", { email });
+  const code = await waitForCode(email, /Reset/);
+  const { data } = await http.post("/auth/password-reset/confirm", { email, code, newPassword });
+  return { ...user, authResponse: data };
+}

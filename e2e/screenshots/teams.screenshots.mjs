@@ -1,8 +1,11 @@
 import { createProject, createTestUser, generateEmail } from "../../dev/testing/apiData.mjs";
-import { inviteMember, verifyEmail, waitForMail } from "../../dev/testing/teamData.mjs";
+import { addMember, inviteMember, verifyEmail, waitForMail } from "../../dev/testing/teamData.mjs";
 import { getButton, getField, getTab, getText, openApp, openProject, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+
+const LONGEST_PROJECT_NAME = "Northwest Regional Medical Center Parking Structure and Łódź Pavilion, Phase 2B.";
+const LONGEST_DISPLAY_NAME = "María del Carmen Fernández-Villaverde de la Cruz y Wolfeschlegelsteinhausen III.";
 
 test.beforeEach(emulateDevice);
 
@@ -41,6 +44,9 @@ test("invitation from the mail to the project, and the profile", async ({ page }
   const { email, code } = await createInvitation({ role: "viewer" });
   await page.setContent((await waitForMail(email, /invited you/)).html);
   await saveScreenshots(page, "invitation-mail");
+  await page.goto(`${process.env.TEST_API_URL}/dev/mailbox?to=${email}`);
+  await getText(page, "invited you").click();
+  await saveScreenshots(page, "dev-mailbox");
   await page.goto(`${process.env.TEST_API_URL}/invitations/unknown`);
   await saveScreenshots(page, "invitation-page-unknown");
   await page.goto(`${process.env.TEST_API_URL}/invitations/${code}`);
@@ -61,6 +67,9 @@ test("invitation from the mail to the project, and the profile", async ({ page }
   await getTab(page, "Account").click();
   await getButton(page, /^Profile and sign-in/).click();
   await saveSheetScreenshots(page, "Set a password", "profile-first-password");
+  await getButton(page, "Back").click();
+  await getButton(page, /^Delete account/).click();
+  await saveSheetScreenshots(page, "Delete my account", "confirm-identity-platform");
 });
 
 test("invitations on Projects", async ({ page }) => {
@@ -101,4 +110,59 @@ test("forgotten password and profile", async ({ page }) => {
   await saveSheetScreenshots(page, /^Name/, "profile-name");
   await saveSheetScreenshots(page, /^Email/, "profile-verify-email");
   await saveSheetScreenshots(page, "Change password", "profile-password");
+  await getButton(page, "Back").click();
+  await getButton(page, /^Delete account/).click();
+  await getButton(page, "Delete my account").click();
+  await getField(page, "Password").fill("wrong password");
+  await getButton(page, "Delete for good").click();
+  await expect(getText(page, "isn’t your current password")).toBeVisible();
+  await saveScreenshots(page, "confirm-identity-password");
+});
+
+test("members while loading, after an error, with the longest names and offline", async ({ page }) => {
+  const owner = await createTestUser();
+  const project = await createProject(owner, { name: LONGEST_PROJECT_NAME });
+  await addMember(owner, project, "editor", { displayName: LONGEST_DISPLAY_NAME });
+  await inviteMember(owner, project);
+  await signIn(page, owner);
+  await openProject(page, project.name);
+  const pendingRoutes = [];
+  await page.route("**/members", (route) => pendingRoutes.push(route));
+  await getTab(page, "Members").click();
+  await saveScreenshots(page, "members-loading");
+  await page.route("**/members", (route) => route.abort());
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await saveScreenshots(page, "members-error");
+  await page.unroute("**/members");
+  await getButton(page, "Retry").click();
+  await expect(getText(page, "2 members")).toBeVisible();
+  await setDeviceState(page, { isOnline: false });
+  await saveScreenshots(page, "members-offline");
+  await getButton(page, /^María/).click();
+  await page.getByRole("radio", { name: "Viewer" }).click();
+  await getButton(page, "Save role").click();
+  await expect(getText(page, "Check your connection")).toBeVisible();
+  await saveScreenshots(page, "members-role-offline");
+});
+
+test("unconfirmed projects, and a Viewer's project settings", async ({ page }) => {
+  const owner = await createTestUser();
+  const user = await addMember(owner, await createProject(owner, { name: LONGEST_PROJECT_NAME }), "viewer");
+  const ownProject = await createProject(user, { name: "Cedar Court Duplex" });
+  await inviteMember(user, ownProject, { email: "dan.kowalski@example.com" });
+  await user.http.post(`/projects/${ownProject.id}/gallery-links`, {});
+  await openApp(page);
+  await expect(getButton(page, "Continue with Apple")).toBeVisible();
+  await setDeviceState(page, { platformAccount: { email: user.email } });
+  await getButton(page, "Continue with Apple").click();
+  await expect(getText(page, "Are these your projects?")).toBeVisible();
+  await saveScreenshots(page, "unconfirmed-projects");
+  await saveSheetScreenshots(page, "Not mine: Cedar Court Duplex", "unconfirmed-project-rejection");
+
+  await getButton(page, `It’s mine: ${LONGEST_PROJECT_NAME}`).click();
+  await expect(getText(page, "Is this your project?")).toBeVisible();
+  await openProject(page, LONGEST_PROJECT_NAME);
+  await getButton(page, "Project settings").click();
+  await saveScreenshots(page, "project-settings-viewer");
 });

@@ -98,6 +98,13 @@ def test_login_works_without_redis(app_without_redis, owner):
     assert post_login(TestClient(app_without_redis), owner.email).status_code == 200
 
 
+def test_failed_logins_are_limited_without_redis(app_without_redis, owner):
+    client = TestClient(app_without_redis)
+    exhaust_login_attempts(client, owner.email)
+
+    assert get_error(post_login(client, owner.email)) == (429, "rate_limited")
+
+
 def test_mailed_code_is_not_checked_without_redis(app_without_redis, owner):
     body = {"email": owner.email, "code": "123456", "newPassword": PASSWORD}
 

@@ -16,7 +16,7 @@ import { useNextField } from "../../hooks/useNextField";
 import { signUpSchema } from "../../utils/authSchemas";
 import { getErrorMessage } from "../../utils/errorMessages";
 
-const ERROR_MESSAGES = { email_taken: "There’s already an account with that email. Sign in instead." };
+const ERROR_MESSAGES = { email_taken: "There’s already an account with that email. Sign in, or reset its password." };
 
 export default function SignUpScreen() {
   const router = useRouter();

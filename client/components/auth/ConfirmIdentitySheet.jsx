@@ -30,6 +30,7 @@ function IdentityForm({ confirmLabel, isDestructive, errorMessages, onConfirm, o
     onSubmit: (values) => confirmation.mutate(values),
   });
   const { error, isPending, variables } = confirmation;
+  const pendingProvider = isPending && variables.provider;
 
   return (
     <FormikProvider value={form}>
@@ -39,18 +40,16 @@ function IdentityForm({ confirmLabel, isDestructive, errorMessages, onConfirm, o
         <Button
           label={confirmLabel}
           variant={isDestructive ? "destructive" : "primary"}
-          isLoading={isPending}
+          isLoading={isPending && !pendingProvider}
+          isDisabled={Boolean(pendingProvider)}
           onPress={form.submitForm}
         />
-      )}
-      {!hasPassword && providers.length === 0 && (
-        <Banner tone="warning" message="We can’t reach your sign-in service. Check your connection and try again." />
       )}
       {providers.length > 0 && (
         <PlatformButtons
           providers={providers}
           verb="Confirm"
-          pendingProvider={isPending && variables.provider}
+          pendingProvider={pendingProvider}
           onPress={(provider) => confirmation.mutate({ provider })}
         />
       )}

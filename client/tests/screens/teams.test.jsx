@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { createProject, createTestUser } from "../../../dev/testing/apiData.mjs";
-import { addMember, inviteMember, verifyEmail } from "../../../dev/testing/teamData.mjs";
+import { addMember, inviteMember, resetPassword, verifyEmail } from "../../../dev/testing/teamData.mjs";
 import { fillFields, findButton, pressButton, renderApp } from "../support/renderApp";
 
 let owner;
@@ -92,6 +93,31 @@ test("a link that starts the app offers its invitation to the signed-in user", a
   expect(await findProjectHeading()).toBeOnTheScreen();
 });
 
+test("dismissing a link that was opened over a form keeps the typed text", async () => {
+  const { code } = await inviteMember(owner, project);
+  await renderApp({ user: await createTestUser(), url: "/new-project" });
+  await fillFields({ "Project name": "Cedar Court" });
+
+  router.navigate(`/invitations/${code}`);
+  await pressButton("Not now");
+
+  expect(await screen.findByDisplayValue("Cedar Court")).toBeOnTheScreen();
+});
+
+test("accepting a link that was opened over the camera shows the project", async () => {
+  const { code } = await inviteMember(owner, project);
+  const user = await createTestUser();
+  await createProject(user, { name: "Cedar Court" });
+  await renderApp({ user, url: "/camera" });
+  await findButton("Take photo");
+
+  router.navigate(`/invitations/${code}`);
+  await pressButton("Join project");
+
+  expect(await findProjectHeading()).toBeOnTheScreen();
+  expect(screen.queryByLabelText("Take photo", { includeHiddenElements: true })).toBeNull();
+});
+
 test("an invitation to a verified email is accepted from Projects", async () => {
   const user = await createTestUser();
   await verifyEmail(user);
@@ -101,6 +127,15 @@ test("an invitation to a verified email is accepted from Projects", async () => 
   await pressButton(`Join ${project.name}`);
 
   expect(await findProjectHeading()).toBeOnTheScreen();
+});
+
+test("rejecting an unconfirmed project removes its card", async () => {
+  await renderApp({ user: await resetPassword(await addMember(owner, project, "editor")) });
+
+  await pressButton(`Not mine: ${project.name}`);
+  await pressButton("Yes, leave");
+
+  await waitFor(() => expect(screen.queryByText("Is this your project?")).toBeNull());
 });
 
 test("an edited radius shows in Project Settings", async () => {

@@ -1,10 +1,19 @@
-"""Moving-window counters in Redis, shared by all API processes."""
+"""Moving-window counters."""
 
-from limits.storage import RedisStorage
+from dataclasses import dataclass
+
+from limits.storage import MemoryStorage, RedisStorage
 from limits.strategies import MovingWindowRateLimiter, RateLimiter
 
 
-def create_rate_limiter(redis_url: str, key_prefix: str) -> RateLimiter:
-    """The limiter's methods raise limits.errors.StorageError when Redis is unreachable."""
+@dataclass(frozen=True)
+class RateLimiters:
+    # In Redis, for all API processes. Its methods raise limits.errors.StorageError when Redis is unreachable.
+    shared: RateLimiter
+    # In the memory of this process.
+    local: RateLimiter
+
+
+def create_rate_limiters(redis_url: str, key_prefix: str) -> RateLimiters:
     storage = RedisStorage(redis_url, key_prefix=f"{key_prefix}rate-limits", wrap_exceptions=True, socket_timeout=2)
-    return MovingWindowRateLimiter(storage)
+    return RateLimiters(shared=MovingWindowRateLimiter(storage), local=MovingWindowRateLimiter(MemoryStorage()))

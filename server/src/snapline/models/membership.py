@@ -2,7 +2,7 @@ from datetime import datetime, timedelta
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from snapline.models.base import Base
@@ -53,10 +53,16 @@ class Membership(Base):
         ForeignKey("memberships.id", ondelete="SET NULL"), index=True
     )
     invitation_code_hash: Mapped[str | None] = mapped_column(unique=True)
+    # An earlier registrant of the user's email may have created it. It grants no access until the user confirms it.
+    is_unconfirmed: Mapped[bool] = mapped_column(server_default=false())
 
     project: Mapped[Project] = relationship(viewonly=True)
     user: Mapped[User | None] = relationship()
     inviter_membership: Mapped["Membership | None"] = relationship(remote_side="Membership.id", viewonly=True)
+
+    @property
+    def email(self) -> str | None:
+        return self.user.email if self.user else self.invite_email
 
     @property
     def invitation_expires_at(self) -> datetime | None:

@@ -12,9 +12,10 @@ from snapline.schemas.members import (
     MembershipResponse,
     MembershipUpdate,
     OwnershipTransfer,
+    UnconfirmedProject,
 )
 from snapline.schemas.projects import ProjectResponse
-from snapline.services.members import inviting, management
+from snapline.services.members import confirmation, inviting, management
 
 router = APIRouter(tags=["members"], route_class=JsonRoute)
 
@@ -66,3 +67,22 @@ def leave_project(project_id: PathId, transaction: UserTransaction) -> None:
 def transfer_ownership(project_id: PathId, body: OwnershipTransfer, transaction: UserTransaction) -> ProjectResponse:
     with transaction as context:
         return management.transfer_ownership(context, project_id, body.membership_id)
+
+
+@router.get("/me/unconfirmed-projects")
+def list_unconfirmed_projects(transaction: UserTransaction) -> Page[UnconfirmedProject]:
+    with transaction as context:
+        return Page(items=confirmation.list_unconfirmed_projects(context))
+
+
+@router.post("/me/unconfirmed-projects/{id}/confirm", status_code=204)
+def confirm_project(project_id: PathId, transaction: UserTransaction) -> None:
+    with transaction as context:
+        confirmation.confirm_project(context, project_id)
+
+
+@router.delete("/me/unconfirmed-projects/{id}", status_code=204)
+def reject_project(project_id: PathId, transaction: UserTransaction) -> None:
+    """Deletes the project if the caller owns it, and otherwise leaves it."""
+    with transaction as context:
+        confirmation.reject_project(context, project_id)

@@ -51,3 +51,15 @@ class InvitationResponse(Schema):
     inviter_name: str
     invite_email: str | None
     role: Role
+
+
+class UnconfirmedProject(Schema):
+    """A shared project that the account was on before the owner of its email claimed it."""
+
+    id: UUID
+    name: str
+    photo_count: int
+    role: Role
+    owner_name: str
+    member_emails: list[str] = Field(description="The other members and invitees. Empty unless role manages members.")
+    has_share_link: bool

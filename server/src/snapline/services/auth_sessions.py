@@ -41,6 +41,16 @@ def verify_session(runtime: Runtime, claims: TokenClaims) -> None:
         pass
 
 
+def lock_auth_session(context: UserContext) -> None:
+    """Keeps the caller's session from ending before the commit.
+
+    Call it before sharing or joining a project, so that a concurrent `claim_account` sees the result.
+    """
+    lock_mode = {"read": True, "key_share": True}
+    if context.session.get(AuthSession, context.auth_session_id, with_for_update=lock_mode) is None:
+        raise AuthenticationError("invalid_token", "invalid token: its session ended during the request")
+
+
 def refresh_session(context: Context, refresh_token: str) -> TokenPair:
     """Rotates the tokens. `refresh_token` stays valid until its successor is used, in case the response is lost."""
     claims = decode_token(context.settings, refresh_token, TokenAudience.REFRESH)

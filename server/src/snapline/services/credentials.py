@@ -9,6 +9,7 @@ from snapline.services.auth_sessions import end_user_sessions
 from snapline.services.context import Context
 from snapline.services.drives.connections import disconnect_user_drives
 from snapline.services.mail import MailContent, queue_mail
+from snapline.services.members.suspension import suspend_shared_memberships
 from snapline.services.platform_auth.apple_grants import schedule_apple_revocation
 from snapline.services.users import lock_user
 
@@ -18,9 +19,10 @@ CLAIM_NOTICE = MailContent(
     paragraphs=[
         "This address hadn’t been verified before, so we removed the account’s earlier password, "
         "signed out its other devices and disconnected any drives.",
-        "Your projects and photos haven’t changed. You can manage your password and drives under Account.",
+        "No project or photo was deleted. If other people can see a project, Snapline asks you whether it’s yours "
+        "before you use it.",
     ],
-    footnote="If you see a project that you don’t recognize, leave it or delete it.",
+    footnote="You can manage your password and drives under Account.",
 )
 
 
@@ -41,5 +43,6 @@ def claim_account(context: Context, user: User) -> None:
     if lock_user(context, user.id).email_verified_at is None:
         revoke_credentials(context, user)
         disconnect_user_drives(context, user.id)
+        suspend_shared_memberships(context, user.id)
         user.email_verified_at = context.now
         queue_mail(context, user.email, CLAIM_NOTICE)

@@ -1,3 +1,4 @@
+from snapline.services.members.suspension import suspend_shared_memberships
 from tests.access.table import AccessRow, Audience, Call, ForeignIdRow, Scene
 from tests.support.accounts import generate_email
 from tests.support.mail import verify_email
@@ -43,6 +44,13 @@ def build_own_invitation_call(scene):
     return Call(invite_owner_to_another_project(scene)["id"])
 
 
+def build_unconfirmed_project_call(scene):
+    invite_member(scene.owner, scene.project)
+    with scene.runtime.begin_transaction() as context:
+        suspend_shared_memberships(context, scene.owner.user_id)
+    return Call(scene.project["id"])
+
+
 ROWS = [
     AccessRow("GET /projects/{id}/members", Audience.ADMIN, lambda scene: Call(scene.project["id"])),
     AccessRow("POST /projects/{id}/members", Audience.ADMIN, build_invite_call),
@@ -64,4 +72,7 @@ ROWS = [
     AccessRow("GET /me/invitations", Audience.SIGNED_IN),
     AccessRow("POST /me/invitations/{id}/accept", Audience.ACCOUNT_HOLDER, build_own_invitation_call),
     AccessRow("DELETE /me/invitations/{id}", Audience.ACCOUNT_HOLDER, build_own_invitation_call),
+    AccessRow("GET /me/unconfirmed-projects", Audience.SIGNED_IN),
+    AccessRow("POST /me/unconfirmed-projects/{id}/confirm", Audience.ACCOUNT_HOLDER, build_unconfirmed_project_call),
+    AccessRow("DELETE /me/unconfirmed-projects/{id}", Audience.ACCOUNT_HOLDER, build_unconfirmed_project_call),
 ]

@@ -8,6 +8,7 @@ from snapline.models.membership import INVITATION_TTL, Membership, MembershipSta
 from snapline.models.user import User
 from snapline.schemas.members import InvitationCreate, MembershipResponse
 from snapline.schemas.permissions import Permission
+from snapline.services.auth_sessions import lock_auth_session
 from snapline.services.codes import BASE32_ALPHABET, generate_code, hash_code
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import ConflictError
@@ -69,6 +70,7 @@ def format_invitation_code(code: str) -> str:
 
 
 def _send_invitation(context: UserContext, invitation: Membership, email: str) -> MembershipResponse:
+    lock_auth_session(context)
     consume_rate_limit(context, INVITATIONS_PER_PROJECT_AND_RECIPIENT, f"{invitation.project_id} {email}")
     consume_rate_limit(context, INVITATIONS_PER_SENDER_AND_RECIPIENT, f"{context.user.id} {email}")
     consume_rate_limit(context, INVITATIONS_PER_SENDER, context.user.id)

@@ -8,6 +8,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 from snapline.models.membership import INVITATION_TTL, Membership, MembershipStatus
 from snapline.models.project import Project
 from snapline.schemas.members import InvitationResponse, MembershipResponse
+from snapline.services.auth_sessions import lock_auth_session
 from snapline.services.codes import hash_code, normalize_code
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import ConflictError, NotFoundError
@@ -66,6 +67,7 @@ def _accept_invitation(context: UserContext, invitation: Membership) -> Membersh
     if invitation.user_id == context.user.id and invitation.status == MembershipStatus.ACTIVE:
         return build_membership_response(invitation)
     _require_open(context, invitation)
+    lock_auth_session(context)
     _delete_superseded_memberships(context, invitation)
     notify_invitee(context, invitation)
     invitation.user = context.user

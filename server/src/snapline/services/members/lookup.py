@@ -30,7 +30,7 @@ def build_membership_response(membership: Membership) -> MembershipResponse:
         project_id=membership.project_id,
         user_id=user.id if user else None,
         display_name=user.display_name if user else None,
-        email=user.email if user else membership.invite_email,
+        email=membership.email,
         invite_email=membership.invite_email,
         role=membership.role,
         status=membership.status,

@@ -66,14 +66,14 @@ def remove_member(context: UserContext, project_id: UUID, membership_id: UUID) -
         notify_invitee(context, membership)
         context.session.delete(membership)
     else:
-        _end_membership(context, membership)
+        end_membership(context, membership)
 
 
 def leave_project(context: UserContext, project_id: UUID) -> None:
     if lock_project_access(context, project_id, Permission.VIEW).role == Role.OWNER:
         raise ConflictError("owner_cannot_leave", f"the owner must transfer the project first: projectId={project_id}")
     publish_project_change(context, project_id)
-    _end_membership(context, get_caller_membership(context, project_id))
+    end_membership(context, get_caller_membership(context, project_id))
 
 
 def transfer_ownership(context: UserContext, project_id: UUID, membership_id: UUID) -> ProjectResponse:
@@ -91,17 +91,7 @@ def transfer_ownership(context: UserContext, project_id: UUID, membership_id: UU
     return get_project(context, project_id)
 
 
-def _lock_managed_membership(context: UserContext, project_id: UUID, membership_id: UUID) -> Membership:
-    lock_project_access(context, project_id, Permission.MANAGE_MEMBERS)
-    membership = get_membership(context, project_id, membership_id)
-    if membership.role == Role.OWNER:
-        raise PermissionDeniedError(
-            "owner_protected", f"only a transfer changes the owner's membership: id={membership_id}"
-        )
-    return membership
-
-
-def _end_membership(context: UserContext, membership: Membership) -> None:
+def end_membership(context: UserContext, membership: Membership) -> None:
     """Also deletes the member's open invitations and whole-project links, through which they could keep access."""
     membership.status = MembershipStatus.REMOVED
     context.session.execute(
@@ -110,3 +100,13 @@ def _end_membership(context: UserContext, membership: Membership) -> None:
     context.session.execute(
         delete(GalleryLink).filter_by(project_id=membership.project_id, created_by=membership.user_id, photo_ids=None)
     )
+
+
+def _lock_managed_membership(context: UserContext, project_id: UUID, membership_id: UUID) -> Membership:
+    lock_project_access(context, project_id, Permission.MANAGE_MEMBERS)
+    membership = get_membership(context, project_id, membership_id)
+    if membership.role == Role.OWNER:
+        raise PermissionDeniedError(
+            "owner_protected", f"only a transfer changes the owner's membership: id={membership_id}"
+        )
+    return membership
