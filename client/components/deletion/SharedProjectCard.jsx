@@ -2,16 +2,20 @@ import { useState } from "react";
 
 import { PrerequisiteCard } from "./PrerequisiteCard";
 import { useDeleteSharedProject } from "../../hooks/useAccountDeletion";
+import { useUnconfirmedProjects } from "../../hooks/useUnconfirmedProjects";
 import { formatCount, joinDetails } from "../../utils/text";
 import { TransferOwnershipSheet } from "../projectSettings/TransferOwnershipSheet";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
+import { UnconfirmedProjectCard } from "../unconfirmedProjects/UnconfirmedProjectCard";
 
 export function SharedProjectCard({ project }) {
   const deleteProject = useDeleteSharedProject(project.id);
+  const unconfirmedProject = useUnconfirmedProjects().find(({ id }) => id === project.id);
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
   const photoCountText = formatCount(project.photoCount, "photo");
 
+  if (unconfirmedProject) return <UnconfirmedProjectCard project={unconfirmedProject} />;
   return (
     <>
       <PrerequisiteCard

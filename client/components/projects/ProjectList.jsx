@@ -10,6 +10,7 @@ import { OwnInvitations } from "../invitations/OwnInvitations";
 import { SearchBox } from "../search/SearchBox";
 import { EmptyState } from "../ui/EmptyState";
 import { SectionTitle } from "../ui/SectionTitle";
+import { UnconfirmedProjects } from "../unconfirmedProjects/UnconfirmedProjects";
 
 const MIN_SEARCHABLE_PROJECT_COUNT = 7;
 const ITEM_CLASS_NAME = "w-full max-w-content gap-4 self-center px-4 pb-3";
@@ -32,6 +33,7 @@ export function ProjectList({ projects, ...listProps }) {
   const otherProjects = projects.filter((project) => project !== siteProject);
   const header = (
     <>
+      <UnconfirmedProjects />
       <OwnInvitations />
       {siteProject && (
         <View className={ITEM_CLASS_NAME}>

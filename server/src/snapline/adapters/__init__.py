@@ -2,8 +2,6 @@
 
 from dataclasses import dataclass
 
-from limits.strategies import RateLimiter
-
 from snapline.adapters.directory_object_store import DirectoryObjectStore
 from snapline.adapters.drives import Drives
 from snapline.adapters.event_bus import EventBus
@@ -13,7 +11,7 @@ from snapline.adapters.mailer import Mailer, SmtpMailer
 from snapline.adapters.media_storage import MediaStorage
 from snapline.adapters.object_store import ObjectStore
 from snapline.adapters.purchase_verifier import PurchaseVerifier
-from snapline.adapters.rate_limiter import create_rate_limiter
+from snapline.adapters.rate_limiter import RateLimiters, create_rate_limiters
 from snapline.adapters.s3_object_store import S3ObjectStore
 from snapline.config.settings import Settings
 
@@ -26,7 +24,7 @@ class Adapters:
     event_bus: EventBus
     mailer: Mailer
     identity_providers: IdentityProviders
-    rate_limiter: RateLimiter
+    rate_limiters: RateLimiters
     # None refuses every purchase.
     purchase_verifier: PurchaseVerifier | None
 
@@ -44,5 +42,5 @@ def create_adapters(settings: Settings) -> Adapters:
         purchase_verifier=None,
         mailer=SmtpMailer(settings),
         identity_providers=create_identity_providers(settings),
-        rate_limiter=create_rate_limiter(settings.redis_url, settings.redis_key_prefix),
+        rate_limiters=create_rate_limiters(settings.redis_url, settings.redis_key_prefix),
     )

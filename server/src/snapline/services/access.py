@@ -56,6 +56,7 @@ def build_membership_condition(user_id: UUID | Mapped[UUID]) -> ColumnElement[bo
         Membership.project_id == Project.id,
         Membership.user_id == user_id,
         Membership.status == MembershipStatus.ACTIVE,
+        ~Membership.is_unconfirmed,
         Project.deleted_at.is_(None),
     )
 

@@ -11,6 +11,7 @@ import { EmptyState } from "../../../../components/ui/EmptyState";
 import { ListSkeleton } from "../../../../components/ui/ListSkeleton";
 import { PageHeader } from "../../../../components/ui/PageHeader";
 import { QueryFallback } from "../../../../components/ui/QueryFallback";
+import { UnconfirmedProjects } from "../../../../components/unconfirmedProjects/UnconfirmedProjects";
 import { useProjects } from "../../../../hooks/useProjects";
 import { usePullToRefresh } from "../../../../hooks/usePullToRefresh";
 
@@ -31,6 +32,7 @@ export default function ProjectsScreen() {
       )}
       {isEmpty && (
         <ScrollView contentContainerClassName="grow">
+          <UnconfirmedProjects />
           <OwnInvitations />
           <EmptyState
             icon="business-outline"

@@ -13,6 +13,7 @@ from snapline.services.codes import hash_code
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import NotFoundError
 from snapline.services.mail import MailAction, MailContent, queue_mail
+from snapline.services.members.confirmation import confirm_project, list_unconfirmed_projects
 from snapline.services.members.management import transfer_ownership
 from snapline.services.project_settings import delete_project
 from snapline.services.rate_limits import RateLimit, consume_rate_limit
@@ -64,6 +65,8 @@ def authenticate_deletion_link(context: Context, token: str) -> UserContext:
 
 def delete_account_with_choices(context: UserContext, choices: Collection[UUID]) -> None:
     """For each shared project, `choices` has its new owner's membership id, or its own id to delete it."""
+    for unconfirmed_project in list_unconfirmed_projects(context):
+        confirm_project(context, unconfirmed_project.id)
     for project in get_deletion_preview(context).shared_projects:
         successor = next((teammate for teammate in project.teammates if teammate.membership_id in choices), None)
         if successor:

@@ -9,6 +9,7 @@ from snapline.models.gallery_link import GalleryLink
 from snapline.schemas.permissions import Permission
 from snapline.schemas.share_links import GalleryLinkCreate, ShareLinkKind, ShareLinkResponse
 from snapline.services.access import find_project_access, require_permission, require_project_access
+from snapline.services.auth_sessions import lock_auth_session
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import NotFoundError
 from snapline.services.live_events import publish_project_change
@@ -18,6 +19,7 @@ from snapline.services.sharing.urls import generate_share_token, get_gallery_url
 
 def create_gallery_link(context: UserContext, project_id: UUID, request: GalleryLinkCreate) -> ShareLinkResponse:
     require_project_access(context, project_id, Permission.MANAGE_SHARING)
+    lock_auth_session(context)
     link = GalleryLink(
         id=uuid4(),
         project_id=project_id,

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from snapline.models.project import Project
 from snapline.models.report import Report
 from snapline.schemas.reports import ReportShareResponse
+from snapline.services.auth_sessions import lock_auth_session
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import NotFoundError
 from snapline.services.live_events import publish_project_change
@@ -21,6 +22,7 @@ def share_report(context: UserContext, report_id: UUID) -> ReportShareResponse:
     require_pdf(report)
     share_token = report.live_share_token
     if share_token is None:
+        lock_auth_session(context)
         share_token = report.share_token = generate_share_token()
         report.share_revoked = False
         report.shared_at = context.now
