@@ -6,7 +6,7 @@ import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy import delete
 
-from snapline.adapters.rate_limiter import create_rate_limiter
+from snapline.adapters.rate_limiter import create_rate_limiters
 from snapline.app import create_app
 from snapline.models.job import Job
 from snapline_dev.settings import get_database_url
@@ -47,8 +47,8 @@ def test_readiness_reports_reachable_redis(anonymous_client):
 
 def test_readiness_returns_200_without_redis(runtime, anonymous_client, monkeypatch):
     [closed_port] = find_free_ports(1)
-    rate_limiter = create_rate_limiter(f"redis://127.0.0.1:{closed_port}", "")
-    monkeypatch.setattr(runtime, "adapters", replace(runtime.adapters, rate_limiter=rate_limiter))
+    rate_limiters = create_rate_limiters(f"redis://127.0.0.1:{closed_port}", "")
+    monkeypatch.setattr(runtime, "adapters", replace(runtime.adapters, rate_limiters=rate_limiters))
 
     response = anonymous_client.get("/health/ready")
 

@@ -18,6 +18,6 @@ def check_readiness(runtime: Runtime) -> Readiness:
         due_at = context.session.scalars(select(func.least(func.min(Job.available_at), context.now))).one()
     runtime.adapters.media_storage.object_store.check_access()
     return Readiness(
-        is_redis_reachable=runtime.adapters.rate_limiter.storage.check(),
+        is_redis_reachable=runtime.adapters.rate_limiters.shared.storage.check(),
         job_delay_seconds=int((context.now - due_at).total_seconds()),
     )
