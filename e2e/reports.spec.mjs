@@ -15,6 +15,10 @@ const ITEMS = [
 const LOGO_ASPECT_RATIO = 4 / 3;
 
 const getPageImages = (page) => page.getByTitle("Report pages").contentFrame().getByRole("img");
+const getFirstPageWidthPx = (page) =>
+  getPageImages(page)
+    .first()
+    .evaluate((image) => image.naturalWidth);
 
 async function getSharedUrl(page) {
   return (await page.waitForFunction(() => globalThis.deviceStore.getState().sharedItems[0]?.url)).jsonValue();
@@ -91,13 +95,18 @@ test("the Report Viewer shows the pages", async ({ page }) => {
   await getButton(page, "Generate PDF").click();
 
   await expect(getPageImages(page)).toHaveCount(2);
-  await expect
-    .poll(() =>
-      getPageImages(page)
-        .first()
-        .evaluate((image) => image.naturalWidth),
-    )
-    .toBeGreaterThan(1000);
+  await expect.poll(() => getFirstPageWidthPx(page)).toBeGreaterThan(1000);
+});
+
+test("the Report Viewer requests a page again after it failed to load", async ({ page }) => {
+  await page.route("**/pages/1?*", (route) => route.abort(), { times: 1 });
+  await startTodaysReport(page);
+  const failedRequest = page.waitForEvent("requestfailed", (request) => request.url().includes("/pages/1?"));
+
+  await getButton(page, "Generate PDF").click();
+  await failedRequest;
+
+  await expect.poll(() => getFirstPageWidthPx(page)).toBeGreaterThan(1000);
 });
 
 test("dragging a handle reorders the photos", async ({ page }) => {

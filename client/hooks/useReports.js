@@ -1,16 +1,8 @@
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
 
-import { usePlanLimitHandler } from "./usePaywall";
 import { useUserServices } from "./useSession";
 import { getProjectKey } from "../api/queryKeys";
-import {
-  deleteReport,
-  generateReportPdf,
-  getReport,
-  getReportBranding,
-  listReportPages,
-  listReports,
-} from "../api/reports";
+import { deleteReport, getReport, getReportBranding, listReportPages, listReports } from "../api/reports";
 
 const PROGRESS_POLL_INTERVAL_MS = 600;
 
@@ -67,15 +59,6 @@ export function useCacheReport() {
     queryClient.setQueryData(getReportsKey(report.projectId, report.id), report);
     queryClient.invalidateQueries({ queryKey: getReportsKey(report.projectId, "list") });
   };
-}
-
-export function useGenerateReport(report) {
-  const { http } = useUserServices();
-  return useMutation({
-    mutationFn: () => generateReportPdf(http, report.id),
-    onSuccess: useCacheReport(),
-    onError: usePlanLimitHandler(),
-  });
 }
 
 export function useDeleteReport(report) {

@@ -2,6 +2,7 @@ import { useRouter } from "expo-router";
 
 import { useDraftActions, useItemUploadCounts, useReportDraftState } from "../../hooks/useReportDrafts";
 import { getErrorMessage } from "../../utils/errorMessages";
+import { canUpgradeResolve } from "../../utils/planLimits";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { BottomBar } from "../ui/BottomBar";
@@ -29,7 +30,8 @@ function SubmissionBanner({ draft, submission: { error, unavailablePhotoIds, cle
     const message = `This report has ${formatCount(unavailablePhotoIds.length, "deleted or moved photo")}.`;
     return <Banner message={message} action={{ label: "Remove", onPress: handleRemove }} />;
   }
-  return error && <Banner message={getErrorMessage(error)} />;
+  // The Paywall explains a limit that an upgrade resolves.
+  return error && !canUpgradeResolve(error.code) && <Banner message={getErrorMessage(error)} />;
 }
 
 /** The Generate PDF button, under whatever stands in its way. `submission` is a result of useSubmitDraft. */

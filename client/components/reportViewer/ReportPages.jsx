@@ -1,6 +1,7 @@
+import { View } from "react-native";
+
 import { useAdapters } from "../../hooks/useAdapters";
 import { useReportPages } from "../../hooks/useReports";
-import { useThemeColors } from "../../hooks/useTheme";
 import { buildReportPagesHtml } from "../../utils/reportPagesHtml";
 import { QueryFallback } from "../ui/QueryFallback";
 import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
@@ -16,15 +17,12 @@ export function ReportPageSkeleton() {
 /** The pages of the report's PDF. The server sends them as images, because Android's WebView cannot display a PDF. */
 export function ReportPages({ report }) {
   const { HtmlView } = useAdapters().webView;
-  const backgroundColor = useThemeColors().border;
   const query = useReportPages(report);
 
   if (!query.data) return <QueryFallback query={query} subject="the pages" skeleton={<ReportPageSkeleton />} />;
   return (
-    <HtmlView
-      label="Report pages"
-      html={buildReportPagesHtml(query.data, backgroundColor)}
-      backgroundColor={backgroundColor}
-    />
+    <View className="flex-1 bg-border">
+      <HtmlView label="Report pages" html={buildReportPagesHtml(query.data)} />
+    </View>
   );
 }

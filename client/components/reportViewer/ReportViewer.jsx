@@ -1,10 +1,9 @@
 import { ReportBody } from "./ReportBody";
 import { ReportMenu } from "./ReportMenu";
 import { ReportPageSkeleton } from "./ReportPages";
-import { useGenerateReport, useReport } from "../../hooks/useReports";
-import { useToast } from "../../hooks/useToast";
+import { useGenerateReport } from "../../hooks/useGenerateReport";
+import { useReport } from "../../hooks/useReports";
 import { formatBytes } from "../../utils/byteSizes";
-import { getErrorMessage } from "../../utils/errorMessages";
 import { hasPermission } from "../../utils/permissions";
 import { formatCount, joinDetails } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
@@ -15,10 +14,8 @@ const formatSubtitle = ({ pdf, authorName }) =>
   joinDetails(pdf && formatCount(pdf.pageCount, "page"), pdf && formatBytes(pdf.sizeBytes), authorName);
 
 function LoadedReport({ project, report }) {
-  const showToast = useToast();
   const { mutate: generateReport, isPending } = useGenerateReport(report);
-  const handleGenerate = () =>
-    generateReport(null, { onError: (error) => showToast({ message: getErrorMessage(error), isError: true }) });
+  const handleGenerate = () => generateReport();
 
   return (
     <>

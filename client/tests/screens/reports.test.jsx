@@ -127,6 +127,27 @@ describe("Report Viewer", () => {
     expect((await listReports(user, project)).map((report) => report.title)).toEqual(expectedTitles);
   });
 
+  test("replaces an outdated PDF", async () => {
+    const report = await generateReport(user, project, [photo]);
+    await user.http.put(`/reports/${report.id}`, { title: "Revised", items: [{ photoId: photo.id }] });
+    await renderApp({ user, url: `/reports/${project.id}/${report.id}` });
+
+    await pressButton("Generate PDF");
+
+    await waitFor(async () => expect((await getReport(user, report)).pdf.id).not.toBe(report.pdf.id));
+  });
+
+  test("offers to edit a report whose photo was deleted", async () => {
+    await openReport();
+    await user.http.delete(`/photos/${photo.id}`);
+    await pressButton("Report options");
+    await pressButton(/^Regenerate/);
+
+    await pressButton("Edit");
+
+    expect(await screen.findByRole("heading", { name: "Edit report" })).toBeOnTheScreen();
+  });
+
   test("deletes the report", async () => {
     await openReport();
 

@@ -2,9 +2,12 @@
 
 import hashlib
 from io import BufferedWriter, RawIOBase
-from typing import BinaryIO, NamedTuple
+from typing import TYPE_CHECKING, BinaryIO, NamedTuple
 
 from pikepdf import Pdf
+
+if TYPE_CHECKING:
+    from _typeshed import ReadableBuffer
 
 BUFFER_SIZE_BYTES = 64 * 1024
 
@@ -23,9 +26,9 @@ class HashingWriter(RawIOBase):
     def writable(self) -> bool:
         return True
 
-    def write(self, chunk: memoryview) -> int:  # type: ignore[override]
+    def write(self, chunk: "ReadableBuffer") -> int:
         self.sha256.update(chunk)
-        self.size_bytes += len(chunk)
+        self.size_bytes += memoryview(chunk).nbytes
         return self._output.write(chunk)
 
 
