@@ -3,6 +3,10 @@ import { redactPersonalData } from "../utils/redaction";
 const REDACTED = "[REDACTED]";
 const REDACTED_KEYS = [/token|password|authorization|email|caption|address|stampText/i, /^(lat|lng|tags)$/];
 
+const NOTIFY_URL = "https://notify.bugsnag.com";
+// The recovery screen of an uncaught exception waits for this request.
+const REACHABILITY_TIMEOUT_MS = 3_000;
+
 const fatalErrorListeners = new Set();
 let bugsnagClient = null;
 
@@ -13,6 +17,14 @@ function scrubEvent(event) {
   // The library attaches the value of a rejection that is not an Error.
   event.clearMetadata("promise rejection tracking");
   event.errors.forEach((error) => (error.errorMessage = redactPersonalData(error.errorMessage)));
+}
+
+/** Resolving to false discards the event, which the library would otherwise store and send later. */
+function checkReachability() {
+  return fetch(NOTIFY_URL, { method: "HEAD", signal: AbortSignal.timeout(REACHABILITY_TIMEOUT_MS) }).then(
+    ({ status }) => status < 500,
+    () => false,
+  );
 }
 
 /** React Native's handler ends the app on a fatal error. Bugsnag calls the handler that precedes its own. */
@@ -39,7 +51,7 @@ export const crashReporter = {
       maxBreadcrumbs: 0,
       redactedKeys: REDACTED_KEYS,
       logger: null,
-      onError: scrubEvent,
+      onError: [scrubEvent, checkReachability],
     });
   },
 

@@ -23,24 +23,22 @@ const defaultErrorHandler = jest.fn();
 let globalErrorHandler = defaultErrorHandler;
 
 /** Resolves to the body of the request that `causeReport()` leads to. */
-function captureRequestBody(causeReport) {
-  return new Promise((resolve) => {
-    globalThis.fetch.mockImplementation(async (_url, { body }) => {
-      resolve(body);
-      return { ok: true, text: async () => "" };
-    });
-    causeReport();
-  });
+async function captureRequestBody(causeReport) {
+  causeReport();
+  await jest.advanceTimersByTimeAsync(1000);
+  return globalThis.fetch.mock.lastCall[1].body;
 }
 
 beforeAll(() => {
   jest.useFakeTimers();
-  globalThis.fetch = jest.fn();
+  globalThis.fetch = jest.fn(async () => ({ ok: true, status: 200, text: async () => "" }));
   globalThis.ErrorUtils = {
     getGlobalHandler: () => globalErrorHandler,
     setGlobalHandler: (handler) => (globalErrorHandler = handler),
   };
 });
+
+afterEach(() => globalThis.fetch.mockClear());
 
 describe("without an API key", () => {
   beforeAll(() => crashReporter.startReporting(undefined));
@@ -80,6 +78,27 @@ describe("with an API key", () => {
       { unhandled: true, user: { id: "[REDACTED]" }, request: { clientIp: "[REDACTED]" }, breadcrumbs: [] },
     ]);
     expect(JSON.parse(body).events[0].device).not.toHaveProperty("id");
+  });
+
+  test("a report is dropped while Bugsnag is unreachable, and is not sent later", async () => {
+    globalThis.fetch.mockRejectedValueOnce(new Error("Network Error"));
+
+    crashReporter.reportError(new Error("failure"));
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    expect(globalThis.fetch.mock.calls.map(([, { method }]) => method)).toEqual(["HEAD"]);
+  });
+
+  test("a fatal error reaches the subscriber while Bugsnag is unreachable", async () => {
+    globalThis.fetch.mockRejectedValueOnce(new Error("Network Error"));
+    const listener = jest.fn();
+    const unsubscribe = crashReporter.subscribeToFatalErrors(listener);
+
+    globalErrorHandler(new Error("failure"), true);
+    await jest.advanceTimersByTimeAsync(1000);
+    unsubscribe();
+
+    expect(listener).toHaveBeenCalledTimes(1);
   });
 
   test.each(PRIVATE_VALUES)("%s is removed from an error message", async (privateValue) => {
