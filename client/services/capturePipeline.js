@@ -1,7 +1,7 @@
 import { createStampWorker } from "./stampWorker";
 import { formatStampText } from "../utils/stampText";
 
-// Stamping blocks the JavaScript thread, so it waits while captures follow each other more closely than this.
+// Stamping competes with the camera for memory, so it waits while captures follow each other more closely than this.
 const BURST_INTERVAL_MS = 1_500;
 
 /** Saves camera frames with their readings, and stamps them afterwards. */

@@ -1,7 +1,7 @@
 import { splitColorProfile } from "./colorProfile";
 import { writeExif } from "./exif";
 import { loadFontSet } from "./imageText";
-import { renderStampedPhoto } from "./stampRenderer";
+import { renderStampedPhoto, renderStampedPhotoOnThread } from "./stampRenderer";
 import { PHOTO_LONG_EDGE_PX } from "../config/constants";
 import { insertSegments } from "../utils/jpegSegments";
 import { getFramePath } from "../utils/storagePaths";
@@ -13,13 +13,24 @@ const MAX_INTERRUPTED_ATTEMPT_COUNT = 3;
 
 /**
  * Turns "captured" records into "queued" ones, one at a time, so that at most one decoded image is in memory.
- * `shouldDefer()` is true while the shutter needs the JavaScript thread.
+ * `shouldDefer()` is true while the camera needs the memory and the processor.
  */
 export function createStampWorker({ adapters, uploadQueue, uploadQueueStore, shouldDefer }) {
-  const { crashReporter, crypto, files, imageFonts } = adapters;
+  const { crashReporter, crypto, files, imageFonts, workerThread } = adapters;
   const { records, pendingRecords, putRecords } = uploadQueueStore.getState();
   let isRunning = false;
   let isBusy = false;
+
+  /** A fault of the worker thread must not stop stamping, so the JavaScript thread then renders the photo. */
+  async function renderPhoto(options) {
+    try {
+      return await renderStampedPhotoOnThread(workerThread, options);
+    } catch (threadError) {
+      const photo = renderStampedPhoto(options);
+      crashReporter.reportError(threadError);
+      return photo;
+    }
+  }
 
   async function stampRecord(record) {
     const framePath = getFramePath(record.localPath);
@@ -27,7 +38,7 @@ export function createStampWorker({ adapters, uploadQueue, uploadQueueStore, sho
     const fontSet = await loadFontSet(imageFonts);
     const maxLongEdgePx = record.isFullResolution ? FULL_RESOLUTION_LONG_EDGE_PX : PHOTO_LONG_EDGE_PX;
     const { pixelBytes, profileBytes } = splitColorProfile(await files.readBytes(framePath));
-    const { bytes: jpegBytes, ...size } = renderStampedPhoto({
+    const { bytes: jpegBytes, ...size } = await renderPhoto({
       frameBytes: pixelBytes,
       stampText: record.stampText,
       fontSet,

@@ -104,6 +104,33 @@ test("a frame that cannot be decoded is kept, and does not block the next", asyn
   expect(phone.host.fileMap.has(getFramePath(damaged.localPath))).toBe(true);
 });
 
+test("a frame that Skia silently fails to draw is kept instead of a black photo", async () => {
+  const canvas = Skia.PictureRecorder().beginRecording();
+  jest.spyOn(Object.getPrototypeOf(canvas), "drawImageRectOptions").mockImplementation(() => {});
+
+  const record = await waitForState(services, await capturePhoto(services, PROJECT), "failed");
+
+  expect(phone.host.fileMap.has(getFramePath(record.localPath))).toBe(true);
+});
+
+test("a capture is confirmed while the worker thread stamps the previous one", async () => {
+  const runWorklet = jest.spyOn(phone.adapters.workerThread, "runWorklet").mockReturnValue(new Promise(() => {}));
+  const firstRecord = await capturePhoto(services, PROJECT);
+  await waitUntil(() => runWorklet.mock.calls.length === 1);
+
+  const secondRecord = await capturePhoto(services, PROJECT);
+
+  expect([firstRecord, secondRecord].map(({ id }) => getRecord(services, id).state)).toEqual(["captured", "captured"]);
+});
+
+test("a photo is stamped when the worker thread fails", async () => {
+  jest.spyOn(phone.adapters.workerThread, "runWorklet").mockRejectedValue(new Error("runtime is unavailable"));
+
+  const { bytes } = await captureStampedBytes();
+
+  expect(await decodeImage(bytes)).toMatchObject({ width: 64, height: 48 });
+});
+
 test("a frame whose stamping ended the app three times waits for Retry", async () => {
   const readBytes = jest.spyOn(phone.adapters.files, "readBytes").mockReturnValue(new Promise(() => {}));
   const record = await capturePhoto(services, PROJECT);
