@@ -24,6 +24,7 @@ import { sharing } from "./sharing";
 import { systemSettings } from "./systemSettings";
 import { webPages } from "./webPages";
 import { webView } from "./webView";
+import { workerThread } from "./workerThread";
 
 /** The app's interfaces to the phone. Only an entry point imports them. */
 export const deviceAdapters = {
@@ -53,4 +54,5 @@ export const deviceAdapters = {
   systemSettings,
   webPages,
   webView,
+  workerThread,
 };

@@ -5,6 +5,7 @@ import { splitColorProfile } from "./colorProfile";
 // The garbage collector frees Skia's native memory late, so each object here is disposed of explicitly.
 
 function requireResult(result, operation) {
+  "worklet";
   if (!result) throw new Error(`Skia returned null: operation=${operation}`);
   return result;
 }
@@ -25,6 +26,7 @@ export function withDecodedImage(bytes, consumeImage) {
 
 /** Returns the image that `draw(canvas)` paints. The caller disposes of it. */
 export function renderImage({ width, height }, draw) {
+  "worklet";
   const surface = requireResult(Skia.Surface.Make(width, height), "allocate");
   try {
     draw(surface.getCanvas());
@@ -34,7 +36,10 @@ export function renderImage({ width, height }, draw) {
   }
 }
 
-export const encodeJpeg = (image, quality) => requireResult(image.encodeToBytes(ImageFormat.JPEG, quality), "encode");
+export function encodeJpeg(image, quality) {
+  "worklet";
+  return requireResult(image.encodeToBytes(ImageFormat.JPEG, quality), "encode");
+}
 
 /**
  * The JPEG has no color profile, so that the caller can add that of its source.

@@ -3,6 +3,7 @@
 import * as editorOverlays from "../../services/editorOverlays";
 import * as shapeDrawing from "../../services/shapeDrawing";
 import * as skiaImages from "../../services/skiaImages";
+import * as stampRenderer from "../../services/stampRenderer";
 import * as cropFrame from "../../utils/cropFrame";
 import * as editorViewport from "../../utils/editorViewport";
 import * as markupDrag from "../../utils/markupDrag";
@@ -16,7 +17,7 @@ function listUnusableCaptures(worklet) {
   });
 }
 
-const WORKLETS = [editorOverlays, shapeDrawing, skiaImages, cropFrame, editorViewport, markupDrag]
+const WORKLETS = [editorOverlays, shapeDrawing, skiaImages, stampRenderer, cropFrame, editorViewport, markupDrag]
   .flatMap(Object.entries)
   .filter(([, value]) => isWorklet(value));
 

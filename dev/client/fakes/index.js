@@ -14,6 +14,7 @@ import { createFakeStorage } from "./storage";
 import { createFakeAppState, createFakeBackButton, createFakeClipboard, createFakeSystemSettings } from "./system";
 import { createFakeWebPages } from "./webPages";
 import { fakeWebView } from "./webView";
+import { createFakeWorkerThread } from "./workerThread";
 import { formatHex } from "../../../client/utils/text";
 
 /**
@@ -56,5 +57,6 @@ export function createFakeAdapters({ deviceStore, apiUrl, host }) {
     systemSettings: createFakeSystemSettings(deviceStore),
     webPages: createFakeWebPages(deviceStore),
     webView: fakeWebView,
+    workerThread: createFakeWorkerThread(),
   };
 }
