@@ -5,10 +5,10 @@ import pytest
 
 from snapline.services.account_deletion import links
 from tests.support.account_deletion import post_deletion, request_deletion_token
-from tests.support.accounts import PASSWORD, UserClient, create_test_user, generate_email
+from tests.support.accounts import PASSWORD, UserClient, create_test_user, generate_email, post_refresh
 from tests.support.concurrency import run_concurrently
 from tests.support.mail import read_mail, verify_email
-from tests.support.members import find_membership
+from tests.support.members import find_membership, invite_member
 from tests.support.plans import assign_seat, create_purchase_token, get_plan, post_purchase, set_plan
 from tests.support.projects import add_member, create_project
 from tests.support.reports import create_gallery_link
@@ -23,6 +23,18 @@ def admin(app, project):
 @pytest.fixture
 def link_url(owner):
     return f"/delete-account/{request_deletion_token(owner)}"
+
+
+@pytest.fixture
+def seat_holder(owner, outsider):
+    """An unverified account whose address has one of the seats of `owner`."""
+    set_plan(owner, "pro", seatCount=2)
+    assign_seat(owner, outsider.email)
+    return outsider
+
+
+def list_seat_emails(payer):
+    return [seat["email"] for seat in payer.get("/billing/seats").raise_for_status().json()["items"]]
 
 
 def post_login(client, user):
@@ -57,7 +69,46 @@ def test_deletion_signs_out_other_devices_at_once(app, anonymous_client, owner):
     post_deletion(owner)
 
     assert other_device.get("/me").status_code == 401
-    assert anonymous_client.post("/auth/refresh", json={"refreshToken": other_device.refresh_token}).status_code == 401
+
+
+def test_refresh_reports_that_the_account_was_deleted(anonymous_client, owner):
+    post_deletion(owner)
+
+    assert get_error(post_refresh(anonymous_client, owner.refresh_token)) == (401, "account_deleted")
+
+
+def test_refresh_after_signing_out_does_not_report_a_deletion(anonymous_client, owner):
+    anonymous_client.post("/auth/logout", json={"refreshToken": owner.refresh_token}).raise_for_status()
+
+    assert get_error(post_refresh(anonymous_client, owner.refresh_token)) == (401, "invalid_token")
+
+
+def test_unverified_account_leaves_the_invitations_to_its_address(app, owner, project, outsider):
+    invitation = invite_member(owner, project, outsider.email)
+
+    post_deletion(outsider).raise_for_status()
+
+    assert create_test_user(app).post(f"/invitations/{invitation['code']}/accept").status_code == 200
+
+
+def test_unverified_account_leaves_the_seat_of_its_address(owner, seat_holder):
+    post_deletion(seat_holder).raise_for_status()
+
+    assert list_seat_emails(owner) == [seat_holder.email]
+
+
+def test_verified_account_frees_its_seat(app, owner, seat_holder):
+    verify_email(app, seat_holder)
+
+    post_deletion(seat_holder)
+
+    assert list_seat_emails(owner) == []
+
+
+def test_link_frees_the_seat_of_an_unverified_account(anonymous_client, owner, seat_holder):
+    anonymous_client.post(f"/delete-account/{request_deletion_token(seat_holder)}")
+
+    assert list_seat_emails(owner) == []
 
 
 def test_deleted_account_cannot_sign_in(anonymous_client, owner):
@@ -80,14 +131,12 @@ def test_public_link_to_an_own_project_stops_at_once(anonymous_client, owner, pr
     assert anonymous_client.get(link["shareUrl"]).status_code == 404
 
 
-def test_seats_end_with_the_payers_account(app, owner, outsider):
-    set_plan(owner, "pro", seatCount=2)
-    verify_email(app, outsider)
-    assign_seat(owner, outsider.email)
+def test_seats_end_with_the_payers_account(app, owner, seat_holder):
+    verify_email(app, seat_holder)
 
     post_deletion(owner)
 
-    assert get_plan(outsider)["tier"] == "free"
+    assert get_plan(seat_holder)["tier"] == "free"
 
 
 def test_mail_warns_that_the_store_keeps_billing(app, owner):

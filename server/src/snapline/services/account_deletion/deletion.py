@@ -1,7 +1,7 @@
 """The immediate part of an account deletion. `services.purge.accounts` does the rest."""
 
 from snapline.models.account_deletion import AccountDeletion
-from snapline.models.user import User
+from snapline.services.account_deletion.anonymization import anonymize_user
 from snapline.services.account_deletion.preview import get_deletion_preview, list_owned_projects
 from snapline.services.context import UserContext
 from snapline.services.credentials import revoke_credentials
@@ -13,11 +13,10 @@ from snapline.services.members.locking import lock_memberships
 from snapline.services.plans.events import publish_plan_change
 from snapline.services.projects import list_projects
 from snapline.services.purge.accounts import delete_email_references, delete_personal_records
-from snapline.services.user_names import FORMER_MEMBER_NAME
 from snapline.services.users import lock_user
 
 
-def delete_account(context: UserContext) -> None:
+def delete_account(context: UserContext, *, is_email_proven: bool = False) -> None:
     """The caller must have confirmed the user's identity. The email is free for a new account at once."""
     email = context.user.email
     for project_id in sorted(project.id for project in list_projects(context)):
@@ -40,17 +39,12 @@ def delete_account(context: UserContext) -> None:
     revoke_credentials(context, user)
     disconnect_user_drives(context, user.id)
     delete_personal_records(context, user.id)
-    delete_email_references(context, email)
-    _anonymize_user(user)
+    # Anyone can sign up with any address, so an unproven one's invitations and seats may be another person's.
+    if is_email_proven or user.email_verified_at:
+        delete_email_references(context, email)
+    anonymize_user(user)
     context.session.add(AccountDeletion(user_id=user.id, email=email, created_at=context.now))
     queue_mail(context, email, _build_deletion_mail(preview.has_renewing_subscription))
-
-
-def _anonymize_user(user: User) -> None:
-    # Request validation refuses the reserved .invalid domain, so nobody can sign in with this address or invite it.
-    user.email = f"{user.id}@deleted.invalid"
-    user.email_verified_at = None
-    user.display_name = FORMER_MEMBER_NAME
 
 
 def _build_deletion_mail(has_renewing_subscription: bool) -> MailContent:

@@ -73,4 +73,4 @@ def delete_account_with_choices(context: UserContext, choices: Collection[UUID])
             transfer_ownership(context, project.id, successor.membership_id)
         elif project.id in choices:
             delete_project(context, project.id)
-    delete_account(context)
+    delete_account(context, is_email_proven=True)
