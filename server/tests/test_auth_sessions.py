@@ -1,9 +1,5 @@
-from tests.support.accounts import create_test_user
+from tests.support.accounts import create_test_user, post_refresh
 from tests.support.responses import get_error
-
-
-def post_refresh(client, refresh_token):
-    return client.post("/auth/refresh", json={"refreshToken": refresh_token})
 
 
 def get_profile(client, token):

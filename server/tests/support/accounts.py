@@ -25,5 +25,9 @@ def post_signup(app, **fields):
     return TestClient(app).post("/auth/signup", json=body)
 
 
+def post_refresh(client, refresh_token):
+    return client.post("/auth/refresh", json={"refreshToken": refresh_token})
+
+
 def create_test_user(app, display_name="Test User", **fields):
     return UserClient(app, post_signup(app, displayName=display_name, **fields).raise_for_status().json())

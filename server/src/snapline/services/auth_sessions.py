@@ -10,6 +10,7 @@ from sqlalchemy import delete, select, update
 from snapline.models.auth_session import AuthSession
 from snapline.models.user import User
 from snapline.schemas.auth import AuthResponse, TokenPair
+from snapline.services.account_deletion.anonymization import is_account_deleted
 from snapline.services.context import Context, Runtime, UserContext
 from snapline.services.errors import AuthenticationError
 from snapline.services.live_events import publish_user_change
@@ -61,6 +62,8 @@ def refresh_session(context: Context, refresh_token: str) -> TokenPair:
         .returning(AuthSession.id)
     )
     if updated_id is None:
+        if is_account_deleted(context, claims.user_id):
+            raise AuthenticationError("account_deleted", "invalid token: its account was deleted")
         raise AuthenticationError("invalid_token", "invalid token: it was superseded or its session has ended")
     return create_token_pair(context.settings, replace(claims, generation=claims.generation + 1))
 
