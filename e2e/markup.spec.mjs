@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import {
   capturePhotos,
   getButton,
+  getField,
   getPhotoCells,
   getText,
   openProject,
@@ -16,6 +17,7 @@ import {
   getCanvas,
   getOption,
   openEditor,
+  openFirstPhoto,
   saveVersion,
   submitNote,
   tapCanvas,
@@ -35,12 +37,6 @@ test.use({ hasTouch: true });
 async function createOwnerWithProject() {
   const user = await createTestUser();
   return { user, project: await createProject(user) };
-}
-
-async function openFirstPhoto(page, user, project) {
-  await signIn(page, user);
-  await openProject(page, project.name);
-  await getPhotoCells(page).first().click();
 }
 
 /** Opens Photo Detail on a photo that is on the server but not on the phone. */
@@ -155,6 +151,19 @@ test("two fingers zoom without drawing, and a shape lands on the zoomed spot", a
 
   const { shapes } = await waitForMarkup(scene);
   expect(shapes.map(({ points }) => points.flat())).toEqual([[580, 600, 980, 600]]);
+});
+
+test("a double tap on Add to photo adds one note", async ({ page }) => {
+  await openUploadedPhoto(page);
+  await openEditor(page, "Mark up");
+  await getOption(page, "Text").click();
+  await tapCanvas(page, [0, 0]);
+  await getField(page, "Note").fill("3 mm crack");
+
+  await getButton(page, "Add to photo").dblclick();
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(getCanvas(page, "Photo with 1 shape")).toBeVisible();
 });
 
 test("leaving with unsaved work asks first", async ({ page }) => {

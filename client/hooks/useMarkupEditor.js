@@ -39,20 +39,25 @@ export function useMarkupEditor({ original, fontSet, markup: { transform, shapes
   const selectedShape = shapes.find(({ id }) => id === selectedId) ?? null;
   const shapeTemplate = { type: tool, color, size: getShapeSize(tool, sizeName, imageRect) };
 
-  /** Replaces the shape that has the same `id`, or adds a shape that has none. Returns the id. */
+  /** Replaces the shape that has the same `id`, or else adds `shape`. Returns the id. */
   function commitShape(shape) {
     const preparedShape = prepareShape(shape);
     history.pushState((items) =>
-      shape.id ? items.map((item) => (item.id === shape.id ? preparedShape : item)) : [...items, preparedShape],
+      items.some(({ id }) => id === shape.id)
+        ? items.map((item) => (item.id === shape.id ? preparedShape : item))
+        : [...items, preparedShape],
     );
     return preparedShape.id;
   }
 
   const openTextInput = (shape) => setTextInput({ isOpen: true, shape });
 
+  // A new note has its id before it is submitted, so that a second submit replaces it.
+  const createNote = (point) => ({ ...shapeTemplate, id: crypto.generateUuid(), points: [point], text: "" });
+
   function handleEmptyTap(point) {
     if (selectedShape || !containsPoint(imageRect, point)) setSelectedId(null);
-    else if (tool === "text") openTextInput({ ...shapeTemplate, points: [point], text: "" });
+    else if (tool === "text") openTextInput(createNote(point));
     else if (tool === "pen") commitShape({ ...shapeTemplate, points: [point] });
   }
 

@@ -10,6 +10,8 @@ import { getPhotoKey } from "../api/queryKeys";
 import { loadFontSet } from "../services/imageText";
 import { decodeOriginal } from "../services/versionRenderer";
 
+const getDownloadKey = (photoId) => getPhotoKey(photoId, "originalFile");
+
 /** The `path` of the original's file: this phone's own capture, else a download that lasts until the next launch. */
 export function useOriginalFile(photo) {
   const { crypto, files } = useAdapters();
@@ -31,7 +33,7 @@ export function useOriginalFile(photo) {
   }
 
   const query = useQuery({
-    queryKey: getPhotoKey(photo.id, "originalFile"),
+    queryKey: getDownloadKey(photo.id),
     queryFn: downloadOriginal,
     enabled: !record,
     staleTime: "static",
@@ -42,8 +44,9 @@ export function useOriginalFile(photo) {
 }
 
 /** Decodes the file at `path`, and frees its pixels on unmount. `original` and `error` are absent while it loads. */
-export function useDecodedOriginal(path) {
-  const { files, imageFonts } = useAdapters();
+export function useDecodedOriginal(photoId, path) {
+  const { crashReporter, files, imageFonts } = useAdapters();
+  const { queryClient } = useUserServices();
   const [result, setResult] = useState({});
 
   useEffect(() => {
@@ -57,12 +60,17 @@ export function useDecodedOriginal(path) {
       setResult({ original, fontSet });
     }
 
-    loadOriginal().catch((error) => setResult({ error }));
+    loadOriginal().catch((error) => {
+      crashReporter.reportError(error);
+      // The downloaded file may be missing or damaged, so the next attempt downloads it again.
+      queryClient.removeQueries({ queryKey: getDownloadKey(photoId) });
+      setResult({ error });
+    });
     return () => {
       isMounted = false;
       original?.dispose();
     };
-  }, [files, imageFonts, path]);
+  }, [crashReporter, files, imageFonts, path, photoId, queryClient]);
 
   return result;
 }

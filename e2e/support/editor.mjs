@@ -1,10 +1,16 @@
 import { expect } from "@playwright/test";
 
-import { getButton, getField } from "./app.mjs";
+import { getButton, getField, getPhotoCells, openProject, signIn } from "./app.mjs";
 import { dragFingers } from "./gestures.mjs";
 
 export const getOption = (page, name) => page.getByRole("radio", { name, exact: true });
 export const getCanvas = (page, name = /^Photo with/) => page.getByRole("img", { name });
+
+export async function openFirstPhoto(page, user, project) {
+  await signIn(page, user);
+  await openProject(page, project.name);
+  await getPhotoCells(page).first().click();
+}
 
 /** `name` is the button in Photo Detail: "Mark up" or "Edit". */
 export async function openEditor(page, name) {

@@ -48,12 +48,24 @@ function VersionLoader({ photo, initialVersionId, onLoad }) {
       />
     );
   }
-  if (versionsQuery.isPaused) {
+  // With a weak signal the phone reports a connection, and requests fail.
+  if (versionsQuery.isPaused || versionsQuery.error?.code === "network_error") {
     return (
       <EmptyState
         icon="cloud-offline-outline"
         title="The latest changes aren’t on your phone"
-        message="They open here as soon as you have signal. Or start from the original now. Every version is kept."
+        message="Come back when you have signal, or start from the original now. Every version is kept."
+        action={originalAction}
+      />
+    );
+  }
+  const isListFresh = versionsQuery.isFetchedAfterMount || !versionsQuery.isFetching;
+  if (isListFresh && !versionsQuery.isError) {
+    return (
+      <EmptyState
+        icon="layers-outline"
+        title="Can’t find this version"
+        message="It may have been discarded before it uploaded."
         action={originalAction}
       />
     );

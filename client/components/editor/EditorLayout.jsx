@@ -18,7 +18,7 @@ export function EditorLayout({ kind, source, editor: { history, markup }, childr
   const goBack = useGoBack();
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const { mutate: saveVersion, isPending, isSuccess } = useSaveVersion(source);
+  const { saveVersion, isPending, isSuccess } = useSaveVersion(source);
   const initialMarkupJson = useMemo(() => serializeMarkup(source.markup), [source.markup]);
   const markupJson = useMemo(() => serializeMarkup(markup), [markup]);
   const isDirty = markupJson !== initialMarkupJson;

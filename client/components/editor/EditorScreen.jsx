@@ -5,19 +5,19 @@ import { EditorInputLoader } from "./EditorInputLoader";
 import { EditorSkeleton } from "./EditorSkeleton";
 import { useDecodedOriginal } from "../../hooks/useOriginalImage";
 import { DarkScreen } from "../app/DarkScreen";
-import { EmptyState } from "../ui/EmptyState";
+import { ErrorState } from "../ui/ErrorState";
 
-function DecodedEditor({ Editor, input: { photo, markup, originalPath } }) {
-  const { original, fontSet, error } = useDecodedOriginal(originalPath);
+function DecodedEditor({ Editor, input: { photo, markup, originalPath }, onRetry }) {
+  const { original, fontSet, error } = useDecodedOriginal(photo.id, originalPath);
   if (original) return <Editor source={{ photo, markup, original, fontSet }} />;
   return (
     <>
       <EditorHeader />
       {error ? (
-        <EmptyState
-          icon="alert-circle-outline"
+        <ErrorState
           title="Couldn’t open this photo"
           message="Its file on this phone is unreadable, or the phone is short of memory. Close other apps and try again."
+          onRetry={onRetry}
         />
       ) : (
         <EditorSkeleton />
@@ -35,7 +35,7 @@ export function EditorScreen({ Editor }) {
   return (
     <DarkScreen>
       {input ? (
-        <DecodedEditor Editor={Editor} input={input} />
+        <DecodedEditor Editor={Editor} input={input} onRetry={() => setInput(null)} />
       ) : (
         <>
           <EditorHeader />

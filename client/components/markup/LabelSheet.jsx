@@ -11,16 +11,16 @@ const labelSchema = object({
 // Fonts have no glyph for a tab or a carriage return, which pasted text can contain.
 const normalizeLabelText = (text) => text.trim().replace(/\r\n?/g, "\n").replace(/\t/g, " ");
 
-/** Edits the text of `shape`, which is new when it has no `id`. */
+/** Edits the text of `shape`, which is new when it has no `text`. */
 export function LabelSheet({ isOpen, shape, onSubmit, onClose }) {
   return (
     <FormSheet
       isOpen={isOpen}
-      title={shape?.id ? "Edit note" : "Add a note"}
+      title={shape?.text ? "Edit note" : "Add a note"}
       subject="this note"
       initialValues={{ text: shape?.text }}
       validationSchema={labelSchema}
-      submitLabel={shape?.id ? "Update note" : "Add to photo"}
+      submitLabel={shape?.text ? "Update note" : "Add to photo"}
       onSubmit={async ({ text }) => onSubmit(normalizeLabelText(text))}
       onClose={onClose}
     >

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { MakeCurrentButton } from "./MakeCurrentButton";
 import { useAdapters } from "../../hooks/useAdapters";
-import { useUserServices } from "../../hooks/useSession";
 import { useToast } from "../../hooks/useToast";
+import { useDiscardUpload } from "../../hooks/useUploadActions";
 import { formatBytes } from "../../utils/byteSizes";
 import { formatTimestamp } from "../../utils/dates";
 import { joinDetails } from "../../utils/text";
@@ -19,7 +19,7 @@ import { Sheet } from "../ui/Sheet";
 
 export function VersionSheet({ isOpen, version, versionView, onClose }) {
   const { clipboard } = useAdapters();
-  const { uploadQueue } = useUserServices();
+  const discardUpload = useDiscardUpload();
   const showToast = useToast();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const { id, label, state, authorName, createdAt, width, height, sizeBytes, sha256 } = version;
@@ -35,11 +35,14 @@ export function VersionSheet({ isOpen, version, versionView, onClose }) {
     onClose();
   }
 
-  async function handleDiscard() {
+  function handleDiscard() {
     setIsConfirmingDiscard(false);
     onClose();
-    await uploadQueue.discardVersion(id);
-    showToast({ message: `${label} discarded` });
+    // This sheet unmounts with its version, and the callbacks of `mutate` would not run.
+    discardUpload.mutateAsync(version).then(
+      () => showToast({ message: `${label} discarded` }),
+      () => showToast({ message: "It couldn’t be discarded. Try again.", isError: true }),
+    );
   }
 
   return (

@@ -5,6 +5,7 @@ import { addMember } from "../../../dev/testing/teamData.mjs";
 import { uploadVersion } from "../../../dev/testing/versionData.mjs";
 import { createTestImage } from "../support/images";
 import { findButton, pressButton, renderApp } from "../support/renderApp";
+import { createNetworkError, createTestPhone, interceptRequests } from "../support/testPhone";
 
 let user, project, photo;
 
@@ -87,6 +88,18 @@ test("an edit that is saved after signal is lost is current and pending", async 
   expect(screen.getByText("Pending")).toBeOnTheScreen();
 });
 
+test("a double tap on Save adds one version", async () => {
+  await startEdit();
+  const saveButton = await findButton("Save");
+
+  fireEvent.press(saveButton);
+  fireEvent.press(saveButton);
+
+  await screen.findByText("Edit saved");
+  await findVersionChip("Original");
+  expect(screen.getAllByRole("radio", { name: /^Edit/ })).toHaveLength(1);
+});
+
 test("a save that fails keeps the edit for another attempt", async () => {
   const { adapters } = await startEdit();
   const writeFile = jest.spyOn(adapters.files, "writeFile").mockRejectedValue(new Error("simulated full disk"));
@@ -97,4 +110,52 @@ test("a save that fails keeps the edit for another attempt", async () => {
   await pressButton("Save");
 
   expect(await findVersionChip("Edit", { checked: true })).toBeOnTheScreen();
+});
+
+test("a version whose markup cannot be fetched offers to start from the original", async () => {
+  await uploadVersion(user, photo);
+  const phone = createTestPhone();
+  interceptRequests(phone, (config, sendRequest) =>
+    config.url.endsWith("/versions") ? Promise.reject(createNetworkError(config)) : sendRequest(config),
+  );
+  await renderApp({ user, phone, url: `/photos/${photo.id}/edit` });
+  await screen.findByText("The latest changes aren’t on your phone");
+
+  await pressButton("Start from the original");
+
+  expect(await findButton("Rotate")).toBeOnTheScreen();
+});
+
+test("a link to a version that does not exist says so", async () => {
+  await renderApp({ user, url: `/photos/${photo.id}/edit?versionId=unknown` });
+
+  expect(await screen.findByText("Can’t find this version")).toBeOnTheScreen();
+});
+
+test("Retry downloads the original again when its copy on the phone cannot be decoded", async () => {
+  const { adapters, host } = await renderPhotoDetail();
+  await pressButton("Edit");
+  await findButton("Rotate");
+  await pressButton("Cancel");
+  const downloadPath = [...host.fileMap.keys()].find((path) => path.endsWith("/original.jpg"));
+  await adapters.files.writeFile(downloadPath, "not a JPEG");
+  await pressButton("Edit");
+  await screen.findByText("Couldn’t open this photo");
+
+  await pressButton("Retry");
+
+  expect(await findButton("Rotate")).toBeOnTheScreen();
+});
+
+test("discarding a pending version removes it from Photo Detail", async () => {
+  const { deviceStore } = await startEdit();
+  deviceStore.setState({ isOnline: false });
+  await pressButton("Save");
+
+  await pressButton(/Current/);
+  await pressButton("Discard this version");
+  await pressButton("Discard");
+
+  await screen.findByText("Edit discarded");
+  expect(screen.queryByRole("radio", { name: "Edit" })).toBeNull();
 });
