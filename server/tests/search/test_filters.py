@@ -73,6 +73,7 @@ def test_number_is_a_word_when_only_that_reading_has_results(owner, project):
         ("taken by José Núñez", {"Slab two"}),
         ("from Nunez", {"Slab two"}),
         ("José’s slab photos", {"Slab two"}),
+        ("photos José took of the slab", {"Slab two"}),
         ("by jos", {"Slab two"}),
         ("by the slab", {"Slab one", "Slab two"}),
     ],

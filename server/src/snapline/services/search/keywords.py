@@ -13,10 +13,11 @@ from snapline.models.project_term import ANY_PHOTO_TERM, project_terms
 from snapline.services.context import Context
 from snapline.services.search.criteria import Criterion
 from snapline.services.search.terms import list_project_terms
-from snapline.services.search.variants import list_variants
+from snapline.services.search.variants import list_singulars, list_variants
 from snapline.services.search.words import Word
 
 _MIN_PREFIX_LENGTH = 3
+_INCH_TERMS = {"in", "inch", "inches"}
 
 
 @dataclass(frozen=True)
@@ -48,6 +49,9 @@ class _TermMatcher:
 
 def create_keyword(word: Word, terms: Sequence[str]) -> Keyword:
     """A code such as "4-B" or "A/C" is one term, because its parts alone would match unrelated photos."""
+    # Captions mostly write inches as a mark, which is not a term.
+    if terms[0][0].isdigit() and terms[-1] in _INCH_TERMS:
+        terms = terms[:-1]
     is_code = all(re.fullmatch(r"\d+|[a-z]{1,2}", term) for term in terms) and any(map(str.isalpha, terms))
     return Keyword(word, word.text, ["".join(terms)] if is_code else terms)
 
@@ -57,7 +61,7 @@ def build_keyword_criteria(
 ) -> list[Criterion]:
     """Returns one criterion for each of `keywords`, in order."""
     terms = [term for keyword in keywords for term in keyword.terms]
-    prefixes = {f"{term} " if term.isdigit() else term for term in terms if term.isdigit() or _is_prefix(term)}
+    prefixes = {prefix for term in terms for prefix in (*_list_word_prefixes(term), *_list_number_prefixes(term))}
     known_terms = list_project_terms(context, name_terms_by_project_id, prefixes) if prefixes else set()
     matchers = (
         _create_matcher(term, previous_term, next_term, known_terms, name_terms_by_project_id)
@@ -82,13 +86,18 @@ def _create_matcher(
         if any(map(str.isalpha, compound)):
             variants |= list_variants(compound)
 
+    prefixes = _list_word_prefixes(term)
+
+    def is_match(other_term: str) -> bool:
+        return other_term in variants or any(_is_completion(prefix, other_term) for prefix in prefixes)
+
     return _TermMatcher(
-        photo_terms=variants | {known_term for known_term in known_terms if _is_completion(term, known_term)},
+        photo_terms=variants | set(filter(is_match, known_terms)),
         label_condition=_build_label_condition(previous_term, term, known_terms),
         named_project_ids=[
             project_id
             for project_id, name_terms in name_terms_by_project_id.items()
-            if any(name_term in variants or _is_completion(term, name_term) for name_term in _add_compounds(name_terms))
+            if any(map(is_match, _add_compounds(name_terms)))
         ],
     )
 
@@ -106,8 +115,9 @@ def _build_criterion(keyword: Keyword, matchers: Iterable[_TermMatcher], project
 
 def _build_label_condition(label: str, number: str, known_terms: Collection[str]) -> ColumnElement[bool]:
     """Keeps "level 2" from matching a photo of "Level 5, Unit 2", whose 2 has another label."""
-    labeled_terms = {term for term in known_terms if term.startswith(f"{number} ")}
-    own_terms = labeled_terms & {f"{number} {variant}" for variant in list_variants(label)}
+    prefixes = _list_number_prefixes(number)
+    labeled_terms = {term for term in known_terms if term.startswith(prefixes)}
+    own_terms = labeled_terms & {prefix + variant for prefix in prefixes for variant in list_variants(label)}
     if not own_terms or own_terms == labeled_terms:
         return true()
     return _build_overlap(own_terms) | ~_build_overlap(labeled_terms - own_terms)
@@ -121,12 +131,18 @@ def _add_compounds(terms: Sequence[str]) -> list[str]:
     return [*terms, *(first + second for first, second in pairwise(terms))]
 
 
-def _is_prefix(term: str) -> bool:
-    return len(term) >= _MIN_PREFIX_LENGTH and not term.isdigit()
+def _list_word_prefixes(term: str) -> list[str]:
+    """A plural is completed as its singular is: "ducts" matches "ductwork"."""
+    return [singular for singular in list_singulars(term) if len(singular) >= _MIN_PREFIX_LENGTH and not term.isdigit()]
+
+
+def _list_number_prefixes(term: str) -> tuple[str, ...]:
+    """Returns the starts of the terms that pair the number `term` with a label, such as "12 unit"."""
+    return tuple(f"{variant} " for variant in list_variants(term) if variant.isdigit())
 
 
 def _is_completion(prefix: str, term: str) -> bool:
     """A number is never extended: "2x4" matches "2x4x8" but not "2x48"."""
-    if not _is_prefix(prefix) or not term.startswith(prefix):
+    if not term.startswith(prefix):
         return False
     return not (prefix[-1].isdigit() and term[len(prefix) :][:1].isdigit())

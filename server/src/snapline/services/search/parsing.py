@@ -67,9 +67,9 @@ def omit_words(words: Sequence[Word], criteria: Sequence[Criterion]) -> list[Wor
     return [word for word in words if not any(word in criterion.words for criterion in criteria)]
 
 
-def replace_keyword(context: Context, parsed_query: ParsedQuery, keyword_index: int, term: str) -> ParsedQuery:
+def replace_keyword(context: Context, parsed_query: ParsedQuery, keyword_index: int, text: str) -> ParsedQuery:
     keywords = list(parsed_query.keywords)
-    keywords[keyword_index] = Keyword(keywords[keyword_index].word, term, [term])
+    keywords[keyword_index] = Keyword(keywords[keyword_index].word, text, text.split())
     keyword_criteria = build_keyword_criteria(context, parsed_query.name_terms_by_project_id, keywords)
     return replace(parsed_query, keywords=keywords, keyword_criteria=keyword_criteria)
 

@@ -14,6 +14,7 @@ from snapline.services.search.variants import SYNONYMS_BY_TERM, list_variants
 # One edit turns most shorter words into other words: "tile", "tire".
 _MIN_LENGTH_FOR_ONE_EDIT = 5
 _MIN_LENGTH_FOR_TWO_EDITS = 9
+_MIN_PART_LENGTH = 3
 _MAX_CANDIDATE_COUNT = 3
 
 
@@ -25,7 +26,10 @@ def is_correctable(term: str) -> bool:
 def list_similar_terms(
     context: Context, name_terms_by_project_id: Mapping[UUID, Sequence[str]], term: str
 ) -> list[str]:
-    """Returns known terms with the first letter of `term`, nearest first. Swapping two letters is one edit."""
+    """Returns known terms with the first letter of `term`, nearest first. Swapping two letters is one edit.
+
+    They are followed by `term` split in two after a known term: "fire stop" for "firestop".
+    """
     project_terms = list_project_terms(context, name_terms_by_project_id, [term[0]])
     known_terms = chain(project_terms, SYNONYMS_BY_TERM, *name_terms_by_project_id.values())
     variants = set(chain.from_iterable(map(list_variants, known_terms)))
@@ -38,4 +42,6 @@ def list_similar_terms(
         score_cutoff=2 if len(term) >= _MIN_LENGTH_FOR_TWO_EDITS else 1,
         limit=_MAX_CANDIDATE_COUNT,
     )
-    return [candidate for candidate, _, _ in matches]
+    split_indexes = range(_MIN_PART_LENGTH, len(term) - _MIN_PART_LENGTH + 1)
+    phrases = [f"{term[:index]} {term[index:]}" for index in split_indexes if term[:index] in project_terms]
+    return [candidate for candidate, _, _ in matches] + phrases[:_MAX_CANDIDATE_COUNT]

@@ -1,4 +1,4 @@
-"""Reads "by Maria", "Maria's photos" and "my photos" as a filter on the uploader."""
+"""Reads "by Maria", "Maria's photos", "Maria took" and "my photos" as a filter on the uploader."""
 
 from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
@@ -35,7 +35,7 @@ def find_uploader(
 
 def _find_self_reference(words: Sequence[Word]) -> Sequence[Word]:
     for index, word in enumerate(words):
-        if (word.key, get_key(words, index + 1)) in {("by", "me"), ("i", "took")}:
+        if (word.key, get_key(words, index + 1)) in {("by", "me"), ("i", "took"), ("i", "take"), ("i", "uploaded")}:
             return words[index : index + 2]
         if word.key == "my" and _has_photo_noun(words[index:]):
             return [word]
@@ -54,6 +54,9 @@ def _list_name_candidates(words: Sequence[Word]) -> list[tuple[Sequence[Word], S
             elif word.key.endswith("'s") and _has_photo_noun(words[index:]):
                 run = words[max(0, index + 1 - name_length) : index + 1]
                 candidates.append((run, run))
+            elif word.key in {"took", "take", "uploaded"}:
+                run = words[max(0, index - name_length) : index + 1]
+                candidates.append((run, run[:-1]))
     return candidates
 
 

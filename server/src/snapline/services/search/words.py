@@ -10,10 +10,14 @@ STOP_WORDS = PHOTO_NOUNS | {
     *("me", "my", "us", "we", "our", "you", "the", "an", "all", "any", "some", "that", "this", "what", "where"),
     *("which", "of", "from", "in", "on", "at", "by", "for", "to", "with", "and", "about", "during", "near"),
     *("is", "are", "was", "were", "shows", "showing", "tagged", "captioned", "uploaded"),
+    *("do", "does", "did", "have", "has", "got", "let", "let's", "could", "would", "take", "there", "those"),
+    *("when", "who", "where's", "what's", "every", "everything", "anything"),
 }
 
-# "2 x 4" and "rough in" are one word each.
-_WORD_PATTERN = re.compile(r"\d+(?: ?[x×] ?\d+)+[^\s,;]*|(?:rough|tie|built|walk) in\b|(?:\d,\d{3}\b|[^\s,;])+", re.I)
+# "2 x 4", "6 inch" and "rough in" are one word each.
+_WORD_PATTERN = re.compile(
+    r"\d+(?: ?[x×] ?\d+)+[^\s,;]*|\d[-./\d]* inch(?:es)?\b|(?:rough|tie|built|walk) in\b|(?:\d,\d{3}\b|[^\s,;])+", re.I
+)
 # The apostrophe of a year, as in "June '26", is not punctuation.
 _SURROUNDING_PUNCTUATION = re.compile(r"""^(?!['’]\d\d$)[.:!?(\[{"'“‘’]+|[.:!?)\]}"'”’]+$""")
 
@@ -49,7 +53,9 @@ def is_content_key(key: str) -> bool:
 
 
 def is_stop_word(words: Sequence[Word], word: Word) -> bool:
-    """The words "a", "I" and "can" depend on their neighbors: "unit A", "I beam" and "can light" keep them."""
+    """Some words depend on their neighbors: "unit A", "I beam", "can light" and "to do" keep them."""
+    if word.key == "do":
+        return get_key(words, word.index - 1) != "to"
     if word.key not in {"a", "i", "can"}:
         return word.key in STOP_WORDS
     next_key = get_key(words, word.index + 1)

@@ -58,7 +58,7 @@ def _parse_bound(text: str, context: DateContext) -> DateRange | None:
 
 def _parse_span(text: str, context: DateContext) -> DateRange | None:
     # The hyphens of "2023-02-29" do not separate two dates.
-    for left, right in split_at(r"(?<!^\d{4})-|-(?=\d{4})| (?:to|until|and) ", text.removeprefix("since ")):
+    for left, right in split_at(r"(?<!^\d{4})-|-(?=\d{4})| (?:to|until|and|or|&) ", text.removeprefix("since ")):
         if span := _resolve_span(_inherit_month(left, right), _inherit_month(right, left), context):
             return span
     return None
@@ -82,4 +82,7 @@ def _resolve_span(first_text: str, last_text: str, context: DateContext) -> Date
         first = first_recurrence.find_on_or_before(last.end)
     else:
         first = parse_period(first_text, context)
+        # For example "today and yesterday".
+        if first and last and last.end + ONE_DAY == first.start:
+            first, last = last, first
     return DateRange(first.start, last.end) if first and last and first.start <= last.end else None

@@ -15,14 +15,20 @@ _DATE_PREPOSITIONS = {"on", "in", "from", "during", "between"}
 # Words that turn the next number into an identifier: "room 2015".
 _LABEL_PATTERN = re.compile(
     "(unit|room|rm|suite|ste|apt|apartment|level|lvl|floor|lot|building|bldg|block|phase|zone|bay|grid|gridline"
-    "|section|sheet|detail|station|model|type|size|number|no|#|rfi|po|permit|order|ticket|invoice|item)s?"
+    "|section|sheet|detail|station|model|type|size|number|no|#|rfi|po|permit|order|ticket|invoice|item|house)s?"
 )
+# Words that turn a hyphenated pair of numbers into a mark on a drawing: "door 2-14".
+_MARK_PATTERN = re.compile(r"(door|window|wall|stair|column|col|beam|pier|pile|footing|panel|circuit)s? \d\d?-\d\d?")
 # Words that turn the previous number into a measure or a position: "2000 psi", "6/12 pitch", "2nd floor".
 _MEASURE_PATTERN = re.compile(
     "(inch|inche|ft|foot|feet|mm|cm|m|meter|yard|yd|sf|sq|sqft|lf|psi|lb|kg|ton|gal|gallon|amp|volt|watt|btu|cfm"
     "|gauge|ga|degree|pitch|slope|wire|romex|thread|x)s?"
 )
 _POSITION_PATTERN = re.compile("floor|fl|level|story|storey|coat|lift|fix|course|row|street|st|avenue|ave")
+# A roof pitch, a cable size and a verb, each with the word that shows it is not a date.
+_PHRASE_PATTERN = re.compile(
+    r"\d\d?/12 (roof|truss|rafter|gable)\w*|(6|8|10|12|14)[-/][23] (cable|nm|mc|uf|bx)|may (be|have|need|not|require)"
+)
 # Words that turn the previous month or weekday into a name: "march street".
 _PLACE_PATTERN = re.compile("street|st|avenue|ave|road|rd|lane|ln|drive|dr|court|ct|boulevard|blvd|way|place|plaza")
 
@@ -61,9 +67,10 @@ def _is_jobsite_term(words: Sequence[Word], run: Sequence[Word], context: DateCo
 
     if _starts_with_identifier(previous_key, run) or _modifies_next_word(text, next_key):
         return True
-    # A location: "north end last week", unlike "end of last week".
-    if any(word.key in {"start", "middle", "end"} and get_key(words, word.index + 1) != "of" for word in run):
+    if _has_location_word(words, run):
         return True
+    if _MARK_PATTERN.fullmatch(f"{previous_key} {text}") or _PHRASE_PATTERN.fullmatch(f"{text} {next_key}"):
+        return not has_preposition
     if _has_only_fractions(text):
         return is_before_noun or (text[0].isdigit() and not has_preposition)
     if re.fullmatch(r"((since|after|before|until) )?\d+th((-| \w+ )\d+th)?", text):
@@ -78,6 +85,13 @@ def _is_jobsite_term(words: Sequence[Word], run: Sequence[Word], context: DateCo
     return text == "now" or bool(
         re.fullmatch(r"\d+\.\d+", text) or (previous_key == "by" and re.fullmatch(MONTH, text))
     )
+
+
+def _has_location_word(words: Sequence[Word], run: Sequence[Word]) -> bool:
+    """For example "north end last week" and "out back in June", unlike "end of last week" and "back in June"."""
+    if run[0].key == "back":
+        return get_key(words, run[0].index - 1) in {"the", "out", "in", "tie"}
+    return any(word.key in {"start", "middle", "end"} and get_key(words, word.index + 1) != "of" for word in run)
 
 
 def _starts_with_identifier(previous_key: str, run: Sequence[Word]) -> bool:

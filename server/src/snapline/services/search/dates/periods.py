@@ -78,6 +78,9 @@ def _parse_relative_period(text: str, today: date) -> DateRange | None:
     if match := re.fullmatch(rf"(?:(\d\d?) {UNIT} (?:and )?)?{COUNT} {UNIT} ago", text):
         day = today - UNIT_STEPS[match[2]] * int(match[1]) if match[1] else today
         return get_period(match[4], day, -int(match[3]))
+    if match := re.fullmatch(rf"{COUNT} {WEEKDAY} ago", text):
+        day_count = (today.weekday() - WEEKDAYS.index(match[2]) - 1) % 7 + 1
+        return get_period("day", today - UNIT_STEPS["week"] * (int(match[1]) - 1), -day_count)
     if match := re.fullmatch(rf"(?:this )?{UNIT}[- ]to[- ]date", text):
         return DateRange(get_period(match[1], today).start, today)
     return None
