@@ -21,7 +21,8 @@ def create_database_engine(database_url: str, max_connections: int = 20) -> Engi
         connect_args={
             # A prepared statement's generic plan ignores how many photos the queried project has.
             "prepare_threshold": None,
-            "options": "-c timezone=UTC",
+            # JIT compilation of the map query takes several times as long as running it.
+            "options": "-c timezone=UTC -c jit=off",
             "connect_timeout": 5,
             # Without these, a connection to a host that has failed blocks its thread for minutes or hours.
             "keepalives_idle": 15,
