@@ -25,9 +25,14 @@ STATUS_BY_ERROR_CLASS: dict[type[errors.DomainError], int] = {
     errors.UnavailableError: 503,
 }
 CODE_BY_STATUS = {404: "not_found", 405: "method_not_allowed", 413: "body_too_large"}
+# With `model`, FastAPI would document an error with the media type of the route's successful response.
+ERROR_CONTENT = {"application/json": {"schema": {"$ref": f"#/components/schemas/{ErrorResponse.__name__}"}}}
 OPENAPI_ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
-    "4XX": {"model": ErrorResponse, "description": "The request was refused; `code` names the reason."},
-    "5XX": {"model": ErrorResponse, "description": "The server failed; the request can be repeated."},
+    "4XX": {"content": ERROR_CONTENT, "description": "The request was refused; `code` names the reason."},
+    "5XX": {"content": ERROR_CONTENT, "description": "The server failed; the request can be repeated."},
+}
+PAGE_ERROR_RESPONSES: dict[int | str, dict[str, Any]] = {
+    "4XX": {"content": ERROR_CONTENT | {"text/html": {}}, "description": "The request was refused."}
 }
 
 logger = logging.getLogger(__name__)

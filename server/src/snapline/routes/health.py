@@ -2,6 +2,7 @@ from fastapi import APIRouter, Request
 
 from snapline.routes.dependencies import AnonymousTransaction, get_runtime
 from snapline.routes.route_classes import JsonRoute
+from snapline.schemas.base import ErrorResponse
 from snapline.schemas.health import Readiness
 from snapline.services.health import check_database, check_readiness
 
@@ -21,7 +22,7 @@ async def get_liveness() -> dict[str, str]:
     return {"status": "ok"}
 
 
-@router.get("/health/ready")
+@router.get("/health/ready", responses={503: {"model": ErrorResponse}})
 def get_readiness(request: Request) -> Readiness:
     """503 when PostgreSQL or media storage is unavailable."""
     return check_readiness(get_runtime(request))
