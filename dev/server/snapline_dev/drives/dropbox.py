@@ -73,6 +73,8 @@ async def list_folder(account: Account, path: Argument) -> dict[str, Any]:
 @files_router.post("/api.dropboxapi.com/2/files/list_folder/continue")
 async def continue_listing(account: Account, cursor: Argument) -> dict[str, Any]:
     offset, _, path = cursor.partition(" ")
+    if not offset.isdecimal():
+        raise _build_error(400, 'Invalid "cursor" parameter')
     return _build_page(account, path, int(offset))
 
 

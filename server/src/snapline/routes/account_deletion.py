@@ -6,6 +6,7 @@ from fastapi.responses import HTMLResponse
 from pydantic import TypeAdapter, ValidationError
 
 from snapline.routes.dependencies import AnonymousTransaction, ClientAddress, UserTransaction, get_runtime
+from snapline.routes.error_handlers import PAGE_ERROR_RESPONSES
 from snapline.routes.pages import render_page
 from snapline.routes.route_classes import JsonRoute
 from snapline.schemas.auth import IdentityProof
@@ -39,7 +40,7 @@ def get_deletion_request_page() -> HTMLResponse:
     return render_page(REQUEST_TEMPLATE, email="", error_code=None)
 
 
-@router.post("/delete-account", response_class=HTMLResponse)
+@router.post("/delete-account", response_class=HTMLResponse, responses=PAGE_ERROR_RESPONSES)
 def request_deletion_link(
     client_address: ClientAddress, transaction: AnonymousTransaction, email: Annotated[str, Form()] = ""
 ) -> HTMLResponse:
@@ -54,13 +55,13 @@ def request_deletion_link(
     return render_page("pages/message.html", heading="Check your email", message=message)
 
 
-@router.get("/delete-account/{token}", response_class=HTMLResponse)
+@router.get("/delete-account/{token}", response_class=HTMLResponse, responses=PAGE_ERROR_RESPONSES)
 def get_deletion_confirmation_page(token: str, request: Request) -> HTMLResponse:
     """The target of the mailed link. It deletes nothing, because mail scanners open links."""
     return _render_confirmation_page(request, token, choices=[], error_code=None)
 
 
-@router.post("/delete-account/{token}", response_class=HTMLResponse)
+@router.post("/delete-account/{token}", response_class=HTMLResponse, responses=PAGE_ERROR_RESPONSES)
 def confirm_deletion(
     token: str,
     request: Request,

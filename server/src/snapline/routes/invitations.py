@@ -4,6 +4,7 @@ from fastapi import APIRouter, Path
 from fastapi.responses import HTMLResponse
 
 from snapline.routes.dependencies import AnonymousTransaction, ClientAddress, PathId, UserTransaction
+from snapline.routes.error_handlers import PAGE_ERROR_RESPONSES
 from snapline.routes.pages import render_page
 from snapline.routes.route_classes import JsonRoute
 from snapline.schemas.base import Page
@@ -17,7 +18,7 @@ router = APIRouter(tags=["invitations"], route_class=JsonRoute)
 InvitationCode = Annotated[str, Path(alias="invitationCode", max_length=100)]
 
 
-@router.get("/invitations/{invitationCode}", response_class=HTMLResponse)
+@router.get("/invitations/{invitationCode}", response_class=HTMLResponse, responses=PAGE_ERROR_RESPONSES)
 def get_invitation_page(
     code: InvitationCode, client_address: ClientAddress, transaction: AnonymousTransaction
 ) -> HTMLResponse:

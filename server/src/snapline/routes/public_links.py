@@ -15,6 +15,7 @@ from snapline.routes.downloads import (
     build_file_headers,
     build_pdf_response,
 )
+from snapline.routes.error_handlers import PAGE_ERROR_RESPONSES
 from snapline.routes.pages import render_page
 from snapline.routes.route_classes import JsonRoute
 from snapline.routes.scripted_pages import render_scripted_page
@@ -46,7 +47,7 @@ class PublicLinkRoute(JsonRoute):
         return handle_request
 
 
-router = APIRouter(tags=["sharing"], route_class=PublicLinkRoute)
+router = APIRouter(tags=["sharing"], route_class=PublicLinkRoute, responses=PAGE_ERROR_RESPONSES)
 
 
 @router.get("/r/{shareToken}", response_class=Response, responses=PDF_RESPONSES)
