@@ -152,6 +152,16 @@ def test_unauthenticated_upload_is_refused_before_its_body_is_read(anonymous_cli
     assert list(chunks) == [b"first chunk"]
 
 
+def test_upload_after_logout_is_refused_before_its_body_is_read(anonymous_client, owner):
+    anonymous_client.post("/auth/logout", json={"refreshToken": owner.refresh_token})
+    chunks = iter([b"first chunk"])
+
+    response = owner.post("/photos", content=chunks, headers={"Content-Type": "multipart/form-data; boundary=x"})
+
+    assert response.status_code == 401
+    assert list(chunks) == [b"first chunk"]
+
+
 def test_outsider_upload_returns_404(outsider, project):
     assert get_error(post_photo(outsider, project)) == (404, "project_not_found")
 
