@@ -1,7 +1,17 @@
 import { openFromAccount, submitNewProject } from "./support/account.mjs";
-import { capturePhotos, getButton, getTab, getText, setDeviceState, signIn } from "./support/app.mjs";
+import {
+  capturePhotos,
+  getButton,
+  getPhotoCells,
+  getTab,
+  getText,
+  openProject,
+  setDeviceState,
+  signIn,
+} from "./support/app.mjs";
 import { expect, test } from "./support/fixtures.mjs";
-import { createProject, createTestUser, listPhotos } from "../dev/testing/apiData.mjs";
+import { pressAndHold } from "./support/gallery.mjs";
+import { createProject, createTestUser, listPhotos, uploadPhoto } from "../dev/testing/apiData.mjs";
 import { fillStorage, getPlan, setPlan } from "../dev/testing/plans.mjs";
 
 let user;
@@ -95,4 +105,19 @@ test("a photo that storage blocked waits in Uploads, and uploads after the upgra
   await getButton(page, "Start 14-day free trial").click();
 
   await expect.poll(() => listPhotos(user, project)).toHaveLength(1);
+});
+
+test("a selection survives the upgrade that its report needs", async ({ page }) => {
+  const project = await createProject(user);
+  await uploadPhoto(user, project);
+  await signIn(page, user);
+  await openProject(page, project.name);
+  await Promise.all([page.waitForResponse("**/entitlements"), pressAndHold(getPhotoCells(page))]);
+
+  await getButton(page, "Report").click();
+  await getButton(page, "See plans").click();
+  await Promise.all([page.waitForResponse("**/entitlements"), getButton(page, "Start 14-day free trial").click()]);
+  await getButton(page, "Report").click();
+
+  await expect(getButton(page, "Generate PDF")).toBeEnabled();
 });

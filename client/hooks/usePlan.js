@@ -15,11 +15,12 @@ export function usePlan() {
 }
 
 /** While the prices for `seatCount` load, `data` has those of the previous count. */
-export function usePriceList(seatCount) {
+export function usePriceList(seatCount, { isEnabled }) {
   const { http } = useUserServices();
   return useQuery({
     queryKey: ["priceList", seatCount],
     queryFn: () => getPriceList(http, seatCount),
+    enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
 }

@@ -38,3 +38,12 @@ export const PLAN_LIMIT_MESSAGES = {
 export const canUpgradeResolve = (code) => Object.hasOwn(UPGRADE_REASONS, code);
 
 export const isStorageLimit = (code) => code === "storage_limit" || code === "owner_storage_limit";
+
+/** The tier that the Paywall preselects. Essential must be an upgrade, and have room for what `reason` refused. */
+export function getSuggestedTier({ plan: { tier, source, usage }, offers, reason }) {
+  const { limits } = offers.find((offer) => offer.tier === "essential");
+  const isUpgrade = tier === "free" || (source === "trial" && !reason);
+  const requiredProjectCount = usage.projectCount + (reason === "project_limit" ? 1 : 0);
+  const hasCapacity = requiredProjectCount <= limits.projectCount && usage.storageBytes < limits.storageBytes;
+  return isUpgrade && hasCapacity ? "essential" : "pro";
+}

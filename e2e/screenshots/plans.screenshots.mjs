@@ -2,7 +2,17 @@ import { createProject, createTestUser, uploadPhoto } from "../../dev/testing/ap
 import { fillStorage, setPlan } from "../../dev/testing/plans.mjs";
 import { addMember, waitForMail } from "../../dev/testing/teamData.mjs";
 import { openFromAccount, submitNewProject } from "../support/account.mjs";
-import { capturePhotos, getButton, getField, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
+import {
+  capturePhotos,
+  getButton,
+  getField,
+  getPhotoCells,
+  getTab,
+  getText,
+  openProject,
+  setDeviceState,
+  signIn,
+} from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
 
@@ -37,6 +47,57 @@ test("paywall", async ({ page }) => {
   await setDeviceState(page, { purchaseOutcome: "failure" });
   await getButton(page, "Subscribe for $30.60 / month").click();
   await saveScreenshots(page, "paywall-failed");
+});
+
+test("plan while loading, after an error and offline", async ({ page }) => {
+  const pendingRoutes = [];
+  await page.route("**/billing/**", (route) => pendingRoutes.push(route));
+  await signIn(page, user);
+  await getTab(page, "Account").click();
+  await saveScreenshots(page, "account-loading");
+  await getTab(page, "Projects").click();
+  await submitNewProject(page, "Cedar Court");
+  await saveScreenshots(page, "paywall-loading");
+  await page.route("**/billing/**", (route) => route.abort());
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await expect(getButton(page, "Retry")).toBeVisible();
+  await saveScreenshots(page, "paywall-error");
+  await page.unroute("**/billing/**");
+  await getButton(page, "Retry").click();
+  await expect(getText(page, "Room for your next job")).toBeVisible();
+  await setDeviceState(page, { isOnline: false });
+  await getButton(page, "Start 14-day free trial").click();
+  await saveScreenshots(page, "paywall-offline");
+});
+
+test("account screens offline", async ({ page }) => {
+  await signIn(page, user);
+  await setDeviceState(page, { isOnline: false });
+  await getTab(page, "Account").click();
+  await saveScreenshots(page, "account-offline");
+  const rowsByName = { seats: "Team seats", export: "Export my data", "delete-account": "Delete account" };
+  for (const [name, row] of Object.entries(rowsByName)) {
+    await openFromAccount(page, row);
+    await saveScreenshots(page, `${name}-offline`);
+    await getButton(page, "Back").click();
+  }
+});
+
+test("locked feature and project export", async ({ page }) => {
+  await signIn(page, user);
+  await openProject(page, project.name);
+  await getButton(page, "Project settings").click();
+  await getButton(page, /^Export project/).scrollIntoViewIfNeeded();
+  await saveScreenshots(page, "export-project-row");
+  await getButton(page, /^Export project/).click();
+  await getButton(page, "Start export").click();
+  await expect(getButton(page, "Download")).toBeVisible();
+  await saveScreenshots(page, "export-project");
+  await getButton(page, "Back").click();
+  await getButton(page, "Back").click();
+  await Promise.all([page.waitForResponse("**/entitlements"), getPhotoCells(page).click()]);
+  await getButton(page, "Add to report").click();
+  await saveScreenshots(page, "locked-feature-sheet");
 });
 
 test("seats", async ({ page }) => {

@@ -9,7 +9,7 @@ export default function PaywallScreen() {
   const { reason } = useLocalSearchParams();
   return (
     <Screen>
-      <OfflineBanner message="You’re offline. Changing your plan needs a connection." />
+      <OfflineBanner message="You’re offline. Upgrading needs a connection." />
       <PaywallHeader />
       <PlanChooser reason={reason} />
     </Screen>

@@ -7,10 +7,10 @@ import { IconCircle } from "../ui/IconCircle";
 import { Sheet } from "../ui/Sheet";
 import { Text } from "../ui/Text";
 
-/** Names the limit behind an action, and leads to the Paywall. While open, `reason` is a key of UPGRADE_REASONS. */
+/** Names the limit behind an action, and leads to the Paywall. `reason` is a key of UPGRADE_REASONS. */
 export function LockedFeatureSheet({ reason, isOpen, onClose }) {
   const openPaywall = useOpenPaywall();
-  const { title, message } = UPGRADE_REASONS[reason] ?? {};
+  const { title, message } = UPGRADE_REASONS[reason];
 
   function handleSeePlans() {
     onClose();

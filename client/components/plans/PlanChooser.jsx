@@ -5,6 +5,7 @@ import { PaywallFooter } from "./PaywallFooter";
 import { SeatCountField } from "./SeatCountField";
 import { TierCard } from "./TierCard";
 import { usePlan, usePriceList } from "../../hooks/usePlan";
+import { getSuggestedTier } from "../../utils/planLimits";
 import { getPaywallHeading } from "../../utils/planText";
 import { Banner } from "../ui/Banner";
 import { CardsSkeleton } from "../ui/CardsSkeleton";
@@ -24,7 +25,7 @@ export function PlanChooser({ reason }) {
   const planQuery = usePlan();
   const plan = planQuery.data;
   const seatCount = chosenSeatCount ?? plan?.subscription?.seatCount ?? 1;
-  const priceQuery = usePriceList(seatCount);
+  const priceQuery = usePriceList(seatCount, { isEnabled: Boolean(plan) });
   const priceList = priceQuery.data;
 
   if (!plan || !priceList) {
@@ -32,8 +33,7 @@ export function PlanChooser({ reason }) {
     return <QueryFallback query={plan ? priceQuery : planQuery} subject="the plans" skeleton={skeleton} />;
   }
 
-  const isEssentialEnough = plan.tier === "free" || (plan.source === "trial" && !reason);
-  const selectedTier = chosenTier ?? (isEssentialEnough ? "essential" : "pro");
+  const selectedTier = chosenTier ?? getSuggestedTier({ plan, offers: priceList.offers, reason });
   return (
     <>
       <ScrollContent>
