@@ -46,6 +46,7 @@ export function useStartReport(projectId) {
   }
 
   return {
+    isLocked,
     startReport: ({ title = "", photos } = {}) => openBuilder({ title }, photos),
     editReport: (report) => openBuilder({ ...toDraftFields(report), id: report.id, isEdit: true }),
     duplicateReport: (report) => openBuilder({ ...toDraftFields(report), title: `${report.title} (copy)` }),

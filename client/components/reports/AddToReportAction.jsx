@@ -7,6 +7,7 @@ import { useDraftActions, useReportDrafts } from "../../hooks/useReportDrafts";
 import { useStartReport } from "../../hooks/useStartReport";
 import { useToast } from "../../hooks/useToast";
 import { hasPermission } from "../../utils/permissions";
+import { LockedFeatureSheet } from "../plans/LockedFeatureSheet";
 import { ActionBarItem } from "../ui/ActionBar";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";
@@ -18,9 +19,10 @@ export function AddToReportAction({ photos, label = "Add to report", onAdded }) 
   const projectId = photos[0]?.projectId;
   const project = useProject(projectId).data;
   const drafts = useReportDrafts(projectId);
-  const { startReport } = useStartReport(projectId);
+  const { isLocked, startReport } = useStartReport(projectId);
   const { addPhotos } = useDraftActions();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isUpgradeOffered, setIsUpgradeOffered] = useState(false);
 
   function handleNewReport() {
     setIsSheetOpen(false);
@@ -40,6 +42,8 @@ export function AddToReportAction({ photos, label = "Add to report", onAdded }) 
   function handlePress() {
     if (photos.some((photo) => photo.projectId !== projectId)) {
       showToast({ message: "A report covers one project. Select photos from just one.", isError: true });
+    } else if (isLocked) {
+      setIsUpgradeOffered(true);
     } else if (drafts.length > 0) {
       setIsSheetOpen(true);
     } else {
@@ -57,6 +61,11 @@ export function AddToReportAction({ photos, label = "Add to report", onAdded }) 
         ))}
         <Button label="Start a new report" icon="add" onPress={handleNewReport} />
       </Sheet>
+      <LockedFeatureSheet
+        reason="reports_not_included"
+        isOpen={isUpgradeOffered}
+        onClose={() => setIsUpgradeOffered(false)}
+      />
     </>
   );
 }
