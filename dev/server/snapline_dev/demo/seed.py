@@ -10,6 +10,7 @@ from uuid import UUID, uuid4
 import click
 from sqlalchemy import select
 
+from snapline.models.auth_session import AuthSession
 from snapline.models.membership import Membership, MembershipStatus, Role
 from snapline.models.user import User
 from snapline.schemas.photos import PhotoCreate
@@ -56,7 +57,9 @@ def _create_user(context: Context, demo_user: DemoUser) -> UserContext:
     context.session.add(user)
     context.session.flush()
     save_subscription(context, user.id, tier=demo_user.tier, seat_count=demo_user.seat_count)
-    return UserContext(**vars(context), user=user, auth_session_id=uuid4())
+    auth_session = AuthSession(id=uuid4(), user_id=user.id)
+    context.session.add(auth_session)
+    return UserContext(**vars(context), user=user, auth_session_id=auth_session.id)
 
 
 def _create_project(contexts: dict[DemoUser, UserContext], demo_project: DemoProject) -> UUID:
