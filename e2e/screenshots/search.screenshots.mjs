@@ -11,6 +11,7 @@ import {
   signIn,
 } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
+import { holdRequests, showLayout } from "../support/gallery.mjs";
 import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
 
 test.beforeEach(emulateDevice);
@@ -77,4 +78,22 @@ test("daily log and project search", async ({ page }) => {
   await setDeviceState(page, { isOnline: false });
   await capturePhotos(page, 2);
   await saveScreenshots(page, "daily-log-offline");
+});
+
+test("loading and error states", async ({ page }) => {
+  async function saveRequestStates(name, openScreen) {
+    const failRequests = await holdRequests(page, `/${name}`);
+    await openScreen();
+    await saveScreenshots(page, `${name}-loading`);
+    failRequests();
+    await getButton(page, "Retry").waitFor();
+    await saveScreenshots(page, `${name}-error`);
+  }
+
+  await signIn(page, DEMO_OWNER);
+  await openProject(page, "Alder Street Residence");
+  await saveRequestStates("map", () => showLayout(page, "Map"));
+  await saveRequestStates("daily-log", () => getTab(page, "Daily Log").click());
+  await getTab(page, "Search").click();
+  await saveRequestStates("search", () => getField(page, "Search photos").fill("unit 12 before drywall"));
 });

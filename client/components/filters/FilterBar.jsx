@@ -1,15 +1,10 @@
 import { ScrollView, View } from "react-native";
 
 import { DateFilter } from "./DateFilter";
+import { LayoutSwitch } from "./LayoutSwitch";
 import { TagFilter } from "./TagFilter";
 import { UploaderFilter } from "./UploaderFilter";
 import { useGalleryView } from "../../hooks/useGalleryView";
-import { SegmentedControl } from "../ui/SegmentedControl";
-
-const LAYOUT_OPTIONS = [
-  { value: "grid", label: "Grid", icon: "grid-outline" },
-  { value: "map", label: "Map", icon: "map-outline" },
-];
 
 export function FilterBar({ project }) {
   const { filter, changeFilter, layout, setLayout } = useGalleryView();
@@ -24,7 +19,7 @@ export function FilterBar({ project }) {
         />
         <TagFilter projectId={project.id} tags={filter.tags} onChange={(tags) => changeFilter({ tags })} />
       </ScrollView>
-      <SegmentedControl label="Show photos as" options={LAYOUT_OPTIONS} value={layout} onChange={setLayout} />
+      <LayoutSwitch layout={layout} onChange={setLayout} />
     </View>
   );
 }

@@ -56,7 +56,7 @@ export function RangeCalendar({ range, onChange }) {
         />
         <IconButton icon="chevron-back" label="Previous month" size={20} onPress={() => moveMonth(-1)} />
         <Text role="heading" aria-live="polite" variant="cardTitle" className="flex-1 text-center">
-          {format(monthDate, "MMMM yyyy")}
+          {format(monthDate, "MMM yyyy")}
         </Text>
         <IconButton icon="chevron-forward" label="Next month" size={20} onPress={() => moveMonth(1)} />
         <IconButton
