@@ -1,6 +1,6 @@
 import { getButton, getPhotoCells, getTab, openProject, signIn } from "./support/app.mjs";
 import { expect, test } from "./support/fixtures.mjs";
-import { createProject, createTestUser } from "../dev/testing/apiData.mjs";
+import { createProject, createTestUser, uploadPhoto } from "../dev/testing/apiData.mjs";
 import { createBulkPhotos } from "../dev/testing/bulkPhotos.mjs";
 
 const SCROLL_STEP = 1200;
@@ -41,9 +41,12 @@ function getCenterCell(page) {
 const expectCenterCell = (page, { label, top }) =>
   expect.poll(() => getCenterCell(page)).toEqual({ label, top: expect.closeTo(top, -1) });
 
+let user;
+let project;
+
 test.beforeEach(async ({ page }) => {
-  const user = await createTestUser();
-  const project = await createProject(user);
+  user = await createTestUser();
+  project = await createProject(user);
   await createBulkPhotos(user, project, { photoCount: 1001, photosPerDay: 50 });
   await signIn(page, user);
   await openProject(page, project.name);
@@ -83,4 +86,22 @@ test("the scroll position is kept on return from another sub-tab", async ({ page
   await getTab(page, "Photos").click();
 
   await expectCenterCell(page, centerCell);
+});
+
+test("a new photo does not shift a scrolled grid", async ({ page }) => {
+  const centerCell = await getCenterCell(page);
+
+  // Three photos add a row.
+  for (let index = 0; index < 3; index++) await uploadPhoto(user, project);
+  await expect(getButton(page, "3 new photos")).toBeVisible();
+
+  await expectCenterCell(page, centerCell);
+});
+
+test("the notice of a new photo leads to that photo", async ({ page }) => {
+  await uploadPhoto(user, project, { caption: "Ridge beam set" });
+
+  await getButton(page, "1 new photo").click();
+
+  await expect(getButton(page, /Ridge beam set/)).toBeInViewport();
 });

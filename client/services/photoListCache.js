@@ -4,17 +4,29 @@ import { countPhotosByDay } from "../utils/galleryItems";
 
 const PHOTO_LIST_FILTER = { predicate: ({ queryKey }) => isPhotoListKey(queryKey) };
 
-const updateCachedLists = (queryClient, updatePages) =>
-  queryClient.setQueriesData(PHOTO_LIST_FILTER, (data) => data && { ...data, pages: updatePages(data.pages) }, {
-    updatedAt: 0,
-  });
+/** Replaces the data of `query` and leaves it stale. It keeps its update time, which ranks it in the offline cache. */
+export function setStaleData(queryClient, { queryKey, state }, data) {
+  queryClient.setQueryData(queryKey, data, { updatedAt: state.dataUpdatedAt });
+  queryClient.invalidateQueries({ queryKey, exact: true, refetchType: "none" });
+}
+
+/** Applies `updatePages` to each list that has one of `photos`. */
+function updateCachedLists(queryClient, photos, updatePages) {
+  const photoIds = new Set(photos.map((photo) => photo.id));
+  const hasPhoto = (page) => page.items.some(({ id }) => photoIds.has(id));
+  for (const query of queryClient.getQueryCache().findAll(PHOTO_LIST_FILTER)) {
+    const { data } = query.state;
+    if (data?.pages.some(hasPhoto)) setStaleData(queryClient, query, { ...data, pages: updatePages(data.pages) });
+  }
+}
 
 export function replaceCachedPhotos(queryClient, photos) {
   const photosById = new Map(photos.map((photo) => [photo.id, photo]));
-  // A list can have fields of its own, such as the project name in search results.
   const replacePhoto = (photo) => (photosById.has(photo?.id) ? { ...photo, ...photosById.get(photo.id) } : photo);
   for (const { id } of photos) queryClient.setQueryData(getPhotoKey(id), replacePhoto);
-  updateCachedLists(queryClient, (pages) => pages.map((page) => ({ ...page, items: page.items.map(replacePhoto) })));
+  updateCachedLists(queryClient, photos, (pages) =>
+    pages.map((page) => ({ ...page, items: page.items.map(replacePhoto) })),
+  );
 }
 
 export function invalidatePhotos(queryClient, photos) {
@@ -24,7 +36,7 @@ export function invalidatePhotos(queryClient, photos) {
 
 export function removeCachedPhotos(queryClient, photos) {
   const photoIds = new Set(photos.map((photo) => photo.id));
-  updateCachedLists(queryClient, (pages) => {
+  updateCachedLists(queryClient, photos, (pages) => {
     const removedCounts = countPhotosByDay(pages.flatMap((page) => page.items).filter(({ id }) => photoIds.has(id)));
     const reduceCount = ([localDate, count]) => [localDate, count - (removedCounts[localDate] ?? 0)];
     return pages.map((page) => ({

@@ -1,4 +1,5 @@
 import { createProject, createTestUser, downloadBytes, uploadPhoto } from "../../dev/testing/apiData.mjs";
+import { createBulkPhotos } from "../../dev/testing/bulkPhotos.mjs";
 import { getButton, getPhotoCells, openProject, signIn } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
 import { getCheckbox, getMap, getPins, pressAndHold, showLayout, zoomMap } from "../support/gallery.mjs";
@@ -90,4 +91,17 @@ test("Recently Deleted", async ({ page }) => {
   await getButton(page, "Select all").click();
   await getButton(page, "Restore 3 photos").click();
   await saveScreenshots(page, "deleted-photos-empty");
+});
+
+test("new photos above a scrolled grid", async ({ page }) => {
+  const user = await createTestUser();
+  const project = await createProject(user);
+  await createBulkPhotos(user, project, { photoCount: 101 });
+  await signIn(page, user);
+  await openProject(page, project.name);
+  await getPhotoCells(page).first().hover();
+  await page.mouse.wheel(0, 900);
+  await uploadPhoto(user, project);
+  await getButton(page, "1 new photo").waitFor();
+  await saveScreenshots(page, "gallery-new-photos");
 });

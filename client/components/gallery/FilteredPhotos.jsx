@@ -1,3 +1,4 @@
+import { DeferredPhotosNotice } from "./DeferredPhotosNotice";
 import { GallerySkeleton } from "./GallerySkeleton";
 import { PhotoGrid } from "./PhotoGrid";
 import { useGalleryPhotos } from "../../hooks/useGalleryPhotos";
@@ -5,6 +6,7 @@ import { useOpenPhoto } from "../../hooks/useOpenPhoto";
 import { usePhotoSelection } from "../../hooks/usePhotoSelection";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { useUserServices } from "../../hooks/useSession";
+import { trimGalleryPages } from "../../services/galleryQueries";
 import { invalidateProject } from "../../services/queryCache";
 import { FilterSummary } from "../filters/FilterSummary";
 import { SelectionActionBar } from "../selection/SelectionActionBar";
@@ -24,6 +26,11 @@ export function FilteredPhotos({ project, filter, header, footer, emptyState, sc
   const openPhoto = useOpenPhoto(gallery);
   const refreshProps = usePullToRefresh(() => invalidateProject(queryClient, project.id));
   const isEmpty = photos.length === 0 && Boolean(query.data || project.isPending);
+
+  function handleReturnToTop() {
+    // A selected photo on a removed page would leave the selection.
+    if (!selection.isActive) trimGalleryPages(queryClient, project.id);
+  }
 
   return (
     <>
@@ -48,6 +55,10 @@ export function FilteredPhotos({ project, filter, header, footer, emptyState, sc
               {query.isSuccess && !query.hasNextPage && footer}
             </>
           }
+          renderScrolledOverlay={(scrollToTop) => (
+            <DeferredPhotosNotice project={project} filter={filter} onPress={scrollToTop} />
+          )}
+          onReturnToTop={handleReturnToTop}
           onPhotoPress={openPhoto}
           onEndReached={loadNextPage}
           onEndReachedThreshold={1.5}

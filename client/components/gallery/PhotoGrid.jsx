@@ -9,6 +9,8 @@ import { buildGalleryItems } from "../../utils/galleryItems";
 import { formatCount } from "../../utils/text";
 import { VirtualList } from "../ui/VirtualList";
 
+// Up to this scroll offset, the grid counts as being at its top.
+const MAX_TOP_OFFSET = 200;
 const ROW_STYLE = { gap: GRID_CELL_GAP, paddingBottom: GRID_CELL_GAP, paddingHorizontal: GRID_GUTTER };
 
 const formatPhotoCount = ({ photoCount }) => formatCount(photoCount, "photo");
@@ -16,7 +18,8 @@ const formatPhotoCount = ({ photoCount }) => formatCount(photoCount, "photo");
 /**
  * A virtualized grid of `photos` under a sticky header for each day. `selection` is a result of usePhotoSelection.
  * `formatDayDetail({ localDate, photoCount, photos })` returns the text at the right of a header. `scrollPositionRef`
- * keeps the scroll position after the grid unmounts. Other props go to the list.
+ * keeps the scroll position after the grid unmounts. `renderScrolledOverlay(scrollToTop)` is rendered while the grid is
+ * away from its top, and `onReturnToTop` is called when that ends. Other props go to the list.
  */
 export function PhotoGrid({
   photos,
@@ -24,6 +27,8 @@ export function PhotoGrid({
   selection,
   scrollPositionRef,
   formatDayDetail = formatPhotoCount,
+  renderScrolledOverlay,
+  onReturnToTop,
   onPhotoPress,
   ...listProps
 }) {
@@ -31,9 +36,19 @@ export function PhotoGrid({
   const scrollProps = useScrollRestoration(scrollPositionRef ?? ownPositionRef);
   // A covered screen can lose its layout. The list would then measure every row as empty and mount them all.
   const [hasLayout, setHasLayout] = useState(true);
+  const [isScrolled, setIsScrolled] = useState(false);
   const { columnCount, cellSize } = useGridLayout();
   const items = useMemo(() => buildGalleryItems({ photos, dayCounts, columnCount }), [photos, dayCounts, columnCount]);
   const headerIndices = useMemo(() => items.flatMap((item, index) => (item.type === "header" ? index : [])), [items]);
+
+  const scrollToTop = () => scrollProps.ref.current.scrollToOffset({ offset: 0, animated: false });
+
+  function handleScroll(event) {
+    scrollProps.onScroll(event);
+    const isAtTop = event.nativeEvent.contentOffset.y <= MAX_TOP_OFFSET;
+    if (isScrolled && isAtTop) onReturnToTop?.();
+    setIsScrolled(!isAtTop);
+  }
 
   function renderItem({ item }) {
     if (item.type === "header") {
@@ -60,9 +75,11 @@ export function PhotoGrid({
           stickyHeaderIndices={headerIndices}
           contentContainerStyle={{ paddingBottom: GRID_GUTTER }}
           {...scrollProps}
+          onScroll={handleScroll}
           {...listProps}
         />
       )}
+      {isScrolled && renderScrolledOverlay?.(scrollToTop)}
     </View>
   );
 }
