@@ -1,5 +1,6 @@
 import { QueryClient } from "@tanstack/react-query";
 
+import { replaceCachedPhotos } from "./photoListCache";
 import { getPhotoKey, getProjectKey, isPhotoListKey, PROJECT_LIST_KEY } from "../api/queryKeys";
 
 const STALE_TIME_MS = 30_000;
@@ -42,13 +43,8 @@ export async function updateCachedProject(queryClient, project) {
 
 /** Replaces `photo` in its own query and in every cached photo list. */
 export function updateCachedPhoto(queryClient, photo) {
-  const updatePage = (page) => ({ ...page, items: page.items.map((item) => (item.id === photo.id ? photo : item)) });
-
   queryClient.setQueryData(getPhotoKey(photo.id), photo);
-  queryClient.setQueriesData(
-    { predicate: ({ queryKey }) => isPhotoListKey(queryKey) },
-    (data) => data && { ...data, pages: data.pages.map(updatePage) },
-  );
+  replaceCachedPhotos(queryClient, [photo]);
 }
 
 /** Searches the cached photo lists of every project. */

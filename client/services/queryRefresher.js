@@ -1,5 +1,6 @@
 import { hashKey, partialMatchKey } from "@tanstack/react-query";
 
+import { listDependencyKeys } from "./galleryQueries";
 import { getPhotoKey, getProjectKey, PROJECT_LIST_KEY } from "../api/queryKeys";
 
 const MIN_BATCH_INTERVAL_MS = 2000;
@@ -21,7 +22,8 @@ export function createQueryRefresher(queryClient) {
     isBatchActive = keys.length > 0;
     if (!isBatchActive) return;
 
-    const predicate = ({ queryKey }) => keys.some((key) => partialMatchKey(queryKey, key));
+    const isChangedKey = (queryKey) => keys.some((key) => partialMatchKey(queryKey, key));
+    const predicate = (query) => listDependencyKeys(query).some(isChangedKey);
     // This waits for the running requests. They may have read their data before the change, so they are repeated too.
     await queryClient.refetchQueries({ predicate, fetchStatus: "fetching" }, { cancelRefetch: false });
     await queryClient.invalidateQueries({ predicate });
