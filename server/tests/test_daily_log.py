@@ -86,14 +86,14 @@ def test_deleting_the_only_photo_removes_its_day(owner, project, photo):
 
 
 def test_pages_return_each_day_once_newest_first(owner, project):
-    for day in ["2026-11-02", "2026-11-09", "2026-11-05"]:
+    for day in ["2026-11-04", "2026-11-09", "2026-11-05"]:
         upload_photo(owner, project, capturedAt=f"{day}T10:00Z")
 
     first_page = request_log(owner, project, limit=2).json()
     last_page = request_log(owner, project, limit=2, cursor=first_page["nextCursor"]).json()
 
     dates = [day["date"] for day in first_page["items"] + last_page["items"]]
-    assert dates == ["2026-11-09", "2026-11-05", "2026-11-02"]
+    assert dates == ["2026-11-09", "2026-11-05", "2026-11-04"]
     assert last_page["nextCursor"] is None
 
 
