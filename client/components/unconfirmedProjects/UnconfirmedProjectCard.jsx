@@ -32,7 +32,7 @@ export function UnconfirmedProjectCard({ project }) {
   return (
     <Card className="gap-2 p-3">
       <View className="flex-row items-center gap-3">
-        <IconCircle icon="shield-checkmark-outline" size={44} />
+        <IconCircle icon="help-outline" size={44} />
         <RowText
           label={project.name}
           description={joinDetails(
