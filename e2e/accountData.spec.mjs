@@ -72,6 +72,20 @@ test("a pending upload blocks the deletion until its loss is accepted, and is th
   expect(await readPhoneStorage()).not.toContain(user.id);
 });
 
+test("the app confirms a deletion whose response was lost", async ({ page }) => {
+  await signIn(page, user);
+  await openFromAccount(page, "Delete account");
+  await expect(getButton(page, "Delete my account")).toBeEnabled();
+  await page.route("**/me/deletion", async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+
+  await confirmDeletion(page);
+
+  await expect(getButton(page, "Sign in")).toBeVisible();
+});
+
 test("the web page deletes an account without the app", async ({ page }) => {
   const teammate = await addMember(user, project, "admin");
   await page.goto(`${process.env.TEST_API_URL}/delete-account`);

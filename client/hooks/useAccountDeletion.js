@@ -1,7 +1,6 @@
 import { useMutation, useQuery } from "@tanstack/react-query";
 
 import { useSession, useUserServices } from "./useSession";
-import { useToast } from "./useToast";
 import { deleteAccount, getAccountDeletionPreview } from "../api/deletion";
 import { deleteProject } from "../api/projects";
 import { PROJECT_LIST_KEY } from "../api/queryKeys";
@@ -31,13 +30,9 @@ export function useDeleteSharedProject(projectId) {
 /** Returns a function that takes an identity proof, deletes the account, and erases the user's data on this phone. */
 export function useDeleteAccount() {
   const session = useSession();
-  const { http, deleteLocalData } = useUserServices();
-  const showToast = useToast();
+  const { http } = useUserServices();
   return async (proof) => {
     await deleteAccount(http, proof);
-    // Signing out first stops the services that write local data.
-    await session.signOut();
-    await deleteLocalData();
-    showToast({ message: "Your account was deleted." });
+    await session.handleAccountDeleted();
   };
 }

@@ -11,7 +11,7 @@ export default function DeleteAccountScreen() {
   return (
     <Screen>
       <ScreenHeader title="Delete account" />
-      <OfflineBanner message="You’re offline. Deleting your account needs a connection." />
+      <OfflineBanner message="You’re offline. Deleting needs a connection." />
       {query.data ? (
         <AccountDeletion preview={query.data} />
       ) : (

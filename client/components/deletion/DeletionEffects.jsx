@@ -16,6 +16,7 @@ export function DeletionEffects({ preview: { unsharedProjects, assignedSeatCount
     ...unsharedProjects.map(({ name, photoCount }) => `${name} (${formatCount(photoCount, "photo")})`),
     assignedSeatCount > 0 && `${formatCount(assignedSeatCount, "seat")} that you gave out`,
     erasedUploadCount > 0 && `${formatCount(erasedUploadCount, "photo")} that only this phone has`,
+    "Any photo that another phone of yours hasn’t uploaded",
   ];
   return (
     <>

@@ -14,7 +14,7 @@
 {% endif %}
 <div class="card">
   <ul>
-    <li>You’re signed out everywhere. Photos that your phone hasn’t uploaded yet can no longer be uploaded.</li>
+    <li>You’re signed out everywhere. Photos that your phone hasn’t uploaded yet are erased from it.</li>
     <li>Your profile is erased within 30 days.</li>
     {% for project in preview.unshared_projects %}
     <li><strong>{{ project.name }}</strong> ({{ format_photo_count(project) }}) is erased.</li>
