@@ -30,12 +30,12 @@ export function createSession({ adapters, apiUrl }) {
       initialTokens: { refreshToken, accessToken },
       requestTokens: (token) => refreshTokens(anonymousHttp, token),
       saveRefreshToken: (token) => secureStorage.setValue(CREDENTIALS_KEY, { user, refreshToken: token }),
-      onExpired: () => endSession({ isExpired: true }),
+      onExpired: ({ code }) => endSession(code === "account_deleted" ? "accountDeleted" : "expired"),
     });
     const http = createHttpClient({ ...httpOptions, tokenManager });
     const userServices = createUserServices({ adapters, user, http, tokenManager });
     await userServices.start();
-    store.setState({ status: "signedIn", isExpired: false, userServices });
+    store.setState({ status: "signedIn", signOutReason: null, userServices });
   }
 
   async function startSession({ user: { id, email, displayName }, refreshToken, accessToken }) {
@@ -44,13 +44,17 @@ export function createSession({ adapters, apiUrl }) {
     await startUserServices({ ...credentials, accessToken });
   }
 
-  async function endSession({ isExpired }) {
+  async function endSession(signOutReason = null) {
     const { userServices } = store.getState();
     userServices.stop();
     // The services have stopped, so a keychain error must not leave the signed-in screens open.
     await secureStorage.deleteValue(CREDENTIALS_KEY).catch((error) => crashReporter.reportError(error));
     await userServices.deleteCachedData();
-    store.setState({ status: "signedOut", isExpired });
+    // Nobody can sign in to a deleted account again, so its pending uploads would stay on the phone forever.
+    if (signOutReason === "accountDeleted") {
+      await userServices.deleteLocalData().catch((error) => crashReporter.reportError(error));
+    }
+    store.setState({ status: "signedOut", signOutReason });
   }
 
   async function restoreSession() {
@@ -86,9 +90,12 @@ export function createSession({ adapters, apiUrl }) {
     /** Pending uploads stay on the phone, and resume when their author signs in again. */
     async signOut() {
       const refreshToken = store.getState().userServices.tokenManager.getRefreshToken();
-      await endSession({ isExpired: false });
+      await endSession();
       // Offline, the server's session is left to expire; the phone no longer has its tokens.
       logOut(anonymousHttp, refreshToken).catch(() => {});
     },
+
+    /** Signs out, and erases everything of the user's on this phone. */
+    handleAccountDeleted: () => endSession("accountDeleted"),
   };
 }

@@ -36,7 +36,7 @@ export function createTokenManager({ initialTokens, requestTokens, saveRefreshTo
       refreshToken = tokens.refreshToken;
       setAccessToken(tokens.accessToken);
     } catch (error) {
-      if (error.status === 401 && !isStopped) await onExpired();
+      if (error.status === 401 && !isStopped) await onExpired(error);
       throw error;
     } finally {
       pendingRefresh = null;

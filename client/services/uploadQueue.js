@@ -108,6 +108,7 @@ export function createUploadQueue({ adapters, userId, uploadQueueStore, editQueu
     deleteUploadedCopies: (photoId) => deleteUploadedRecords((record) => record.photoId === photoId),
     deleteUploadedProjectCopies: (projectId) => deleteUploadedRecords((record) => record.projectId === projectId),
     deleteAllUploadedCopies: () => deleteUploadedRecords(() => true),
+    deletePendingRecords: () => deleteRecords([...pendingRecords.values()]),
 
     /** An original stays while it has pending versions, which are edited from it. */
     deleteExpiredCopies() {

@@ -84,6 +84,8 @@ export function createUserServices({ adapters, user, http, tokenManager }) {
     /** Stops the services and deletes everything of the user's on this phone, including pending uploads. */
     async deleteLocalData() {
       stopServices();
+      // Otherwise an aborted upload would store its record again after the deletion.
+      await uploadQueue.deletePendingRecords();
       await keyValueStorage.deleteValues(`${getUserDirectory(userId)}/`);
       await files.deleteDirectory(getUserDirectory(userId));
     },

@@ -2,7 +2,7 @@ import { createStore } from "zustand";
 
 /**
  * `status` is "restoring", "signedOut" or "signedIn". `userServices` keeps its value after a sign-out, because screens
- * and sheets still read it while they animate out.
+ * and sheets still read it while they animate out. `signOutReason` is "expired", "accountDeleted" or null.
  */
 export const createSessionStore = () =>
-  createStore(() => ({ status: "restoring", isExpired: false, userServices: null }));
+  createStore(() => ({ status: "restoring", signOutReason: null, userServices: null }));

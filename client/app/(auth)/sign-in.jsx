@@ -6,12 +6,12 @@ import { AuthSwitchLink } from "../../components/auth/AuthSwitchLink";
 import { EmailField } from "../../components/auth/EmailField";
 import { PasswordField } from "../../components/auth/PasswordField";
 import { PlatformSignIn } from "../../components/auth/PlatformSignIn";
+import { SignOutNotice } from "../../components/auth/SignOutNotice";
 import { PendingInvitationNotice } from "../../components/invitations/PendingInvitationNotice";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { useSignIn } from "../../hooks/useAuthentication";
 import { useNextField } from "../../hooks/useNextField";
-import { useSessionState } from "../../hooks/useSession";
 import { signInSchema } from "../../utils/authSchemas";
 import { getErrorMessage } from "../../utils/errorMessages";
 
@@ -19,7 +19,6 @@ const ERROR_MESSAGES = { invalid_credentials: "That email and password don’t m
 
 export default function SignInScreen() {
   const router = useRouter();
-  const isSessionExpired = useSessionState((state) => state.isExpired);
   const signIn = useSignIn();
   const [passwordRef, focusPasswordProps] = useNextField();
   const form = useFormik({
@@ -30,13 +29,7 @@ export default function SignInScreen() {
 
   return (
     <AuthScreen title="Snapline" subtitle="Every jobsite photo, stamped and filed.">
-      {isSessionExpired && (
-        <Banner
-          tone="warning"
-          icon="information-circle"
-          message="You’ve been signed out. Photos that haven’t uploaded are still on this phone."
-        />
-      )}
+      <SignOutNotice />
       <PendingInvitationNotice />
       <FormikProvider value={form}>
         <EmailField {...focusPasswordProps} />

@@ -102,5 +102,5 @@ test("a password change on another device signs this one out", async () => {
   );
   await waitUntil(() => services.session.store.getState().status !== "signedIn");
 
-  expect(services.session.store.getState()).toMatchObject({ status: "signedOut", isExpired: true });
+  expect(services.session.store.getState()).toMatchObject({ status: "signedOut", signOutReason: "expired" });
 });

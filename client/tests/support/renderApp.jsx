@@ -1,6 +1,5 @@
 import path from "node:path";
 
-import { timeoutManager } from "@tanstack/react-query";
 import { configure, fireEvent, render, screen } from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/testing-library";
@@ -9,14 +8,6 @@ import { createTestPhone, createTestSession } from "./testPhone";
 import { AppProviders } from "../../components/app/AppProviders";
 
 configure({ asyncUtilTimeout: 20_000 });
-
-// The garbage collection timers of unmounted queries would keep Jest from exiting.
-timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  clearTimeout,
-  setInterval,
-  clearInterval,
-});
 
 // Responses from the real server update the screens at times that no act() call can enclose.
 beforeEach(() => {

@@ -1,9 +1,19 @@
+import { timeoutManager } from "@tanstack/react-query";
 import { AxiosError } from "axios";
 
 import { createDeviceStore } from "../../../dev/client/deviceStore";
 import { createFakeAdapters } from "../../../dev/client/fakes";
 import { readFontFiles } from "../../../dev/scripts/imageFonts.cjs";
 import { createSession } from "../../services/session";
+
+// The garbage collection timers of unused queries would keep Jest from exiting. Each function reads its global when it
+// is called, so that fake timers apply.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 const activeSessions = [];
 
