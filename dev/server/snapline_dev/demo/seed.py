@@ -24,6 +24,7 @@ from snapline_dev.demo.captures import DemoCapture, plan_captures, stamp_capture
 from snapline_dev.demo.company import seed_company
 from snapline_dev.demo.data import DEMO_PASSWORD, DEMO_PROJECTS, DEMO_USERS, MARIA, DemoProject, DemoUser
 from snapline_dev.demo.invitations import seed_invitation
+from snapline_dev.demo.markups import seed_markups
 from snapline_dev.demo.reports import seed_reports
 
 UPLOAD_DELAY = timedelta(seconds=4)
@@ -44,6 +45,7 @@ def seed_demo_data(runtime: Runtime) -> None:
         for capture, (path, stamp_text) in zip(captures, stamped_files, strict=True):
             _upload_photo(contexts[capture.author], project_ids[capture.project.name], capture, path, stamp_text)
         seed_invitation(contexts[MARIA], project_ids[DEMO_PROJECTS[0].name])
+        seed_markups(contexts[MARIA], project_ids[DEMO_PROJECTS[0].name])
         seed_reports(contexts[MARIA], project_ids[DEMO_PROJECTS[0].name])
 
 
