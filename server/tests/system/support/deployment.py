@@ -30,11 +30,11 @@ def find_postgresql_program(name):
 
 
 class ApiProcess(ServerProcess):
-    def __init__(self, program_path, directory, environment):
+    def __init__(self, snapline_command, directory, environment):
         [self.port] = find_free_ports(1)
         self.url = f"http://127.0.0.1:{self.port}"
         super().__init__(
-            [program_path, "serve"],
+            [*snapline_command, "serve"],
             directory / f"api-{self.port}.log",
             lambda: is_port_open(self.port),
             env=environment | {"API_PORT": str(self.port)},
@@ -59,7 +59,9 @@ def post_signup(client, **options):
 class Deployment:
     def __init__(self, exit_stack, program_directory, environment):
         self._exit_stack = exit_stack
-        self._program_directory = program_directory
+        self._python_path = program_directory / "python"
+        # `poetry -C server install` gives the script a relative shebang, which fails in another working directory.
+        self._snapline_command = [self._python_path, program_directory / "snapline"]
         self.directory = self._create_directory()
         (self.directory / "media").mkdir()
         database_port, redis_port, smtp_port = find_free_ports(3)
@@ -85,7 +87,7 @@ class Deployment:
 
     def run_command(self, *arguments, check=True):
         return subprocess.run(
-            [self._program_directory / "snapline", *arguments],
+            [*self._snapline_command, *arguments],
             env=self.environment,
             cwd=self.directory,
             stdout=subprocess.PIPE,
@@ -94,12 +96,12 @@ class Deployment:
         )
 
     def start_api(self, **environment):
-        api = ApiProcess(self._program_directory / "snapline", self.directory, self.environment | environment)
+        api = ApiProcess(self._snapline_command, self.directory, self.environment | environment)
         return self._start_process(api)
 
     def start_celery(self, *arguments):
         arguments = [
-            self._program_directory / "python",
+            self._python_path,
             "-m",
             "celery",
             "--quiet",
