@@ -134,9 +134,9 @@ def test_failed_fsync_stores_no_photo(settings, owner, project, monkeypatch):
     initial_files = list_media_files(settings)
     monkeypatch.setattr(os, "fsync", raise_disk_full)
 
-    with pytest.raises(OSError, match="No space left"):
-        post_photo(owner, project)
+    response = post_photo(owner, project)
 
+    assert response.status_code == 503
     assert list_media_files(settings) == initial_files
     assert get_photo_count(owner, project) == 0
 
