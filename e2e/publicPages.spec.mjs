@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { readFile } from "node:fs/promises";
 
 import { AxeBuilder } from "@axe-core/playwright";
@@ -82,7 +83,11 @@ test.describe("/verify", () => {
   }
 
   test("recognizes an original photo", async ({ page }) => {
-    await chooseFile(page, await downloadPhoto(user, photo));
+    // Other tests upload the same sample image, and the page reports the first upload of a file.
+    const bytes = Buffer.concat([await downloadPhoto(user, photo), randomBytes(16)]);
+    await uploadPhoto(user, project, { bytes, capturedAt: photo.capturedAt });
+
+    await chooseFile(page, bytes);
 
     await expect(page.getByRole("status")).toContainText(/Original photo.*2020-11-23 16:09 -08:00/s);
   });
