@@ -36,7 +36,11 @@ function createProject(platform, testPattern) {
       "\\.[jt]sx?$": ["babel-jest", babelOptions],
       "dev/testing/.*\\.mjs$": ["babel-jest", babelOptions],
     },
-    transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`],
+    transformIgnorePatterns: [
+      `node_modules/(?!${TRANSFORMED_PACKAGES.join("|")})`,
+      // Compiling the snapshot resolver in Jest's main process would make Babel compile its own plugins.
+      "jest-expo/src/snapshot/",
+    ],
     // The React Native build of axios has no transport that works in Node.
     moduleNameMapper: { "^axios$": resolvePackageFile("axios/dist/node/axios.cjs") },
   };
