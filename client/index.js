@@ -3,8 +3,8 @@ import { registerRootComponent } from "expo";
 import { deviceAdapters } from "./adapters";
 import { App } from "./App";
 import { requireHttpsApiUrl } from "./config/apiUrl";
-import { runBackgroundSync } from "./services/backgroundSync";
 import { createSession } from "./services/session";
+import { runBackgroundSync } from "./services/uploads/backgroundSync";
 
 deviceAdapters.crashReporter.startReporting(process.env.EXPO_PUBLIC_BUGSNAG_API_KEY);
 

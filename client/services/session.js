@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from "@tanstack/react-query";
 
-import { createTokenManager } from "./tokenManager";
+import { createTokenManager } from "./auth/tokenManager";
 import { createUserServices } from "./userServices";
 import { logOut, refreshTokens } from "../api/auth";
 import { createHttpClient } from "../api/httpClient";

@@ -1,18 +1,18 @@
+import { startLiveUpdates } from "./cache/liveUpdates";
+import { createOfflineCache } from "./cache/offlineCache";
+import { createQueryClient } from "./cache/queryCache";
+import { createQueryRefresher } from "./cache/queryRefresher";
+import { cacheUploadedVersion } from "./cache/versionCache";
 import { createFileDownloader } from "./fileDownloader";
-import { startLiveUpdates } from "./liveUpdates";
-import { startLocalCleanup } from "./localCleanup";
-import { createOfflineCache } from "./offlineCache";
-import { createQueryClient } from "./queryCache";
-import { createQueryRefresher } from "./queryRefresher";
-import { createQuotaWatcher } from "./quotaWatcher";
 import { createTemporaryFiles } from "./temporaryFiles";
-import { createUploadServices } from "./uploadServices";
-import { cacheUploadedVersion } from "./versionCache";
+import { startLocalCleanup } from "./uploads/localCleanup";
+import { createQuotaWatcher } from "./uploads/quotaWatcher";
+import { createUploadServices } from "./uploads/uploadServices";
 import { getPhotoKey } from "../api/queryKeys";
 import { createPreferencesStore } from "../store/preferencesStore";
 import { createReportDraftStore } from "../store/reportDraftStore";
 import { getUserDirectory } from "../utils/storagePaths";
-import { isOriginal } from "../utils/uploadRecords";
+import { isOriginal } from "../utils/uploads/uploadRecords";
 
 /** Everything that belongs to one signed-in user. No instance is shared, so one account never sees another's data. */
 export function createUserServices({ adapters, user, http, tokenManager }) {

@@ -1,15 +1,15 @@
 import { createStore } from "zustand";
 
-import { isOriginal, isPending } from "../utils/uploadRecords";
+import { isOriginal, isPending } from "../utils/uploads/uploadRecords";
 
 /**
- * One user's upload records in memory; services/uploadQueue.js keeps them in storage.
+ * One user's upload records in memory; services/uploads/uploadQueue.js keeps them in storage.
  *
  * The three collections are mutated in place, so that a change costs the same in a queue of any length, and `revision`
  * notifies subscribers. Select a record or a derived value, never a collection. Records themselves are immutable.
  */
 export function createUploadQueueStore() {
-  /** @type {Record<string, import("../utils/uploadRecords").UploadRecord>} */
+  /** @type {Record<string, import("../utils/uploads/uploadRecords").UploadRecord>} */
   const records = {};
   /** The records that are not uploaded, by id, oldest first. */
   const pendingRecords = new Map();

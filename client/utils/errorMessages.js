@@ -1,5 +1,5 @@
-import { DRIVE_ERROR_MESSAGES } from "./driveMessages";
-import { PLAN_LIMIT_MESSAGES } from "./planLimits";
+import { DRIVE_ERROR_MESSAGES } from "./drives/driveMessages";
+import { PLAN_LIMIT_MESSAGES } from "./plans/planLimits";
 
 const CONNECTION_MESSAGE = "We couldn’t reach Snapline. Check your connection and try again.";
 

@@ -11,7 +11,7 @@ const deviceStore = createDeviceStore();
 
 function registerApp({ adapters, apiUrl }) {
   const { App } = require("../../client/App");
-  const { runBackgroundSync } = require("../../client/services/backgroundSync");
+  const { runBackgroundSync } = require("../../client/services/uploads/backgroundSync");
   const { createSession } = require("../../client/services/session");
   const { DevPanel } = require("./panel/DevPanel");
   const session = createSession({ adapters, apiUrl });

@@ -5,10 +5,10 @@ import { json } from "node:stream/consumers";
 import { importClientModule } from "./clientModules.mjs";
 import { readFontFiles } from "./imageFonts.cjs";
 
-const { createFontSet } = await importClientModule("services/imageText.js");
-const { decodeOriginal, renderVersion } = await importClientModule("services/versionRenderer.js");
-const { EMPTY_MARKUP, serializeMarkup } = await importClientModule("utils/markupDocument.js");
-const { getShapeSize } = await importClientModule("utils/markupShapes.js");
+const { createFontSet } = await importClientModule("services/images/imageText.js");
+const { decodeOriginal, renderVersion } = await importClientModule("services/editor/versionRenderer.js");
+const { EMPTY_MARKUP, serializeMarkup } = await importClientModule("utils/editor/markupDocument.js");
+const { getShapeSize } = await importClientModule("utils/editor/markupShapes.js");
 
 const fontSet = createFontSet(await readFontFiles());
 

@@ -7,9 +7,9 @@ import { importClientModule } from "./clientModules.mjs";
 import { readFontFiles } from "./imageFonts.cjs";
 
 const { PHOTO_LONG_EDGE_PX } = await importClientModule("config/constants.js");
-const { createFontSet } = await importClientModule("services/imageText.js");
-const { renderStampedPhoto } = await importClientModule("services/stampRenderer.js");
-const { formatStampText } = await importClientModule("utils/stampText.js");
+const { createFontSet } = await importClientModule("services/images/imageText.js");
+const { renderStampedPhoto } = await importClientModule("services/images/stampRenderer.js");
+const { formatStampText } = await importClientModule("utils/capture/stampText.js");
 
 const fontSet = createFontSet(await readFontFiles());
 const stampTexts = [];

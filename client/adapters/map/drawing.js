@@ -5,7 +5,7 @@ import { ClipOp } from "@shopify/react-native-skia";
 import { getMetersPerPixel, getWorldSize, toViewPoint } from "./projection";
 import { getScale } from "./scale";
 import { TILE_EXTENT, TILE_FADE_END_ZOOM, TILE_FADE_START_ZOOM } from "./worldTiles";
-import { drawWithPaint } from "../../services/skiaPaint";
+import { drawWithPaint } from "../../services/images/skiaPaint";
 import { clamp } from "../../utils/planeGeometry";
 
 // In drawing order. A layer without a width is filled.

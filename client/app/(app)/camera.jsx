@@ -2,10 +2,10 @@ import { DarkScreen } from "../../components/app/DarkScreen";
 import { CameraHeader } from "../../components/camera/CameraHeader";
 import { CameraUnavailable } from "../../components/camera/CameraUnavailable";
 import { CaptureView } from "../../components/camera/CaptureView";
+import { useDevicePermission } from "../../hooks/capture/useDevicePermission";
+import { useLocationAccess } from "../../hooks/capture/useLocationAccess";
+import { useCaptureProjects } from "../../hooks/projects/useProjects";
 import { useAdapters } from "../../hooks/useAdapters";
-import { useDevicePermission } from "../../hooks/useDevicePermission";
-import { useLocationAccess } from "../../hooks/useLocationAccess";
-import { useCaptureProjects } from "../../hooks/useProjects";
 
 export default function CameraScreen() {
   const projectsQuery = useCaptureProjects();

@@ -4,7 +4,7 @@ import { ScreenHeader } from "../../components/app/ScreenHeader";
 import { CompanyForm } from "../../components/company/CompanyForm";
 import { ListSkeleton } from "../../components/ui/ListSkeleton";
 import { QueryFallback } from "../../components/ui/QueryFallback";
-import { useCompany } from "../../hooks/useCompany";
+import { useCompany } from "../../hooks/account/useCompany";
 
 export default function CompanyScreen() {
   const query = useCompany();

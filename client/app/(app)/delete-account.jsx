@@ -4,7 +4,7 @@ import { ScreenHeader } from "../../components/app/ScreenHeader";
 import { AccountDeletion } from "../../components/deletion/AccountDeletion";
 import { ListSkeleton } from "../../components/ui/ListSkeleton";
 import { QueryFallback } from "../../components/ui/QueryFallback";
-import { useAccountDeletionPreview } from "../../hooks/useAccountDeletion";
+import { useAccountDeletionPreview } from "../../hooks/account/useAccountDeletion";
 
 export default function DeleteAccountScreen() {
   const query = useAccountDeletionPreview();

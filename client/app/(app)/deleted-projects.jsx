@@ -7,7 +7,7 @@ import { ListSkeleton } from "../../components/ui/ListSkeleton";
 import { QueryFallback } from "../../components/ui/QueryFallback";
 import { ScrollContent } from "../../components/ui/ScrollContent";
 import { Text } from "../../components/ui/Text";
-import { useDeletedProjects } from "../../hooks/useDeletedProjects";
+import { useDeletedProjects } from "../../hooks/projects/useDeletedProjects";
 
 const RETENTION_MESSAGE = "You can restore a project for 30 days after you delete it. Then it’s erased for good.";
 

@@ -11,7 +11,7 @@ import { QueryFallback } from "../../components/ui/QueryFallback";
 import { ScrollContent } from "../../components/ui/ScrollContent";
 import { SectionTitle } from "../../components/ui/SectionTitle";
 import { Text } from "../../components/ui/Text";
-import { useDriveReturnLink, useDrives } from "../../hooks/useDrives";
+import { useDriveReturnLink, useDrives } from "../../hooks/drives/useDrives";
 
 export default function DrivesScreen() {
   const query = useDrives();

@@ -4,7 +4,7 @@ import { OfflineBanner } from "../../components/app/OfflineBanner";
 import { Screen } from "../../components/app/Screen";
 import { ScreenHeader } from "../../components/app/ScreenHeader";
 import { ExportPanel } from "../../components/exports/ExportPanel";
-import { useProject } from "../../hooks/useProjects";
+import { useProject } from "../../hooks/projects/useProjects";
 
 export default function ExportScreen() {
   const { projectId = null } = useLocalSearchParams();

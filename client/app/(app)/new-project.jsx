@@ -11,10 +11,10 @@ import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { FormBottomBar } from "../../components/ui/FormBottomBar";
 import { ScrollContent } from "../../components/ui/ScrollContent";
-import { useCreateProject } from "../../hooks/useProjects";
+import { useCreateProject } from "../../hooks/projects/useProjects";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { canUpgradeResolve } from "../../utils/planLimits";
-import { EMPTY_PROJECT_FORM, projectFormSchema, toProjectFields } from "../../utils/projectForm";
+import { canUpgradeResolve } from "../../utils/plans/planLimits";
+import { EMPTY_PROJECT_FORM, projectFormSchema, toProjectFields } from "../../utils/projects/projectForm";
 
 export default function NewProjectScreen() {
   const router = useRouter();

@@ -8,7 +8,7 @@ import { RowGroup } from "../../components/ui/RowGroup";
 import { ScrollContent } from "../../components/ui/ScrollContent";
 import { SettingsRow } from "../../components/ui/SettingsRow";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { PLATFORM_PROVIDERS } from "../../utils/platformProviders";
+import { PLATFORM_PROVIDERS } from "../../utils/auth/platformProviders";
 
 function renderProviderRow(provider) {
   const { name, icon } = PLATFORM_PROVIDERS[provider];

@@ -4,8 +4,8 @@ import { ScreenHeader } from "../../components/app/ScreenHeader";
 import { SeatList } from "../../components/plans/SeatList";
 import { ListSkeleton } from "../../components/ui/ListSkeleton";
 import { QueryFallback } from "../../components/ui/QueryFallback";
-import { usePlan } from "../../hooks/usePlan";
-import { useSeats } from "../../hooks/useSeats";
+import { usePlan } from "../../hooks/plans/usePlan";
+import { useSeats } from "../../hooks/plans/useSeats";
 
 export default function SeatsScreen() {
   const planQuery = usePlan();

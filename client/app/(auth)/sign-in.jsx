@@ -10,9 +10,9 @@ import { SignOutNotice } from "../../components/auth/SignOutNotice";
 import { PendingInvitationNotice } from "../../components/invitations/PendingInvitationNotice";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
-import { useSignIn } from "../../hooks/useAuthentication";
+import { useSignIn } from "../../hooks/auth/useAuthentication";
 import { useNextField } from "../../hooks/useNextField";
-import { signInSchema } from "../../utils/authSchemas";
+import { signInSchema } from "../../utils/auth/authSchemas";
 import { getErrorMessage } from "../../utils/errorMessages";
 
 const ERROR_MESSAGES = { invalid_credentials: "That email and password don’t match. Check them and try again." };

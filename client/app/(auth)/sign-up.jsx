@@ -11,9 +11,9 @@ import { LegalLinks } from "../../components/plans/LegalLinks";
 import { DisplayNameField } from "../../components/profile/DisplayNameField";
 import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
-import { useSignUp } from "../../hooks/useAuthentication";
+import { useSignUp } from "../../hooks/auth/useAuthentication";
 import { useNextField } from "../../hooks/useNextField";
-import { signUpSchema } from "../../utils/authSchemas";
+import { signUpSchema } from "../../utils/auth/authSchemas";
 import { getErrorMessage } from "../../utils/errorMessages";
 
 const ERROR_MESSAGES = { email_taken: "There’s already an account with that email. Sign in, or reset its password." };

@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 
 import { DrivesRow } from "./DrivesRow";
 import { RestorePurchasesRow } from "./RestorePurchasesRow";
+import { usePlan } from "../../hooks/plans/usePlan";
 import { useAdapters } from "../../hooks/useAdapters";
-import { usePlan } from "../../hooks/usePlan";
 import { RowGroup } from "../ui/RowGroup";
 import { SettingsRow } from "../ui/SettingsRow";
 

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { useWindowDimensions } from "react-native";
 
-import { useDrives } from "../../hooks/useDrives";
+import { useDrives } from "../../hooks/drives/useDrives";
 import { Badge } from "../ui/Badge";
 import { Icon } from "../ui/Icon";
 import { SettingsRow } from "../ui/SettingsRow";

@@ -1,4 +1,4 @@
-import { useRestorePurchases } from "../../hooks/useRestorePurchases";
+import { useRestorePurchases } from "../../hooks/plans/useRestorePurchases";
 import { SettingsRow } from "../ui/SettingsRow";
 import { Spinner } from "../ui/Spinner";
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { usePendingEditCount } from "../../hooks/usePendingEdits";
+import { usePendingEditCount } from "../../hooks/uploads/usePendingEdits";
+import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { useSession } from "../../hooks/useSession";
-import { usePendingUploadCount } from "../../hooks/useUploadRecords";
 import { formatCount } from "../../utils/text";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
 import { SettingsRow } from "../ui/SettingsRow";

@@ -16,7 +16,7 @@ import { CrashBoundary } from "./CrashBoundary";
 import { RecoveryScreen } from "./RecoveryScreen";
 import { AdaptersContext } from "../../hooks/useAdapters";
 import { SessionContext } from "../../hooks/useSession";
-import { createQueryClient } from "../../services/queryCache";
+import { createQueryClient } from "../../services/cache/queryCache";
 import { ThemeScope } from "../ui/ThemeScope";
 
 const FONTS = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold, ...Ionicons.font };

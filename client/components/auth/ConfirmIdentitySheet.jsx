@@ -3,11 +3,11 @@ import { FormikProvider, useFormik } from "formik";
 
 import { PasswordField } from "./PasswordField";
 import { PlatformButtons } from "./PlatformButtons";
+import { useLinkedProviders, useRequestPlatformCredential } from "../../hooks/auth/usePlatformSignIn";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { useLinkedProviders, useRequestPlatformCredential } from "../../hooks/usePlatformSignIn";
-import { currentPasswordSchema } from "../../utils/authSchemas";
+import { currentPasswordSchema } from "../../utils/auth/authSchemas";
+import { IDENTITY_ERROR_MESSAGES } from "../../utils/auth/platformProviders";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { IDENTITY_ERROR_MESSAGES } from "../../utils/platformProviders";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { Sheet } from "../ui/Sheet";

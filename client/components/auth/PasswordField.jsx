@@ -1,6 +1,6 @@
 import { useFormikContext } from "formik";
 
-import { NEW_PASSWORD_HINT } from "../../utils/authSchemas";
+import { NEW_PASSWORD_HINT } from "../../utils/auth/authSchemas";
 import { FormField } from "../ui/FormField";
 
 /** Its return key submits the form, unless `fieldProps` say otherwise. */

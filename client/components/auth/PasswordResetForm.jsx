@@ -2,8 +2,8 @@ import { FormikProvider, useFormik } from "formik";
 
 import { MailedCodeField } from "./MailedCodeField";
 import { PasswordField } from "./PasswordField";
-import { useResetPassword, useSendResetMail } from "../../hooks/useAuthentication";
-import { MAILED_CODE_ERROR_MESSAGES, passwordResetSchema } from "../../utils/authSchemas";
+import { useResetPassword, useSendResetMail } from "../../hooks/auth/useAuthentication";
+import { MAILED_CODE_ERROR_MESSAGES, passwordResetSchema } from "../../utils/auth/authSchemas";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

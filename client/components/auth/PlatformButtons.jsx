@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { PLATFORM_PROVIDERS } from "../../utils/platformProviders";
+import { PLATFORM_PROVIDERS } from "../../utils/auth/platformProviders";
 import { Button } from "../ui/Button";
 
 /** One button per provider, labeled "`verb` with Apple". `pendingProvider` is the one whose request is running. */

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
 import { PlatformButtons } from "./PlatformButtons";
-import { useAvailableProviders, usePlatformSignIn } from "../../hooks/usePlatformSignIn";
+import { useAvailableProviders, usePlatformSignIn } from "../../hooks/auth/usePlatformSignIn";
+import { IDENTITY_ERROR_MESSAGES } from "../../utils/auth/platformProviders";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { IDENTITY_ERROR_MESSAGES } from "../../utils/platformProviders";
 import { Banner } from "../ui/Banner";
 import { Text } from "../ui/Text";
 

@@ -1,8 +1,8 @@
 import { FormikProvider, useFormik } from "formik";
 
 import { EmailField } from "./EmailField";
-import { useSendResetMail } from "../../hooks/useAuthentication";
-import { resetRequestSchema } from "../../utils/authSchemas";
+import { useSendResetMail } from "../../hooks/auth/useAuthentication";
+import { resetRequestSchema } from "../../utils/auth/authSchemas";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

@@ -11,15 +11,15 @@ import { SensorBadges } from "./SensorBadges";
 import { ShutterBar } from "./ShutterBar";
 import { SiteCenterPrompt } from "./SiteCenterPrompt";
 import { Viewfinder } from "./Viewfinder";
-import { useCameraSettings } from "../../hooks/useCameraSettings";
-import { useCapture } from "../../hooks/useCapture";
-import { useCaptureProject } from "../../hooks/useCaptureProject";
-import { useCaptureTags } from "../../hooks/useCaptureTags";
-import { useDeferredClose } from "../../hooks/useDeferredClose";
-import { useSensors } from "../../hooks/useSensors";
+import { useCameraSettings } from "../../hooks/capture/useCameraSettings";
+import { useCapture } from "../../hooks/capture/useCapture";
+import { useCaptureProject } from "../../hooks/capture/useCaptureProject";
+import { useCaptureTags } from "../../hooks/capture/useCaptureTags";
+import { useDeferredClose } from "../../hooks/capture/useDeferredClose";
+import { useSensors } from "../../hooks/capture/useSensors";
+import { formatStampText } from "../../utils/capture/stampText";
 import { getLocalDate } from "../../utils/dates";
-import { getSiteStatus } from "../../utils/projectSites";
-import { formatStampText } from "../../utils/stampText";
+import { getSiteStatus } from "../../utils/projects/projectSites";
 import { Banner } from "../ui/Banner";
 
 /** The live camera. `projects` are those in which the user may capture; there is at least one. */

@@ -1,12 +1,12 @@
 import { LOW_SPACE_BYTES } from "../../config/constants";
+import { useFilteredRecords } from "../../hooks/uploads/useUploadRecords";
 import { useAdapters } from "../../hooks/useAdapters";
 import { usePolledValue } from "../../hooks/usePolledValue";
 import { useUserServices } from "../../hooks/useSession";
 import { useToast } from "../../hooks/useToast";
-import { useFilteredRecords } from "../../hooks/useUploadRecords";
 import { formatBytes } from "../../utils/byteSizes";
 import { formatCount } from "../../utils/text";
-import { isPending } from "../../utils/uploadRecords";
+import { isPending } from "../../utils/uploads/uploadRecords";
 import { Banner } from "../ui/Banner";
 
 function LowSpaceWarning({ freeBytes }) {

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { getSiteStatus } from "../../utils/projectSites";
+import { getSiteStatus } from "../../utils/projects/projectSites";
 import { Badge } from "../ui/Badge";
 import { Chip } from "../ui/Chip";
 import { RadioGroup } from "../ui/RadioGroup";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { formatAccuracy, formatElevation, formatHeading } from "../../utils/stampText";
+import { formatAccuracy, formatElevation, formatHeading } from "../../utils/capture/stampText";
 import { Badge } from "../ui/Badge";
 
 function getPositionLabel({ lat, accuracyM }) {

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
-import { useLastCaptureRecord, usePendingUploadCount } from "../../hooks/useUploadRecords";
+import { useLastCaptureRecord, usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { CountBadge } from "../ui/CountBadge";
 import { IconButton } from "../ui/IconButton";

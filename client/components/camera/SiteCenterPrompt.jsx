@@ -1,11 +1,11 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { useSetSiteCenter } from "../../hooks/useProjects";
+import { useSetSiteCenter } from "../../hooks/projects/useProjects";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { hasPermission } from "../../utils/permissions";
-import { canBeSiteCenter } from "../../utils/projectSites";
+import { canBeSiteCenter } from "../../utils/projects/projectSites";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
 

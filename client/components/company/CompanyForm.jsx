@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { LogoActions } from "./LogoActions";
 import { ReportHeaderPreview } from "./ReportHeaderPreview";
-import { useUpdateCompany } from "../../hooks/useCompany";
+import { useUpdateCompany } from "../../hooks/account/useCompany";
 import { useNextField } from "../../hooks/useNextField";
 import { useToast } from "../../hooks/useToast";
 import { companyFormSchema, toCompanyFormValues } from "../../utils/companyForm";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { ApiError } from "../../api/ApiError";
-import { useChooseLogo, useDeleteLogo } from "../../hooks/useCompany";
+import { useChooseLogo, useDeleteLogo } from "../../hooks/account/useCompany";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { Banner } from "../ui/Banner";

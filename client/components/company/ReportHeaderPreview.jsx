@@ -1,7 +1,7 @@
 import { Image } from "expo-image";
 import { View } from "react-native";
 
-import { useLogoSource } from "../../hooks/useCompany";
+import { useLogoSource } from "../../hooks/account/useCompany";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { ThemeScope } from "../ui/ThemeScope";

@@ -3,12 +3,12 @@ import { Gesture } from "react-native-gesture-handler";
 import { useDerivedValue, useSharedValue } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 
-import { drawCropFrame } from "../../services/editorOverlays";
-import { recordPicture } from "../../services/skiaImages";
-import { drawMarkedImage } from "../../services/versionRenderer";
-import { dragFrame, findHandle } from "../../utils/cropFrame";
-import { fitViewport, toGroupTransform, toImagePoint } from "../../utils/editorViewport";
-import { mapShapes } from "../../utils/imageTransform";
+import { drawCropFrame } from "../../services/editor/editorOverlays";
+import { drawMarkedImage } from "../../services/editor/versionRenderer";
+import { recordPicture } from "../../services/images/skiaImages";
+import { dragFrame, findHandle } from "../../utils/editor/cropFrame";
+import { fitViewport, toGroupTransform, toImagePoint } from "../../utils/editor/editorViewport";
+import { mapShapes } from "../../utils/editor/imageTransform";
 import { EditorCanvas } from "../editor/EditorCanvas";
 
 // Keeps the handles out of the screen edges, where Android's back gesture starts.

@@ -1,8 +1,8 @@
 import { ScrollView, View } from "react-native";
 
 import { CropCanvas } from "./CropCanvas";
-import { useCropEditor } from "../../hooks/useCropEditor";
-import { ASPECT_PRESETS } from "../../utils/cropFrame";
+import { useCropEditor } from "../../hooks/editor/useCropEditor";
+import { ASPECT_PRESETS } from "../../utils/editor/cropFrame";
 import { CanvasArea } from "../editor/CanvasArea";
 import { EditorLayout } from "../editor/EditorLayout";
 import { ActionBar, ActionBarItem } from "../ui/ActionBar";

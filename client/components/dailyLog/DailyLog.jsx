@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { DailyLogSkeleton } from "./DailyLogSkeleton";
 import { DayCard } from "./DayCard";
-import { useDailyLog } from "../../hooks/useDailyLog";
+import { useDailyLog } from "../../hooks/gallery/useDailyLog";
+import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { usePendingUploadCount } from "../../hooks/useUploadRecords";
 import { hasPermission } from "../../utils/permissions";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";

@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { ContributorAvatars } from "./ContributorAvatars";
 import { TagBadges } from "./TagBadges";
-import { formatDayTitle, formatTimeSpan } from "../../utils/dayTimeline";
+import { formatDayTitle, formatTimeSpan } from "../../utils/gallery/dayTimeline";
 import { formatCount, formatNumber, joinDetails } from "../../utils/text";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { DayReportButton } from "../reports/DayReportButton";

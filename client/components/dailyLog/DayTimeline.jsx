@@ -3,11 +3,11 @@ import { View } from "react-native";
 
 import { TimelineEntry } from "./TimelineEntry";
 import { TimelineSkeleton } from "./TimelineSkeleton";
-import { useDayPhotos } from "../../hooks/useDayPhotos";
-import { useOpenPhoto } from "../../hooks/useOpenPhoto";
-import { usePhotoSelection } from "../../hooks/usePhotoSelection";
+import { useDayPhotos } from "../../hooks/gallery/useDayPhotos";
+import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
+import { useOpenPhoto } from "../../hooks/photos/useOpenPhoto";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { formatTimeSpan, groupTimelineEntries } from "../../utils/dayTimeline";
+import { formatTimeSpan, groupTimelineEntries } from "../../utils/gallery/dayTimeline";
 import { formatCount } from "../../utils/text";
 import { DayReportButton } from "../reports/DayReportButton";
 import { SelectionActionBar } from "../selection/SelectionActionBar";

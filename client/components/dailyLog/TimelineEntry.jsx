@@ -2,8 +2,8 @@ import { useWindowDimensions, View } from "react-native";
 
 import { TagBadges } from "./TagBadges";
 import { MAX_CONTENT_WIDTH } from "../../config/theme";
-import { GRID_CELL_GAP, GRID_GUTTER } from "../../hooks/useGridLayout";
-import { formatTimeSpan } from "../../utils/dayTimeline";
+import { GRID_CELL_GAP, GRID_GUTTER } from "../../hooks/gallery/useGridLayout";
+import { formatTimeSpan } from "../../utils/gallery/dayTimeline";
 import { PhotoCell } from "../gallery/PhotoCell";
 import { Avatar } from "../ui/Avatar";
 import { Text } from "../ui/Text";

@@ -2,7 +2,7 @@ import { View } from "react-native";
 
 import { DeletedPhotoImage } from "./DeletedPhotoImage";
 import { formatDayLabel, getLocalTime } from "../../utils/dates";
-import { formatTimeLeft } from "../../utils/deletedPhotos";
+import { formatTimeLeft } from "../../utils/photos/deletedPhotos";
 import { joinDetails } from "../../utils/text";
 import { SelectionMark } from "../selection/SelectionMark";
 import { Card } from "../ui/Card";

@@ -2,8 +2,8 @@ import { useState } from "react";
 
 import { DeletedPhotoRow } from "./DeletedPhotoRow";
 import { DeletedPhotoSheet } from "./DeletedPhotoSheet";
-import { useDeletedPhotos, useRestorePhotos } from "../../hooks/useDeletedPhotos";
-import { usePhotoSelection } from "../../hooks/usePhotoSelection";
+import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
+import { useDeletedPhotos, useRestorePhotos } from "../../hooks/photos/useDeletedPhotos";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { formatCount } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";

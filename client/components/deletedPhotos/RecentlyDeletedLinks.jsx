@@ -1,6 +1,6 @@
 import { useRouter } from "expo-router";
 
-import { useDeletedPhotos } from "../../hooks/useDeletedPhotos";
+import { useDeletedPhotos } from "../../hooks/photos/useDeletedPhotos";
 import { hasPermission } from "../../utils/permissions";
 import { Button } from "../ui/Button";
 import { RowGroup } from "../ui/RowGroup";

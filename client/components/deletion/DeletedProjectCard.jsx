@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import { useRestoreProject } from "../../hooks/useDeletedProjects";
+import { useRestoreProject } from "../../hooks/projects/useDeletedProjects";
 import { formatShortDate } from "../../utils/dates";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { canUpgradeResolve } from "../../utils/planLimits";
+import { canUpgradeResolve } from "../../utils/plans/planLimits";
 import { formatCount, joinDetails } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { PrerequisiteCard } from "./PrerequisiteCard";
-import { useDeleteSharedProject } from "../../hooks/useAccountDeletion";
-import { useUnconfirmedProjects } from "../../hooks/useUnconfirmedProjects";
+import { useDeleteSharedProject } from "../../hooks/account/useAccountDeletion";
+import { useUnconfirmedProjects } from "../../hooks/members/useUnconfirmedProjects";
 import { formatCount, joinDetails } from "../../utils/text";
 import { TransferOwnershipSheet } from "../projectSettings/TransferOwnershipSheet";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";

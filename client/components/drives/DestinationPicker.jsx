@@ -4,8 +4,8 @@ import { DriveChoices } from "./DriveChoices";
 import { DriveRowsSkeleton } from "./DriveRowsSkeleton";
 import { FolderBreadcrumbs } from "./FolderBreadcrumbs";
 import { FolderBrowser } from "./FolderBrowser";
+import { useDrives } from "../../hooks/drives/useDrives";
 import { useBackButton } from "../../hooks/useBackButton";
-import { useDrives } from "../../hooks/useDrives";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { QueryFallback } from "../ui/QueryFallback";
 

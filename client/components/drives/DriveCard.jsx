@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { DRIVE_PROVIDERS } from "../../config/drives";
-import { useDisconnectDrive, useReconnectAction } from "../../hooks/useDrives";
+import { useDisconnectDrive, useReconnectAction } from "../../hooks/drives/useDrives";
 import { formatCount } from "../../utils/text";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { useDrives, useReconnectAction } from "../../hooks/useDrives";
+import { useDrives, useReconnectAction } from "../../hooks/drives/useDrives";
 import { useGoBack } from "../../hooks/useGoBack";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { OfflineBanner } from "../app/OfflineBanner";

@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { DriveLinkStatus } from "./DriveLinkStatus";
 import { RemoveLinkButton } from "./RemoveLinkButton";
 import { DRIVE_PROVIDERS } from "../../config/drives";
-import { useSetDriveLinkEnabled } from "../../hooks/useDriveLinks";
+import { useSetDriveLinkEnabled } from "../../hooks/drives/useDriveLinks";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { RowGroup } from "../ui/RowGroup";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { useSetDriveLinkEnabled } from "../../hooks/useDriveLinks";
-import { useReconnectAction } from "../../hooks/useDrives";
+import { useSetDriveLinkEnabled } from "../../hooks/drives/useDriveLinks";
+import { useReconnectAction } from "../../hooks/drives/useDrives";
 import {
   formatLastSync,
   formatLinkCounts,
@@ -9,7 +9,7 @@ import {
   getLinkProblem,
   isLinkPaused,
   isLinkSyncing,
-} from "../../utils/driveLinkStatus";
+} from "../../utils/drives/driveLinkStatus";
 import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

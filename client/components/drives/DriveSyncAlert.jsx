@@ -1,9 +1,9 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
-import { useDriveLinks } from "../../hooks/useDriveLinks";
-import { useReconnectAction } from "../../hooks/useDrives";
-import { getLinkProblem, isLinkPaused } from "../../utils/driveLinkStatus";
+import { useDriveLinks } from "../../hooks/drives/useDriveLinks";
+import { useReconnectAction } from "../../hooks/drives/useDrives";
+import { getLinkProblem, isLinkPaused } from "../../utils/drives/driveLinkStatus";
 import { hasPermission } from "../../utils/permissions";
 import { Banner } from "../ui/Banner";
 

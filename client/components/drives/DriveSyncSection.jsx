@@ -2,8 +2,8 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { DriveLinkCard } from "./DriveLinkCard";
-import { useDriveLinks } from "../../hooks/useDriveLinks";
-import { useAreDrivesAvailable } from "../../hooks/useDrives";
+import { useDriveLinks } from "../../hooks/drives/useDriveLinks";
+import { useAreDrivesAvailable } from "../../hooks/drives/useDrives";
 import { hasPermission } from "../../utils/permissions";
 import { InlineQueryFallback } from "../ui/InlineQueryFallback";
 import { RowGroup } from "../ui/RowGroup";

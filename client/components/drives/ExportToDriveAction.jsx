@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 
-import { useAreDrivesAvailable } from "../../hooks/useDrives";
-import { useProject } from "../../hooks/useProjects";
+import { useAreDrivesAvailable } from "../../hooks/drives/useDrives";
+import { useProject } from "../../hooks/projects/useProjects";
 import { hasPermission } from "../../utils/permissions";
 import { ActionBarItem } from "../ui/ActionBar";
 

@@ -1,5 +1,5 @@
 import { DRIVE_PROVIDERS } from "../../config/drives";
-import { useConnectDrive } from "../../hooks/useDrives";
+import { useConnectDrive } from "../../hooks/drives/useDrives";
 import { Banner } from "../ui/Banner";
 import { RowGroup } from "../ui/RowGroup";
 import { SettingsRow } from "../ui/SettingsRow";

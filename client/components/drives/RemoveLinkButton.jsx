@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useDeleteDriveLink } from "../../hooks/useDriveLinks";
+import { useDeleteDriveLink } from "../../hooks/drives/useDriveLinks";
 import { Button } from "../ui/Button";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 

@@ -1,5 +1,5 @@
 import { DestinationPicker } from "./DestinationPicker";
-import { useCreateDriveLink, useDriveLinks } from "../../hooks/useDriveLinks";
+import { useCreateDriveLink, useDriveLinks } from "../../hooks/drives/useDriveLinks";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToast } from "../../hooks/useToast";
 

@@ -2,11 +2,11 @@ import { useLocalSearchParams } from "expo-router";
 import { useEffect, useMemo, useState } from "react";
 
 import { EditorSkeleton } from "./EditorSkeleton";
-import { useOriginalFile } from "../../hooks/useOriginalImage";
-import { usePhoto } from "../../hooks/usePhoto";
-import { useVersions } from "../../hooks/useVersions";
+import { useOriginalFile } from "../../hooks/editor/useOriginalImage";
+import { useVersions } from "../../hooks/editor/useVersions";
+import { usePhoto } from "../../hooks/photos/usePhoto";
+import { EMPTY_MARKUP, parseMarkup } from "../../utils/editor/markupDocument";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { EMPTY_MARKUP, parseMarkup } from "../../utils/markupDocument";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryFallback } from "../ui/QueryFallback";
 

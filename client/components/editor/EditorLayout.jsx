@@ -1,12 +1,12 @@
 import { useEffect, useEffectEvent, useMemo } from "react";
 
 import { EditorHeader } from "./EditorHeader";
+import { useSaveVersion } from "../../hooks/editor/useSaveVersion";
 import { useIsOnline } from "../../hooks/useDeviceState";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useSaveVersion } from "../../hooks/useSaveVersion";
 import { useToast } from "../../hooks/useToast";
-import { MAX_MARKUP_JSON_LENGTH, serializeMarkup } from "../../utils/markupDocument";
-import { VERSION_KIND_LABELS } from "../../utils/versions";
+import { MAX_MARKUP_JSON_LENGTH, serializeMarkup } from "../../utils/editor/markupDocument";
+import { VERSION_KIND_LABELS } from "../../utils/photos/versions";
 import { UnsavedChangesGuard } from "../app/UnsavedChangesGuard";
 import { Button } from "../ui/Button";
 

@@ -3,7 +3,7 @@ import { useState } from "react";
 import { EditorHeader } from "./EditorHeader";
 import { EditorInputLoader } from "./EditorInputLoader";
 import { EditorSkeleton } from "./EditorSkeleton";
-import { useDecodedOriginal } from "../../hooks/useOriginalImage";
+import { useDecodedOriginal } from "../../hooks/editor/useOriginalImage";
 import { DarkScreen } from "../app/DarkScreen";
 import { ErrorState } from "../ui/ErrorState";
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { useExportDownload } from "../../hooks/useDataExport";
+import { useExportDownload } from "../../hooks/account/useDataExport";
 import { formatBytes } from "../../utils/byteSizes";
 import { formatShortDate } from "../../utils/dates";
 import { getErrorMessage } from "../../utils/errorMessages";

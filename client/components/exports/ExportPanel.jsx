@@ -2,8 +2,8 @@ import { View } from "react-native";
 
 import { ExportFileCard } from "./ExportFileCard";
 import { ExportProgressCard } from "./ExportProgressCard";
-import { useDataExport, useStartExport } from "../../hooks/useDataExport";
-import { usePendingUploadCount } from "../../hooks/useUploadRecords";
+import { useDataExport, useStartExport } from "../../hooks/account/useDataExport";
+import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";

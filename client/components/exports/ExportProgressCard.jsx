@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { formatUsage } from "../../utils/planText";
+import { formatUsage } from "../../utils/plans/planText";
 import { Card } from "../ui/Card";
 import { ProgressBar } from "../ui/ProgressBar";
 import { RowText } from "../ui/RowText";

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { FilterButtons } from "./FilterButtons";
 import { FilterChip } from "./FilterChip";
 import { RangeCalendar } from "./RangeCalendar";
-import { findDatePreset, formatDateRange, listDatePresets } from "../../utils/dateRanges";
 import { formatShortDate } from "../../utils/dates";
+import { findDatePreset, formatDateRange, listDatePresets } from "../../utils/gallery/dateRanges";
 import { Chip } from "../ui/Chip";
 import { Text } from "../ui/Text";
 

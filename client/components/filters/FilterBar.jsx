@@ -4,7 +4,7 @@ import { DateFilter } from "./DateFilter";
 import { LayoutSwitch } from "./LayoutSwitch";
 import { TagFilter } from "./TagFilter";
 import { UploaderFilter } from "./UploaderFilter";
-import { useGalleryView } from "../../hooks/useGalleryView";
+import { useGalleryView } from "../../hooks/gallery/useGalleryView";
 
 export function FilterBar({ project }) {
   const { filter, changeFilter, layout, setLayout } = useGalleryView();

@@ -2,7 +2,7 @@ import { addMonths, format, isFuture, isToday, parseISO } from "date-fns";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { addDateToRange, formatIsoDate, listCalendarWeeks } from "../../utils/dateRanges";
+import { addDateToRange, formatIsoDate, listCalendarWeeks } from "../../utils/gallery/dateRanges";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";

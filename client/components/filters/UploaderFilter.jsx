@@ -1,7 +1,7 @@
 import { FilterButtons } from "./FilterButtons";
 import { FilterChip } from "./FilterChip";
 import { NoOptions } from "./NoOptions";
-import { useProjectUploaders } from "../../hooks/useProjectUploaders";
+import { useProjectUploaders } from "../../hooks/gallery/useProjectUploaders";
 import { SelectionMark } from "../selection/SelectionMark";
 import { Avatar } from "../ui/Avatar";
 import { RowGroup } from "../ui/RowGroup";

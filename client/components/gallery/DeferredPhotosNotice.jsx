@@ -2,8 +2,8 @@ import { useEffect, useState } from "react";
 import { View } from "react-native";
 
 import { useUserServices } from "../../hooks/useSession";
-import { deferNewPhotos } from "../../services/galleryQueries";
-import { isFilterEmpty } from "../../utils/photoFilter";
+import { deferNewPhotos } from "../../services/photos/galleryQueries";
+import { isFilterEmpty } from "../../utils/gallery/photoFilter";
 import { formatCount } from "../../utils/text";
 import { Chip } from "../ui/Chip";
 

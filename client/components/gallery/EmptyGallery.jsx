@@ -1,8 +1,8 @@
 import { useRouter } from "expo-router";
 
-import { useGalleryView } from "../../hooks/useGalleryView";
+import { useGalleryView } from "../../hooks/gallery/useGalleryView";
+import { isFilterEmpty } from "../../utils/gallery/photoFilter";
 import { hasPermission } from "../../utils/permissions";
-import { isFilterEmpty } from "../../utils/photoFilter";
 import { EmptyState } from "../ui/EmptyState";
 
 export function EmptyGallery({ project }) {

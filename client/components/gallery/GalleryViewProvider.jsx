@@ -1,9 +1,9 @@
 import { useEffect, useRef, useState } from "react";
 
-import { GalleryViewContext } from "../../hooks/useGalleryView";
+import { GalleryViewContext } from "../../hooks/gallery/useGalleryView";
 import { useUserServices } from "../../hooks/useSession";
-import { trimGalleryPages } from "../../services/galleryQueries";
-import { EMPTY_FILTER, updateFilter } from "../../utils/photoFilter";
+import { trimGalleryPages } from "../../services/photos/galleryQueries";
+import { EMPTY_FILTER, updateFilter } from "../../utils/gallery/photoFilter";
 
 /**
  * Keeps the gallery's filter, layout and scroll position while other sub-tabs are shown. They end with the project's

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { useUploadState } from "../../hooks/useLocalVersion";
+import { useUploadState } from "../../hooks/uploads/useLocalVersion";
 import { getLocalTime } from "../../utils/dates";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { getUploadStateLabel, UploadBadge } from "../photo/UploadBadge";

@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { DayHeader } from "./DayHeader";
 import { PhotoCell } from "./PhotoCell";
-import { GRID_CELL_GAP, GRID_GUTTER, useGridLayout } from "../../hooks/useGridLayout";
-import { useScrollRestoration } from "../../hooks/useScrollRestoration";
-import { buildGalleryItems } from "../../utils/galleryItems";
+import { GRID_CELL_GAP, GRID_GUTTER, useGridLayout } from "../../hooks/gallery/useGridLayout";
+import { useScrollRestoration } from "../../hooks/gallery/useScrollRestoration";
+import { buildGalleryItems } from "../../utils/gallery/galleryItems";
 import { formatCount } from "../../utils/text";
 import { VirtualList } from "../ui/VirtualList";
 

@@ -1,8 +1,8 @@
 import { EmptyGallery } from "./EmptyGallery";
 import { FilteredPhotos } from "./FilteredPhotos";
-import { useGalleryView } from "../../hooks/useGalleryView";
-import { usePendingUploadCount } from "../../hooks/useUploadRecords";
-import { isFilterEmpty } from "../../utils/photoFilter";
+import { useGalleryView } from "../../hooks/gallery/useGalleryView";
+import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
+import { isFilterEmpty } from "../../utils/gallery/photoFilter";
 import { RecentlyDeletedButton } from "../deletedPhotos/RecentlyDeletedLinks";
 import { FilterBar } from "../filters/FilterBar";
 import { ProjectMap } from "../map/ProjectMap";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { describeInvitation } from "../../utils/invitations";
+import { describeInvitation } from "../../utils/members/invitations";
 import { Card } from "../ui/Card";
 import { IconCircle } from "../ui/IconCircle";
 import { RowText } from "../ui/RowText";

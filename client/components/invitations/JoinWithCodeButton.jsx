@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { useAcceptInvitationCode } from "../../hooks/useInvitations";
-import { INVITATION_ERROR_MESSAGES, joinFormSchema, parseInvitationCode } from "../../utils/invitations";
+import { useAcceptInvitationCode } from "../../hooks/members/useInvitations";
+import { INVITATION_ERROR_MESSAGES, joinFormSchema, parseInvitationCode } from "../../utils/members/invitations";
 import { Button } from "../ui/Button";
 import { FormField } from "../ui/FormField";
 import { FormSheet } from "../ui/FormSheet";

@@ -2,9 +2,9 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { InvitationCard } from "./InvitationCard";
-import { useAcceptOwnInvitation, useDeclineOwnInvitation, useOwnInvitations } from "../../hooks/useInvitations";
+import { useAcceptOwnInvitation, useDeclineOwnInvitation, useOwnInvitations } from "../../hooks/members/useInvitations";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { INVITATION_ERROR_MESSAGES } from "../../utils/invitations";
+import { INVITATION_ERROR_MESSAGES } from "../../utils/members/invitations";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";

@@ -1,7 +1,7 @@
 import { InvitationCard } from "./InvitationCard";
-import { useInvitationPreview, usePendingInvitation } from "../../hooks/useInvitations";
+import { useInvitationPreview, usePendingInvitation } from "../../hooks/members/useInvitations";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { INVITATION_ERROR_MESSAGES } from "../../utils/invitations";
+import { INVITATION_ERROR_MESSAGES } from "../../utils/members/invitations";
 import { Banner } from "../ui/Banner";
 
 /** Shows a signed-out user the invitation whose link opened the app. */

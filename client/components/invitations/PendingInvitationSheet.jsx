@@ -1,11 +1,15 @@
 import { View } from "react-native";
 
 import { InvitationCard } from "./InvitationCard";
+import {
+  useAcceptInvitationCode,
+  useInvitationPreview,
+  usePendingInvitation,
+} from "../../hooks/members/useInvitations";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { useAcceptInvitationCode, useInvitationPreview, usePendingInvitation } from "../../hooks/useInvitations";
 import { useLastPresentValue } from "../../hooks/useLastPresentValue";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { INVITATION_ERROR_MESSAGES } from "../../utils/invitations";
+import { INVITATION_ERROR_MESSAGES } from "../../utils/members/invitations";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { InlineQueryFallback } from "../ui/InlineQueryFallback";

@@ -1,10 +1,10 @@
 import { View } from "react-native";
 
 import { RAISED_SHADOW } from "../../config/theme";
-import { useOpenPhoto } from "../../hooks/useOpenPhoto";
-import { usePhoto } from "../../hooks/usePhoto";
+import { useOpenPhoto } from "../../hooks/photos/useOpenPhoto";
+import { usePhoto } from "../../hooks/photos/usePhoto";
+import { formatHeading } from "../../utils/capture/stampText";
 import { formatShortDate, getLocalTime } from "../../utils/dates";
-import { formatHeading } from "../../utils/stampText";
 import { joinDetails } from "../../utils/text";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { Card } from "../ui/Card";

@@ -3,8 +3,8 @@ import { View } from "react-native";
 
 import { MapPhotoCard } from "./MapPhotoCard";
 import { PhotoPin } from "./PhotoPin";
+import { usePhotoMap } from "../../hooks/gallery/usePhotoMap";
 import { useAdapters } from "../../hooks/useAdapters";
-import { usePhotoMap } from "../../hooks/usePhotoMap";
 import { formatCount } from "../../utils/text";
 import { EmptyGallery } from "../gallery/EmptyGallery";
 import { Banner } from "../ui/Banner";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { RAISED_SHADOW } from "../../config/theme";
-import { formatHeading } from "../../utils/stampText";
+import { formatHeading } from "../../utils/capture/stampText";
 import { formatCount, formatNumber } from "../../utils/text";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { UploadBadge } from "../photo/UploadBadge";

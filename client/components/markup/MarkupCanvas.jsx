@@ -1,14 +1,14 @@
 import { useMemo } from "react";
 import { useDerivedValue } from "react-native-reanimated";
 
-import { useMarkupGesture } from "../../hooks/useMarkupGesture";
-import { drawSelection } from "../../services/editorOverlays";
-import { drawLabel, drawStroke } from "../../services/shapeDrawing";
-import { clipToRect, recordPicture } from "../../services/skiaImages";
-import { drawVersion } from "../../services/versionRenderer";
-import { toGroupTransform } from "../../utils/editorViewport";
-import { getDraggedShape } from "../../utils/markupDrag";
-import { getShapeBounds } from "../../utils/markupShapes";
+import { useMarkupGesture } from "../../hooks/editor/useMarkupGesture";
+import { drawSelection } from "../../services/editor/editorOverlays";
+import { drawLabel, drawStroke } from "../../services/editor/shapeDrawing";
+import { drawVersion } from "../../services/editor/versionRenderer";
+import { clipToRect, recordPicture } from "../../services/images/skiaImages";
+import { toGroupTransform } from "../../utils/editor/editorViewport";
+import { getDraggedShape } from "../../utils/editor/markupDrag";
+import { getShapeBounds } from "../../utils/editor/markupShapes";
 import { EditorCanvas } from "../editor/EditorCanvas";
 
 /** The version without its selected shape, and over it the shapes that a finger can change. */

@@ -4,7 +4,7 @@ import { ColorPicker } from "./ColorPicker";
 import { LabelSheet } from "./LabelSheet";
 import { MarkupCanvas } from "./MarkupCanvas";
 import { SizePicker } from "./SizePicker";
-import { useMarkupEditor } from "../../hooks/useMarkupEditor";
+import { useMarkupEditor } from "../../hooks/editor/useMarkupEditor";
 import { getCenter } from "../../utils/planeGeometry";
 import { formatCount } from "../../utils/text";
 import { CanvasArea } from "../editor/CanvasArea";

@@ -1,8 +1,8 @@
-import { useInviteMembers } from "../../hooks/useMembers";
+import { useInviteMembers } from "../../hooks/members/useMembers";
 import { useToast } from "../../hooks/useToast";
-import { inviteFormSchema, parseEmailList } from "../../utils/invitations";
-import { MEMBER_ERROR_MESSAGES } from "../../utils/members";
-import { ASSIGNABLE_ROLE_OPTIONS } from "../../utils/roles";
+import { inviteFormSchema, parseEmailList } from "../../utils/members/invitations";
+import { MEMBER_ERROR_MESSAGES } from "../../utils/members/members";
+import { ASSIGNABLE_ROLE_OPTIONS } from "../../utils/members/roles";
 import { EmailField } from "../auth/EmailField";
 import { FormRadioGroup } from "../ui/FormRadioGroup";
 import { FormSheet } from "../ui/FormSheet";

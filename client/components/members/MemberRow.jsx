@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { describeMember, getMemberName } from "../../utils/members";
-import { ROLES } from "../../utils/roles";
+import { describeMember, getMemberName } from "../../utils/members/members";
+import { ROLES } from "../../utils/members/roles";
 import { Avatar } from "../ui/Avatar";
 import { Badge } from "../ui/Badge";
 import { IconCircle } from "../ui/IconCircle";

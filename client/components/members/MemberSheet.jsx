@@ -2,11 +2,11 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { RemoveMemberSheet } from "./RemoveMemberSheet";
-import { useChangeRole, useResendInvitation } from "../../hooks/useMembers";
+import { useChangeRole, useResendInvitation } from "../../hooks/members/useMembers";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { describeMember, getMemberName, MEMBER_ERROR_MESSAGES } from "../../utils/members";
-import { ASSIGNABLE_ROLE_OPTIONS, ROLES } from "../../utils/roles";
+import { describeMember, getMemberName, MEMBER_ERROR_MESSAGES } from "../../utils/members/members";
+import { ASSIGNABLE_ROLE_OPTIONS, ROLES } from "../../utils/members/roles";
 import { joinDetails } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

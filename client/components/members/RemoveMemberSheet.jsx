@@ -1,6 +1,6 @@
-import { useRemoveMember } from "../../hooks/useMembers";
+import { useRemoveMember } from "../../hooks/members/useMembers";
 import { useToast } from "../../hooks/useToast";
-import { MEMBER_ERROR_MESSAGES } from "../../utils/members";
+import { MEMBER_ERROR_MESSAGES } from "../../utils/members/members";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 
 function getRemovalTexts({ status, role, email, displayName }) {

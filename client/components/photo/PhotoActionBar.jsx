@@ -1,7 +1,7 @@
 import { useState } from "react";
 
-import { usePhotoPermissions } from "../../hooks/usePhotoPermissions";
-import { useProject } from "../../hooks/useProjects";
+import { usePhotoPermissions } from "../../hooks/photos/usePhotoPermissions";
+import { useProject } from "../../hooks/projects/useProjects";
 import { hasPermission } from "../../utils/permissions";
 import { DeletePhotosSheet } from "../photoActions/DeletePhotosSheet";
 import { ActionBar, ActionBarItem } from "../ui/ActionBar";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { object, string } from "yup";
 
 import INPUT_LIMITS from "../../config/inputLimits.json";
-import { useUpdatePhoto } from "../../hooks/usePhoto";
+import { useUpdatePhoto } from "../../hooks/photos/usePhoto";
 import { FormField } from "../ui/FormField";
 import { FormSheet } from "../ui/FormSheet";
 import { Icon } from "../ui/Icon";

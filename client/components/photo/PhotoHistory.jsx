@@ -1,7 +1,7 @@
 import { format, parseISO } from "date-fns";
 import { View } from "react-native";
 
-import { usePhotoHistory } from "../../hooks/usePhotoHistory";
+import { usePhotoHistory } from "../../hooks/photos/usePhotoHistory";
 import { formatCapturedAt, getLocalDate, getLocalTime, getUtcOffset } from "../../utils/dates";
 import { joinDetails } from "../../utils/text";
 import { IconCircle } from "../ui/IconCircle";

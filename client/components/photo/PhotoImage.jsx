@@ -2,9 +2,9 @@ import { Image } from "expo-image";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
 
+import { usePhotoSource } from "../../hooks/photos/usePhotoSource";
+import { useLocalVersion } from "../../hooks/uploads/useLocalVersion";
 import { useIsOnline } from "../../hooks/useDeviceState";
-import { useLocalVersion } from "../../hooks/useLocalVersion";
-import { usePhotoSource } from "../../hooks/usePhotoSource";
 
 const FADE_DURATION_MS = 150;
 

@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from "react-native";
 
+import { formatAccuracy, formatCoordinates, formatElevation, formatHeading } from "../../utils/capture/stampText";
 import { formatShortDate, getLocalTime, getUtcOffset } from "../../utils/dates";
-import { formatAccuracy, formatCoordinates, formatElevation, formatHeading } from "../../utils/stampText";
 import { Card } from "../ui/Card";
 import { IconCircle } from "../ui/IconCircle";
 import { Text } from "../ui/Text";

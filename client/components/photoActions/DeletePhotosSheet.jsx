@@ -1,8 +1,8 @@
-import { useRestorePhotos } from "../../hooks/useDeletedPhotos";
-import { usePhotoPermissions } from "../../hooks/usePhotoPermissions";
+import { useRestorePhotos } from "../../hooks/photos/useDeletedPhotos";
+import { usePhotoPermissions } from "../../hooks/photos/usePhotoPermissions";
 import { useUserServices } from "../../hooks/useSession";
 import { useToast } from "../../hooks/useToast";
-import { deletePhotos } from "../../services/photoActions";
+import { deletePhotos } from "../../services/photos/photoActions";
 import { formatCount, formatNumber } from "../../utils/text";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 

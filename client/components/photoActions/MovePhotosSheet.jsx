@@ -1,12 +1,12 @@
 import { useMutation } from "@tanstack/react-query";
 import { useState } from "react";
 
-import { useProjects } from "../../hooks/useProjects";
+import { useProjects } from "../../hooks/projects/useProjects";
 import { useUserServices } from "../../hooks/useSession";
 import { useToast } from "../../hooks/useToast";
-import { movePhotos } from "../../services/photoActions";
+import { movePhotos } from "../../services/photos/photoActions";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { listMoveDestinations } from "../../utils/photoPermissions";
+import { listMoveDestinations } from "../../utils/photos/photoPermissions";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

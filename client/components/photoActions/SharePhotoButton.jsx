@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { SHARE_ERROR_MESSAGES, useSharePhotos } from "../../hooks/useSharePhotos";
+import { SHARE_ERROR_MESSAGES, useSharePhotos } from "../../hooks/photos/useSharePhotos";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { IconButton } from "../ui/IconButton";

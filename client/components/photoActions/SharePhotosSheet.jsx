@@ -1,11 +1,11 @@
-import { SHARE_ERROR_MESSAGES, useSharePhotos } from "../../hooks/useSharePhotos";
-import { useFilteredRecords } from "../../hooks/useUploadRecords";
-import { MAX_ARCHIVE_BYTES } from "../../services/photoSharing";
+import { SHARE_ERROR_MESSAGES, useSharePhotos } from "../../hooks/photos/useSharePhotos";
+import { useFilteredRecords } from "../../hooks/uploads/useUploadRecords";
+import { MAX_ARCHIVE_BYTES } from "../../services/photos/photoSharing";
 import { formatBytes } from "../../utils/byteSizes";
 import { getErrorMessage } from "../../utils/errorMessages";
+import { applyVersion } from "../../utils/photos/versions";
 import { formatCount } from "../../utils/text";
-import { isOriginal, isPending } from "../../utils/uploadRecords";
-import { applyVersion } from "../../utils/versions";
+import { isOriginal, isPending } from "../../utils/uploads/uploadRecords";
 import { GalleryLinkButton } from "../sharing/GalleryLinkButton";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

@@ -1,7 +1,7 @@
 import { useUserServices } from "../../hooks/useSession";
 import { useToast } from "../../hooks/useToast";
-import { tagPhotos } from "../../services/photoActions";
-import { excludeTags, getCommonTags, MAX_TAG_COUNT } from "../../utils/tags";
+import { tagPhotos } from "../../services/photos/photoActions";
+import { excludeTags, getCommonTags, MAX_TAG_COUNT } from "../../utils/photos/tags";
 import { formatCount } from "../../utils/text";
 import { TagEditorSheet } from "../tags/TagEditorSheet";
 

@@ -1,5 +1,5 @@
-import { useOpenPaywall } from "../../hooks/usePaywall";
-import { UPGRADE_REASONS } from "../../utils/planLimits";
+import { useOpenPaywall } from "../../hooks/plans/usePaywall";
+import { UPGRADE_REASONS } from "../../utils/plans/planLimits";
 import { EmptyState } from "../ui/EmptyState";
 
 /** Fills a screen whose feature the plan lacks. `reason` is a key of UPGRADE_REASONS. */

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
-import { useOpenPaywall } from "../../hooks/usePaywall";
-import { UPGRADE_REASONS } from "../../utils/planLimits";
+import { useOpenPaywall } from "../../hooks/plans/usePaywall";
+import { UPGRADE_REASONS } from "../../utils/plans/planLimits";
 import { Button } from "../ui/Button";
 import { IconCircle } from "../ui/IconCircle";
 import { Sheet } from "../ui/Sheet";

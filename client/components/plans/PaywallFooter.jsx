@@ -1,10 +1,10 @@
 import { LegalLinks } from "./LegalLinks";
+import { useBillingMutation } from "../../hooks/plans/usePlan";
 import { useAdapters } from "../../hooks/useAdapters";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useBillingMutation } from "../../hooks/usePlan";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { BILLING_ERROR_MESSAGES, getPaywallAction, getPlanStatus } from "../../utils/planText";
+import { BILLING_ERROR_MESSAGES, getPaywallAction, getPlanStatus } from "../../utils/plans/planText";
 import { Banner } from "../ui/Banner";
 import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
+import { useRestorePurchases } from "../../hooks/plans/useRestorePurchases";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useRestorePurchases } from "../../hooks/useRestorePurchases";
 import { Button } from "../ui/Button";
 import { IconButton } from "../ui/IconButton";
 

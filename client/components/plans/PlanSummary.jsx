@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
-import { useOpenPaywall } from "../../hooks/usePaywall";
-import { usePlan } from "../../hooks/usePlan";
+import { useOpenPaywall } from "../../hooks/plans/usePaywall";
+import { usePlan } from "../../hooks/plans/usePlan";
 import { formatBytes } from "../../utils/byteSizes";
-import { formatUsage, getPlanStatus } from "../../utils/planText";
+import { formatUsage, getPlanStatus } from "../../utils/plans/planText";
 import { joinDetails } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

@@ -3,9 +3,9 @@ import { View } from "react-native";
 
 import { SeatRow } from "./SeatRow";
 import { SeatSheet } from "./SeatSheet";
+import { useOpenPaywall } from "../../hooks/plans/usePaywall";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { useOpenPaywall } from "../../hooks/usePaywall";
-import { TIER_NAMES } from "../../utils/planText";
+import { TIER_NAMES } from "../../utils/plans/planText";
 import { formatCount } from "../../utils/text";
 import { Avatar } from "../ui/Avatar";
 import { BottomBar } from "../ui/BottomBar";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { SeatSheet } from "./SeatSheet";
-import { useReleaseSeat } from "../../hooks/useSeats";
+import { useReleaseSeat } from "../../hooks/plans/useSeats";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { Avatar } from "../ui/Avatar";
 import { Banner } from "../ui/Banner";

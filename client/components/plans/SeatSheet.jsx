@@ -1,8 +1,8 @@
 import { object } from "yup";
 
-import { useAssignSeat } from "../../hooks/useSeats";
+import { useAssignSeat } from "../../hooks/plans/useSeats";
 import { useToast } from "../../hooks/useToast";
-import { emailSchema } from "../../utils/authSchemas";
+import { emailSchema } from "../../utils/auth/authSchemas";
 import { EmailField } from "../auth/EmailField";
 import { FormSheet } from "../ui/FormSheet";
 

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { formatPrice, listTierFeatures, TIER_NAMES } from "../../utils/planText";
+import { formatPrice, listTierFeatures, TIER_NAMES } from "../../utils/plans/planText";
 import { Badge } from "../ui/Badge";
 import { IconList } from "../ui/IconList";
 import { Text } from "../ui/Text";

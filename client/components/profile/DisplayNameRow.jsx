@@ -1,8 +1,8 @@
 import { useState } from "react";
 
 import { DisplayNameField } from "./DisplayNameField";
-import { useUpdateProfile } from "../../hooks/useProfile";
-import { profileSchema } from "../../utils/authSchemas";
+import { useUpdateProfile } from "../../hooks/account/useProfile";
+import { profileSchema } from "../../utils/auth/authSchemas";
 import { FormSheet } from "../ui/FormSheet";
 import { SettingsRow } from "../ui/SettingsRow";
 

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import { useSendVerificationMail, useVerifyEmail } from "../../hooks/useProfile";
+import { useSendVerificationMail, useVerifyEmail } from "../../hooks/account/useProfile";
 import { useToast } from "../../hooks/useToast";
-import { MAILED_CODE_ERROR_MESSAGES, verificationSchema } from "../../utils/authSchemas";
+import { MAILED_CODE_ERROR_MESSAGES, verificationSchema } from "../../utils/auth/authSchemas";
 import { MailedCodeField } from "../auth/MailedCodeField";
 import { Badge } from "../ui/Badge";
 import { FormSheet } from "../ui/FormSheet";

@@ -1,11 +1,11 @@
 import { useState } from "react";
 
+import { useChangePassword } from "../../hooks/account/useProfile";
+import { useLinkedProviders, useRequestPlatformCredential } from "../../hooks/auth/usePlatformSignIn";
 import { useNextField } from "../../hooks/useNextField";
-import { useLinkedProviders, useRequestPlatformCredential } from "../../hooks/usePlatformSignIn";
-import { useChangePassword } from "../../hooks/useProfile";
 import { useToast } from "../../hooks/useToast";
-import { firstPasswordSchema, passwordChangeSchema } from "../../utils/authSchemas";
-import { IDENTITY_ERROR_MESSAGES, PLATFORM_PROVIDERS } from "../../utils/platformProviders";
+import { firstPasswordSchema, passwordChangeSchema } from "../../utils/auth/authSchemas";
+import { IDENTITY_ERROR_MESSAGES, PLATFORM_PROVIDERS } from "../../utils/auth/platformProviders";
 import { PasswordField } from "../auth/PasswordField";
 import { FormSheet } from "../ui/FormSheet";
 import { SettingsRow } from "../ui/SettingsRow";

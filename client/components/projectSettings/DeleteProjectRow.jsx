@@ -1,6 +1,6 @@
 import { ConfirmedActionRow } from "./ConfirmedActionRow";
-import { usePendingUploadNote } from "../../hooks/usePendingUploadNote";
-import { useDeleteProject } from "../../hooks/useProjectSettings";
+import { useDeleteProject } from "../../hooks/projects/useProjectSettings";
+import { usePendingUploadNote } from "../../hooks/uploads/usePendingUploadNote";
 import { formatCount } from "../../utils/text";
 
 export function DeleteProjectRow({ project }) {

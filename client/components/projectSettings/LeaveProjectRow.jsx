@@ -1,6 +1,6 @@
 import { ConfirmedActionRow } from "./ConfirmedActionRow";
-import { usePendingUploadNote } from "../../hooks/usePendingUploadNote";
-import { useLeaveProject } from "../../hooks/useProjectSettings";
+import { useLeaveProject } from "../../hooks/projects/useProjectSettings";
+import { usePendingUploadNote } from "../../hooks/uploads/usePendingUploadNote";
 
 export function LeaveProjectRow({ project }) {
   const leaveProject = useLeaveProject(project);

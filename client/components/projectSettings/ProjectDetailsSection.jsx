@@ -1,10 +1,10 @@
 import { useState } from "react";
 
-import { useUpdateProject } from "../../hooks/useProjectSettings";
+import { useUpdateProject } from "../../hooks/projects/useProjectSettings";
 import { useToast } from "../../hooks/useToast";
 import { hasPermission } from "../../utils/permissions";
-import { getProjectChanges, toProjectFormValues } from "../../utils/projectChanges";
-import { projectFormSchema } from "../../utils/projectForm";
+import { getProjectChanges, toProjectFormValues } from "../../utils/projects/projectChanges";
+import { projectFormSchema } from "../../utils/projects/projectForm";
 import { formatNumber } from "../../utils/text";
 import { ProjectFields } from "../projects/ProjectFields";
 import { FormSheet } from "../ui/FormSheet";

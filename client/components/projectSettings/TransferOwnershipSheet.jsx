@@ -1,11 +1,11 @@
 import { useState } from "react";
 
-import { useMembers } from "../../hooks/useMembers";
-import { useTransferOwnership } from "../../hooks/useProjectSettings";
+import { useMembers } from "../../hooks/members/useMembers";
+import { useTransferOwnership } from "../../hooks/projects/useProjectSettings";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { MEMBER_ERROR_MESSAGES } from "../../utils/members";
-import { ROLES } from "../../utils/roles";
+import { MEMBER_ERROR_MESSAGES } from "../../utils/members/members";
+import { ROLES } from "../../utils/members/roles";
 import { joinDetails } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";

@@ -2,7 +2,7 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { PendingCountBadge } from "./PendingCountBadge";
-import { usePendingUploadCount } from "../../hooks/useUploadRecords";
+import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { formatRelativeTime } from "../../utils/dates";
 import { hasPermission } from "../../utils/permissions";
 import { formatCount, joinDetails } from "../../utils/text";

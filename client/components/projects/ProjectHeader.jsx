@@ -1,4 +1,4 @@
-import { usePendingUploadCount } from "../../hooks/useUploadRecords";
+import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { formatCount, joinDetails } from "../../utils/text";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { ProjectSettingsButton } from "../projectSettings/ProjectSettingsButton";

@@ -3,8 +3,8 @@ import { FlatList, View } from "react-native";
 
 import { CurrentSiteCard } from "./CurrentSiteCard";
 import { ProjectCard } from "./ProjectCard";
-import { useSiteProject } from "../../hooks/useSiteProject";
-import { findMatchingProjects } from "../../utils/projectSearch";
+import { useSiteProject } from "../../hooks/projects/useSiteProject";
+import { findMatchingProjects } from "../../utils/projects/projectSearch";
 import { JoinWithCodeButton } from "../invitations/JoinWithCodeButton";
 import { OwnInvitations } from "../invitations/OwnInvitations";
 import { SearchBox } from "../search/SearchBox";

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { useProject } from "../../hooks/useProjects";
+import { useProject } from "../../hooks/projects/useProjects";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { EmptyState } from "../ui/EmptyState";

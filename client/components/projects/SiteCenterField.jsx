@@ -1,9 +1,9 @@
 import { useField } from "formik";
 import { View } from "react-native";
 
+import { useCurrentPosition } from "../../hooks/capture/useCurrentPosition";
 import { useAdapters } from "../../hooks/useAdapters";
-import { useCurrentPosition } from "../../hooks/useCurrentPosition";
-import { formatCoordinates } from "../../utils/stampText";
+import { formatCoordinates } from "../../utils/capture/stampText";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { FormField } from "../ui/FormField";

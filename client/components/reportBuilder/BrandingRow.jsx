@@ -2,7 +2,7 @@ import { Image } from "expo-image";
 import { useIsFocused, useRouter } from "expo-router";
 import { View } from "react-native";
 
-import { useReportBranding } from "../../hooks/useReports";
+import { useReportBranding } from "../../hooks/reports/useReports";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";

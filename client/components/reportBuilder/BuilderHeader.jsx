@@ -1,7 +1,7 @@
 import { useState } from "react";
 
+import { useDraftActions, useReportDraftState } from "../../hooks/reports/useReportDrafts";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useDraftActions, useReportDraftState } from "../../hooks/useReportDrafts";
 import { useToast } from "../../hooks/useToast";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { ConfirmSheet } from "../ui/ConfirmSheet";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 
+import { useReportDraft } from "../../hooks/reports/useReportDrafts";
 import { useLastPresentValue } from "../../hooks/useLastPresentValue";
-import { useReportDraft } from "../../hooks/useReportDrafts";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { EmptyState } from "../ui/EmptyState";
 

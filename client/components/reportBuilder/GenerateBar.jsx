@@ -1,8 +1,8 @@
 import { useRouter } from "expo-router";
 
-import { useDraftActions, useItemUploadCounts, useReportDraftState } from "../../hooks/useReportDrafts";
+import { useDraftActions, useItemUploadCounts, useReportDraftState } from "../../hooks/reports/useReportDrafts";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { canUpgradeResolve } from "../../utils/planLimits";
+import { canUpgradeResolve } from "../../utils/plans/planLimits";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { BottomBar } from "../ui/BottomBar";

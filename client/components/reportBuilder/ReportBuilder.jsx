@@ -5,8 +5,8 @@ import { BuilderHeader } from "./BuilderHeader";
 import { GenerateBar } from "./GenerateBar";
 import { ReportFields } from "./ReportFields";
 import { ReportItemList } from "./ReportItemList";
-import { useSubmitDraft } from "../../hooks/useSubmitDraft";
-import { reportSchema } from "../../utils/reportForms";
+import { useSubmitDraft } from "../../hooks/reports/useSubmitDraft";
+import { reportSchema } from "../../utils/reports/reportForms";
 import { OfflineBanner } from "../app/OfflineBanner";
 
 export function ReportBuilder({ draft }) {

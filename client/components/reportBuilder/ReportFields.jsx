@@ -3,10 +3,10 @@ import { useFormikContext } from "formik";
 import { View } from "react-native";
 
 import { BrandingRow } from "./BrandingRow";
-import { useDraftActions } from "../../hooks/useReportDrafts";
+import { useDraftActions } from "../../hooks/reports/useReportDrafts";
 import { useUserServices } from "../../hooks/useSession";
-import { MAX_REPORT_TITLE_LENGTH, PAGE_SIZE_OPTIONS } from "../../utils/reportForms";
-import { countPages, MAX_ITEM_COUNT } from "../../utils/reportItems";
+import { MAX_REPORT_TITLE_LENGTH, PAGE_SIZE_OPTIONS } from "../../utils/reports/reportForms";
+import { countPages, MAX_ITEM_COUNT } from "../../utils/reports/reportItems";
 import { formatCount, joinDetails } from "../../utils/text";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";

@@ -3,7 +3,7 @@ import { Pressable, View } from "react-native";
 import { useIsActive, useReorderableDrag } from "react-native-reorderable-list";
 
 import { RAISED_SHADOW } from "../../config/theme";
-import { useUploadRecord } from "../../hooks/useUploadRecords";
+import { useUploadRecord } from "../../hooks/uploads/useUploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { UploadBadge } from "../photo/UploadBadge";
 import { Badge } from "../ui/Badge";

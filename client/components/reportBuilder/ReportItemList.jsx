@@ -5,7 +5,7 @@ import ReorderableList from "react-native-reorderable-list";
 import { ReportItemCard } from "./ReportItemCard";
 import { ReportItemSheet } from "./ReportItemSheet";
 import { MAX_CONTENT_WIDTH } from "../../config/theme";
-import { useDraftActions } from "../../hooks/useReportDrafts";
+import { useDraftActions } from "../../hooks/reports/useReportDrafts";
 
 const CONTENT_STYLE = { width: "100%", maxWidth: MAX_CONTENT_WIDTH, alignSelf: "center", paddingBottom: 8 };
 const OPAQUE_CELL = { opacity: 1 };

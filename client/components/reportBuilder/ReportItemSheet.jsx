@@ -1,9 +1,9 @@
 import { AccessibilityInfo, View } from "react-native";
 
-import { useDraftActions } from "../../hooks/useReportDrafts";
+import { useDraftActions } from "../../hooks/reports/useReportDrafts";
 import { useToast } from "../../hooks/useToast";
-import { MAX_DESCRIPTION_LENGTH, reportItemSchema } from "../../utils/reportForms";
-import { MAX_ITEM_TITLE_LENGTH } from "../../utils/reportItems";
+import { MAX_DESCRIPTION_LENGTH, reportItemSchema } from "../../utils/reports/reportForms";
+import { MAX_ITEM_TITLE_LENGTH } from "../../utils/reports/reportItems";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { ActionBarItem } from "../ui/ActionBar";
 import { FormField } from "../ui/FormField";

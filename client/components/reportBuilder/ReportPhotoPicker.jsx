@@ -1,12 +1,12 @@
 import { useEffect, useMemo, useReducer, useState } from "react";
 import { View } from "react-native";
 
-import { useGalleryPhotos } from "../../hooks/useGalleryPhotos";
+import { useGalleryPhotos } from "../../hooks/gallery/useGalleryPhotos";
+import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
+import { useDraftActions } from "../../hooks/reports/useReportDrafts";
 import { useGoBack } from "../../hooks/useGoBack";
-import { usePhotoSelection } from "../../hooks/usePhotoSelection";
-import { useDraftActions } from "../../hooks/useReportDrafts";
-import { EMPTY_FILTER, updateFilter } from "../../utils/photoFilter";
-import { MAX_ITEM_COUNT } from "../../utils/reportItems";
+import { EMPTY_FILTER, updateFilter } from "../../utils/gallery/photoFilter";
+import { MAX_ITEM_COUNT } from "../../utils/reports/reportItems";
 import { formatCount } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";

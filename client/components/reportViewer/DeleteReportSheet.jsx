@@ -1,6 +1,6 @@
+import { useDraftActions } from "../../hooks/reports/useReportDrafts";
+import { useDeleteReport } from "../../hooks/reports/useReports";
 import { useGoBack } from "../../hooks/useGoBack";
-import { useDraftActions } from "../../hooks/useReportDrafts";
-import { useDeleteReport } from "../../hooks/useReports";
 import { useToast } from "../../hooks/useToast";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { DeleteReportSheet } from "./DeleteReportSheet";
-import { useStartReport } from "../../hooks/useStartReport";
+import { useStartReport } from "../../hooks/reports/useStartReport";
 import { IconButton } from "../ui/IconButton";
 import { RowGroup } from "../ui/RowGroup";
 import { SettingsRow } from "../ui/SettingsRow";

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
+import { useReportPages } from "../../hooks/reports/useReports";
 import { useAdapters } from "../../hooks/useAdapters";
-import { useReportPages } from "../../hooks/useReports";
-import { buildReportPagesHtml } from "../../utils/reportPagesHtml";
+import { buildReportPagesHtml } from "../../utils/reports/reportPagesHtml";
 import { QueryFallback } from "../ui/QueryFallback";
 import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
 

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
 import { ReportLinkStatus } from "./ReportLinkStatus";
+import { useCopyLink, useShareReport } from "../../hooks/reports/useShareLinks";
+import { useSharePdf } from "../../hooks/reports/useSharePdf";
 import { useAdapters } from "../../hooks/useAdapters";
-import { useCopyLink, useShareReport } from "../../hooks/useShareLinks";
-import { useSharePdf } from "../../hooks/useSharePdf";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { ExportToDriveAction } from "../drives/ExportToDriveAction";

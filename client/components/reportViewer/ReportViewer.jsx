@@ -1,8 +1,8 @@
 import { ReportBody } from "./ReportBody";
 import { ReportMenu } from "./ReportMenu";
 import { ReportPageSkeleton } from "./ReportPages";
-import { useGenerateReport } from "../../hooks/useGenerateReport";
-import { useReport } from "../../hooks/useReports";
+import { useGenerateReport } from "../../hooks/reports/useGenerateReport";
+import { useReport } from "../../hooks/reports/useReports";
 import { formatBytes } from "../../utils/byteSizes";
 import { hasPermission } from "../../utils/permissions";
 import { formatCount, joinDetails } from "../../utils/text";

@@ -2,9 +2,9 @@ import { useRouter } from "expo-router";
 import { useState } from "react";
 
 import { DraftCard } from "./DraftCard";
-import { useProject } from "../../hooks/useProjects";
-import { useDraftActions, useReportDrafts } from "../../hooks/useReportDrafts";
-import { useStartReport } from "../../hooks/useStartReport";
+import { useProject } from "../../hooks/projects/useProjects";
+import { useDraftActions, useReportDrafts } from "../../hooks/reports/useReportDrafts";
+import { useStartReport } from "../../hooks/reports/useStartReport";
 import { useToast } from "../../hooks/useToast";
 import { hasPermission } from "../../utils/permissions";
 import { LockedFeatureSheet } from "../plans/LockedFeatureSheet";

@@ -1,4 +1,4 @@
-import { useStartDayReport } from "../../hooks/useStartReport";
+import { useStartDayReport } from "../../hooks/reports/useStartReport";
 import { hasPermission } from "../../utils/permissions";
 import { Button } from "../ui/Button";
 

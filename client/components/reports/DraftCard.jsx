@@ -1,5 +1,5 @@
 import { ReportRow } from "./ReportRow";
-import { useItemUploadCounts } from "../../hooks/useReportDrafts";
+import { useItemUploadCounts } from "../../hooks/reports/useReportDrafts";
 import { formatRelativeTime } from "../../utils/dates";
 import { formatCount, joinDetails } from "../../utils/text";
 

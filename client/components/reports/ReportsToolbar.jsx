@@ -1,8 +1,8 @@
 import { format } from "date-fns";
 import { View } from "react-native";
 
-import { useEntitlements } from "../../hooks/useEntitlements";
-import { useStartDayReport, useStartReport } from "../../hooks/useStartReport";
+import { useEntitlements } from "../../hooks/plans/useEntitlements";
+import { useStartDayReport, useStartReport } from "../../hooks/reports/useStartReport";
 import { formatCount } from "../../utils/text";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";

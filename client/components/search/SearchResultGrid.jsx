@@ -1,8 +1,8 @@
 import { useMemo } from "react";
 
-import { useOpenPhoto } from "../../hooks/useOpenPhoto";
-import { usePhotoSelection } from "../../hooks/usePhotoSelection";
-import { useProjects } from "../../hooks/useProjects";
+import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
+import { useOpenPhoto } from "../../hooks/photos/useOpenPhoto";
+import { useProjects } from "../../hooks/projects/useProjects";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { formatCount } from "../../utils/text";
 import { PhotoGrid } from "../gallery/PhotoGrid";

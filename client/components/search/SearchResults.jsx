@@ -1,7 +1,7 @@
 import { NoSearchResults } from "./NoSearchResults";
 import { SearchResultGrid } from "./SearchResultGrid";
 import { SearchSummary } from "./SearchSummary";
-import { useSearchResults } from "../../hooks/useSearchResults";
+import { useSearchResults } from "../../hooks/search/useSearchResults";
 import { GallerySkeleton } from "../gallery/GallerySkeleton";
 import { LockedFeature } from "../plans/LockedFeature";
 import { QueryFallback } from "../ui/QueryFallback";

@@ -1,6 +1,6 @@
 import { SearchShortcutRow } from "./SearchShortcutRow";
+import { useRecentSearches } from "../../hooks/search/useRecentSearches";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { useRecentSearches } from "../../hooks/useRecentSearches";
 import { IconButton } from "../ui/IconButton";
 import { RowGroup } from "../ui/RowGroup";
 import { ScrollContent } from "../ui/ScrollContent";

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 
-import { useOpenPaywall } from "../../hooks/usePaywall";
+import { useOpenPaywall } from "../../hooks/plans/usePaywall";
 import { formatMatchCount } from "../../utils/searchText";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";

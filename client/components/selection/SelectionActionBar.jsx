@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { usePhotoPermissions } from "../../hooks/usePhotoPermissions";
+import { usePhotoPermissions } from "../../hooks/photos/usePhotoPermissions";
 import { DeletePhotosSheet } from "../photoActions/DeletePhotosSheet";
 import { MovePhotosSheet } from "../photoActions/MovePhotosSheet";
 import { SharePhotosSheet } from "../photoActions/SharePhotosSheet";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { GalleryLinkSheet } from "./GalleryLinkSheet";
-import { useProject } from "../../hooks/useProjects";
+import { useProject } from "../../hooks/projects/useProjects";
 import { hasPermission } from "../../utils/permissions";
 import { Button } from "../ui/Button";
 

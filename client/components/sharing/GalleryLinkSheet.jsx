@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { LinkActions } from "./LinkActions";
 import INPUT_LIMITS from "../../config/inputLimits.json";
-import { useCreateGalleryLink } from "../../hooks/useShareLinks";
+import { useCreateGalleryLink } from "../../hooks/reports/useShareLinks";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
+import { useCopyLink } from "../../hooks/reports/useShareLinks";
 import { useAdapters } from "../../hooks/useAdapters";
-import { useCopyLink } from "../../hooks/useShareLinks";
-import { formatLinkDetails } from "../../utils/shareLinks";
+import { formatLinkDetails } from "../../utils/reports/shareLinks";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";

@@ -1,4 +1,4 @@
-import { useRevokeLink } from "../../hooks/useShareLinks";
+import { useRevokeLink } from "../../hooks/reports/useShareLinks";
 import { useToast } from "../../hooks/useToast";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 

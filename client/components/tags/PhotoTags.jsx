@@ -2,7 +2,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { TagEditorSheet } from "./TagEditorSheet";
-import { useUpdatePhoto } from "../../hooks/usePhoto";
+import { useUpdatePhoto } from "../../hooks/photos/usePhoto";
 import { Badge } from "../ui/Badge";
 import { Touchable } from "../ui/Touchable";
 

@@ -2,7 +2,7 @@ import { useFormikContext } from "formik";
 import { View } from "react-native";
 import { object, string } from "yup";
 
-import { useProjectTags } from "../../hooks/useProjectTags";
+import { useProjectTags } from "../../hooks/gallery/useProjectTags";
 import {
   deduplicateTags,
   excludeTags,
@@ -10,7 +10,7 @@ import {
   MAX_TAG_COUNT,
   MAX_TAG_LENGTH,
   parseTags,
-} from "../../utils/tags";
+} from "../../utils/photos/tags";
 import { Chip } from "../ui/Chip";
 import { FormField } from "../ui/FormField";
 import { FormSheet } from "../ui/FormSheet";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { useConfirmProject, useRejectProject } from "../../hooks/useUnconfirmedProjects";
+import { useConfirmProject, useRejectProject } from "../../hooks/members/useUnconfirmedProjects";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { formatCount, joinDetails } from "../../utils/text";
 import { Banner } from "../ui/Banner";

@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { UnconfirmedProjectCard } from "./UnconfirmedProjectCard";
-import { useUnconfirmedProjects } from "../../hooks/useUnconfirmedProjects";
+import { useUnconfirmedProjects } from "../../hooks/members/useUnconfirmedProjects";
 import { Text } from "../ui/Text";
 
 /** The shared projects that the account was on before the user proved its email. */

@@ -1,7 +1,7 @@
 import { QueueRow, QueueRowDetail } from "./QueueRow";
 import { useUserServices } from "../../hooks/useSession";
-import { describeFailure } from "../../utils/uploadFailures";
-import { describeEdit } from "../../utils/uploadListItems";
+import { describeFailure } from "../../utils/uploads/uploadFailures";
+import { describeEdit } from "../../utils/uploads/uploadListItems";
 import { IconCircle } from "../ui/IconCircle";
 
 export function EditRow({ item, onPress }) {

@@ -1,6 +1,6 @@
 import { FailureReason } from "./FailureReason";
 import { useUserServices } from "../../hooks/useSession";
-import { describeEdit } from "../../utils/uploadListItems";
+import { describeEdit } from "../../utils/uploads/uploadListItems";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { Sheet } from "../ui/Sheet";

@@ -1,6 +1,6 @@
-import { useOpenPaywall } from "../../hooks/usePaywall";
-import { canUpgradeResolve } from "../../utils/planLimits";
-import { formatFailure } from "../../utils/uploadFailures";
+import { useOpenPaywall } from "../../hooks/plans/usePaywall";
+import { canUpgradeResolve } from "../../utils/plans/planLimits";
+import { formatFailure } from "../../utils/uploads/uploadFailures";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 

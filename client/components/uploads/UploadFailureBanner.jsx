@@ -1,10 +1,10 @@
 import { useState } from "react";
 
 import { UploadSheet } from "./UploadSheet";
-import { usePendingEdits } from "../../hooks/usePendingEdits";
-import { useFilteredRecords } from "../../hooks/useUploadRecords";
-import { describeFailure, getBlockingErrorCode } from "../../utils/uploadFailures";
-import { isOriginal } from "../../utils/uploadRecords";
+import { usePendingEdits } from "../../hooks/uploads/usePendingEdits";
+import { useFilteredRecords } from "../../hooks/uploads/useUploadRecords";
+import { describeFailure, getBlockingErrorCode } from "../../utils/uploads/uploadFailures";
+import { isOriginal } from "../../utils/uploads/uploadRecords";
 import { Banner } from "../ui/Banner";
 
 /** Says in Photo Detail that the photo, or one of its versions, needs attention. */

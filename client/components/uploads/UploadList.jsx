@@ -3,9 +3,9 @@ import { FlatList, View } from "react-native";
 import { EditRow } from "./EditRow";
 import { UploadRow } from "./UploadRow";
 import { UploadSummary } from "./UploadSummary";
-import { useProjects } from "../../hooks/useProjects";
-import { useRetryUploads } from "../../hooks/useUploadActions";
-import { buildUploadListItems } from "../../utils/uploadListItems";
+import { useProjects } from "../../hooks/projects/useProjects";
+import { useRetryUploads } from "../../hooks/uploads/useUploadActions";
+import { buildUploadListItems } from "../../utils/uploads/uploadListItems";
 import { Button } from "../ui/Button";
 import { SectionTitle } from "../ui/SectionTitle";
 

@@ -2,13 +2,13 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { QueueRow, QueueRowDetail } from "./QueueRow";
-import { useRetryUploads } from "../../hooks/useUploadActions";
-import { useUploadProgress } from "../../hooks/useUploadRecords";
+import { useRetryUploads } from "../../hooks/uploads/useUploadActions";
+import { useUploadProgress } from "../../hooks/uploads/useUploadRecords";
 import { formatBytes } from "../../utils/byteSizes";
 import { formatShortDate } from "../../utils/dates";
-import { describeFailure } from "../../utils/uploadFailures";
-import { formatUploadTime, getUploadName } from "../../utils/uploadListItems";
-import { isStamped, LOCAL_RETENTION_MS } from "../../utils/uploadRecords";
+import { describeFailure } from "../../utils/uploads/uploadFailures";
+import { formatUploadTime, getUploadName } from "../../utils/uploads/uploadListItems";
+import { isStamped, LOCAL_RETENTION_MS } from "../../utils/uploads/uploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { ProgressBar } from "../ui/ProgressBar";
 

@@ -1,11 +1,11 @@
 import { useState } from "react";
 
 import { FailureReason } from "./FailureReason";
+import { useDiscardUpload, useRetryUploads, useShareUpload } from "../../hooks/uploads/useUploadActions";
+import { useFilteredRecords } from "../../hooks/uploads/useUploadRecords";
 import { useToast } from "../../hooks/useToast";
-import { useDiscardUpload, useRetryUploads, useShareUpload } from "../../hooks/useUploadActions";
-import { useFilteredRecords } from "../../hooks/useUploadRecords";
 import { formatCount } from "../../utils/text";
-import { isOriginal, isPending } from "../../utils/uploadRecords";
+import { isOriginal, isPending } from "../../utils/uploads/uploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { MovePhotosSheet } from "../photoActions/MovePhotosSheet";
 import { Banner } from "../ui/Banner";

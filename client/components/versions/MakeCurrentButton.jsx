@@ -1,7 +1,7 @@
+import { useSetCurrentVersion } from "../../hooks/editor/useVersions";
 import { useToast } from "../../hooks/useToast";
-import { useSetCurrentVersion } from "../../hooks/useVersions";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { isPending } from "../../utils/uploadRecords";
+import { isPending } from "../../utils/uploads/uploadRecords";
 import { Button } from "../ui/Button";
 
 const ERROR_MESSAGES = { network_error: "Changing the current version needs a connection." };

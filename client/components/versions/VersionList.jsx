@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { VersionSheet } from "./VersionSheet";
 import { formatTimestamp } from "../../utils/dates";
 import { abbreviateSha256, joinDetails } from "../../utils/text";
-import { isPending } from "../../utils/uploadRecords";
+import { isPending } from "../../utils/uploads/uploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { UploadBadge } from "../photo/UploadBadge";
 import { Badge } from "../ui/Badge";

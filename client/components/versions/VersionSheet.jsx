@@ -2,13 +2,13 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { MakeCurrentButton } from "./MakeCurrentButton";
+import { useDiscardUpload } from "../../hooks/uploads/useUploadActions";
 import { useAdapters } from "../../hooks/useAdapters";
 import { useToast } from "../../hooks/useToast";
-import { useDiscardUpload } from "../../hooks/useUploadActions";
 import { formatBytes } from "../../utils/byteSizes";
 import { formatTimestamp } from "../../utils/dates";
 import { joinDetails } from "../../utils/text";
-import { isOriginal } from "../../utils/uploadRecords";
+import { isOriginal } from "../../utils/uploads/uploadRecords";
 import { PhotoImage } from "../photo/PhotoImage";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";

@@ -2,7 +2,7 @@ import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
 import { MakeCurrentButton } from "./MakeCurrentButton";
-import { useUploadState } from "../../hooks/useLocalVersion";
+import { useUploadState } from "../../hooks/uploads/useLocalVersion";
 import { UploadBadge } from "../photo/UploadBadge";
 import { Chip } from "../ui/Chip";
 import { Text } from "../ui/Text";

@@ -4,7 +4,7 @@ import { Platform } from "react-native";
 
 import { compass } from "../../adapters/compass";
 import { location } from "../../adapters/location";
-import { computeLensBearing } from "../../utils/lensBearing";
+import { computeLensBearing } from "../../utils/capture/lensBearing";
 
 jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),

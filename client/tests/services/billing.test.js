@@ -1,5 +1,5 @@
 import { createTestUser } from "../../../dev/testing/apiData.mjs";
-import { createBilling } from "../../services/billing";
+import { createBilling } from "../../services/plans/billing";
 import { createNetworkError, createTestPhone, interceptRequests, startServices } from "../support/testPhone";
 
 async function startBilling(phone) {

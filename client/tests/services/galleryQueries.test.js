@@ -1,8 +1,8 @@
 import { InfiniteQueryObserver, QueryClient } from "@tanstack/react-query";
 
-import { deferNewPhotos, getGalleryQueryOptions, trimGalleryPages } from "../../services/galleryQueries";
-import { createQueryRefresher } from "../../services/queryRefresher";
-import { EMPTY_FILTER } from "../../utils/photoFilter";
+import { createQueryRefresher } from "../../services/cache/queryRefresher";
+import { deferNewPhotos, getGalleryQueryOptions, trimGalleryPages } from "../../services/photos/galleryQueries";
+import { EMPTY_FILTER } from "../../utils/gallery/photoFilter";
 
 const PROJECT_ID = "alder";
 

@@ -4,9 +4,9 @@ import { createHash } from "node:crypto";
 import { unzipSync } from "fflate";
 
 import { createProject, createTestUser, listPhotos, uploadPhoto } from "../../../dev/testing/apiData.mjs";
-import { deletePhotos, movePhotos, tagPhotos } from "../../services/photoActions";
-import { sharePhotos } from "../../services/photoSharing";
-import { toLocalPhoto } from "../../utils/galleryItems";
+import { deletePhotos, movePhotos, tagPhotos } from "../../services/photos/photoActions";
+import { sharePhotos } from "../../services/photos/photoSharing";
+import { toLocalPhoto } from "../../utils/gallery/galleryItems";
 import { getRecord, queuePhotos, waitForState, waitUntil } from "../support/captures";
 import { createTestImage } from "../support/images";
 import { createTestPhone, startServices } from "../support/testPhone";

@@ -1,7 +1,7 @@
 import { QueryClient, QueryObserver } from "@tanstack/react-query";
 
 import { getProjectKey } from "../../api/queryKeys";
-import { createQueryRefresher } from "../../services/queryRefresher";
+import { createQueryRefresher } from "../../services/cache/queryRefresher";
 
 const RESPONSE_DELAY_MS = 5000;
 

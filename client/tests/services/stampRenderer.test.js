@@ -1,6 +1,6 @@
 import { readFontFiles } from "../../../dev/scripts/imageFonts.cjs";
-import { createFontSet } from "../../services/imageText";
-import { renderStampedPhoto } from "../../services/stampRenderer";
+import { createFontSet } from "../../services/images/imageText";
+import { renderStampedPhoto } from "../../services/images/stampRenderer";
 import { createTestImage, decodeImage, readStampBand } from "../support/images";
 
 const STAMP_PREFIX = "2027-01-08 09:41 -08:00 · 45.52306, -122.67648 (±4 m) · 47° NE · 52 m · ";

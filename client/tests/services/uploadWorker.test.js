@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
-import { runBackgroundSync } from "../../services/backgroundSync";
+import { runBackgroundSync } from "../../services/uploads/backgroundSync";
 import {
   capturePhoto,
   createPortalResponse,

@@ -1,9 +1,14 @@
 import { readFontFiles } from "../../../dev/scripts/imageFonts.cjs";
-import { splitColorProfile } from "../../services/colorProfile";
-import { createFontSet } from "../../services/imageText";
-import { renderStampedPhoto } from "../../services/stampRenderer";
-import { BACKDROP_COLOR, decodeOriginal, renderVersion } from "../../services/versionRenderer";
-import { flipHorizontally, flipVertically, IDENTITY_TRANSFORM, rotateClockwise } from "../../utils/imageTransform";
+import { BACKDROP_COLOR, decodeOriginal, renderVersion } from "../../services/editor/versionRenderer";
+import { splitColorProfile } from "../../services/images/colorProfile";
+import { createFontSet } from "../../services/images/imageText";
+import { renderStampedPhoto } from "../../services/images/stampRenderer";
+import {
+  flipHorizontally,
+  flipVertically,
+  IDENTITY_TRANSFORM,
+  rotateClockwise,
+} from "../../utils/editor/imageTransform";
 import { convertToDisplayP3, createTestImage, decodeImage, readExifTags, readStampBand } from "../support/images";
 
 const PHOTO = {

@@ -1,12 +1,12 @@
 // On a phone a worklet runs in another runtime, with copies of the values that it captured when it was declared.
 // The browser runs it on the JavaScript thread, where a call to an ordinary function works.
-import * as editorOverlays from "../../services/editorOverlays";
-import * as shapeDrawing from "../../services/shapeDrawing";
-import * as skiaImages from "../../services/skiaImages";
-import * as stampRenderer from "../../services/stampRenderer";
-import * as cropFrame from "../../utils/cropFrame";
-import * as editorViewport from "../../utils/editorViewport";
-import * as markupDrag from "../../utils/markupDrag";
+import * as editorOverlays from "../../services/editor/editorOverlays";
+import * as shapeDrawing from "../../services/editor/shapeDrawing";
+import * as skiaImages from "../../services/images/skiaImages";
+import * as stampRenderer from "../../services/images/stampRenderer";
+import * as cropFrame from "../../utils/editor/cropFrame";
+import * as editorViewport from "../../utils/editor/editorViewport";
+import * as markupDrag from "../../utils/editor/markupDrag";
 
 const isWorklet = (value) => Boolean(value?.__workletHash);
 

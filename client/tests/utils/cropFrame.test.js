@@ -1,4 +1,4 @@
-import { applyAspectRatio, dragFrame, findHandle } from "../../utils/cropFrame";
+import { applyAspectRatio, dragFrame, findHandle } from "../../utils/editor/cropFrame";
 
 const BOUNDS = { x: 0, y: 0, width: 1600, height: 1200 };
 const FRAME = { x: 400, y: 300, width: 800, height: 600 };

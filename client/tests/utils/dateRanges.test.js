@@ -1,4 +1,4 @@
-import { addDateToRange, formatDateRange, listCalendarWeeks, listDatePresets } from "../../utils/dateRanges";
+import { addDateToRange, formatDateRange, listCalendarWeeks, listDatePresets } from "../../utils/gallery/dateRanges";
 
 const SUNDAY_31_MARCH = new Date(2024, 2, 31);
 

@@ -1,4 +1,4 @@
-import { formatTimeSpan, groupTimelineEntries } from "../../utils/dayTimeline";
+import { formatTimeSpan, groupTimelineEntries } from "../../utils/gallery/dayTimeline";
 
 const createPhoto = (time, fields) => ({
   capturedAt: `2026-11-23T${time}:00-08:00`,

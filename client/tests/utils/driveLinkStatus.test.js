@@ -1,5 +1,5 @@
 import openApi from "../../../server/openapi.json";
-import { getLinkBadge, getLinkProblem } from "../../utils/driveLinkStatus";
+import { getLinkBadge, getLinkProblem } from "../../utils/drives/driveLinkStatus";
 
 const LINK = { enabled: true, pendingCount: 2, lastError: null, isOwnDrive: true, userName: "Dan Kowalski" };
 

@@ -1,4 +1,4 @@
-import { buildGalleryItems, mergeGalleryPhotos } from "../../utils/galleryItems";
+import { buildGalleryItems, mergeGalleryPhotos } from "../../utils/gallery/galleryItems";
 
 const createPhoto = (id, capturedAt, fields) => ({
   id,

@@ -1,4 +1,4 @@
-import { inviteFormSchema, parseEmailList, parseInvitationCode } from "../../utils/invitations";
+import { inviteFormSchema, parseEmailList, parseInvitationCode } from "../../utils/members/invitations";
 
 test.each([
   [" Dan@Example.com ", ["dan@example.com"]],

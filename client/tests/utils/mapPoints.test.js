@@ -1,7 +1,7 @@
 import fc from "fast-check";
 
-import { buildMapPoints, SPOT_SIZE_DEG } from "../../utils/mapPoints";
-import { matchesFilter } from "../../utils/photoFilter";
+import { buildMapPoints, SPOT_SIZE_DEG } from "../../utils/gallery/mapPoints";
+import { matchesFilter } from "../../utils/gallery/photoFilter";
 
 const EMPTY_MAP = { cells: [], cellSizeDeg: SPOT_SIZE_DEG };
 const CELL = { row: 0, column: 0, lat: 0, lng: 0, photoCount: 2, photoId: "uploaded", capturedAt: "2026-11-01T09:00Z" };

@@ -1,6 +1,6 @@
-import { getVersionLayout } from "../../services/versionLayout";
-import { invertMatrix, mapShapes } from "../../utils/imageTransform";
-import { parseMarkup, serializeMarkup } from "../../utils/markupDocument";
+import { getVersionLayout } from "../../services/editor/versionLayout";
+import { invertMatrix, mapShapes } from "../../utils/editor/imageTransform";
+import { parseMarkup, serializeMarkup } from "../../utils/editor/markupDocument";
 
 const LABEL = { type: "text", color: "red", size: 41.3, points: [[310.7, 420.1]], text: 'T&M "gap" <⅝″>\n東京' };
 const MARKUP = {

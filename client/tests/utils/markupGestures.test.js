@@ -1,6 +1,6 @@
-import { pinchViewport, toImagePoint } from "../../utils/editorViewport";
-import { continueDrag, getDraggedShape, startDrag } from "../../utils/markupDrag";
-import { findShapeAt } from "../../utils/markupShapes";
+import { pinchViewport, toImagePoint } from "../../utils/editor/editorViewport";
+import { continueDrag, getDraggedShape, startDrag } from "../../utils/editor/markupDrag";
+import { findShapeAt } from "../../utils/editor/markupShapes";
 
 const IMAGE_RECT = { x: 0, y: 0, width: 1000, height: 800 };
 const ELLIPSE = { id: "ellipse", type: "ellipse", size: 10, points: [[100, 100], [500, 500]] }; // prettier-ignore

@@ -1,4 +1,4 @@
-import { getSuggestedTier } from "../../utils/planLimits";
+import { getSuggestedTier } from "../../utils/plans/planLimits";
 
 const OFFERS = [{ tier: "essential", limits: { projectCount: 3, storageBytes: 10e9 } }];
 

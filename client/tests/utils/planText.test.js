@@ -1,6 +1,6 @@
 import { addHours } from "date-fns";
 
-import { formatPrice, getPaywallHeading, getPlanStatus } from "../../utils/planText";
+import { formatPrice, getPaywallHeading, getPlanStatus } from "../../utils/plans/planText";
 
 test.each([
   [0, "$0"],

@@ -1,4 +1,4 @@
-import { getProjectChanges, toProjectFormValues } from "../../utils/projectChanges";
+import { getProjectChanges, toProjectFormValues } from "../../utils/projects/projectChanges";
 
 const initialValues = toProjectFormValues({
   name: "Alder Street",

@@ -1,5 +1,5 @@
-import { parseCoordinates } from "../../utils/coordinates";
-import { EMPTY_PROJECT_FORM, projectFormSchema, toProjectFields } from "../../utils/projectForm";
+import { parseCoordinates } from "../../utils/projects/coordinates";
+import { EMPTY_PROJECT_FORM, projectFormSchema, toProjectFields } from "../../utils/projects/projectForm";
 
 test.each([
   "45.5, -122.6",

@@ -1,4 +1,4 @@
-import { findMatchingProjects } from "../../utils/projectSearch";
+import { findMatchingProjects } from "../../utils/projects/projectSearch";
 
 const CAFE = { name: "O'Brien's Café", address: "90 Front Ave" };
 const TOWER = { name: "Harbor Point Tower", address: null };

@@ -1,6 +1,6 @@
-import { getDefaultPageSize } from "../../utils/reportForms";
-import { appendPhotos } from "../../utils/reportItems";
-import { buildReportPagesHtml } from "../../utils/reportPagesHtml";
+import { getDefaultPageSize } from "../../utils/reports/reportForms";
+import { appendPhotos } from "../../utils/reports/reportItems";
+import { buildReportPagesHtml } from "../../utils/reports/reportPagesHtml";
 
 const createPhoto = (id, fields) => ({ id, versionId: id, capturedAt: "2026-11-23T09:41:00-08:00", ...fields });
 const createItem = (caption) => appendPhotos([], [createPhoto("a", { caption })]).items[0];

@@ -1,7 +1,7 @@
-import { computeLensBearing } from "../../utils/lensBearing";
-import { findSiteProject, getSiteStatus } from "../../utils/projectSites";
-import { getSensorReadings } from "../../utils/sensorReadings";
-import { formatHeading } from "../../utils/stampText";
+import { computeLensBearing } from "../../utils/capture/lensBearing";
+import { getSensorReadings } from "../../utils/capture/sensorReadings";
+import { formatHeading } from "../../utils/capture/stampText";
+import { findSiteProject, getSiteStatus } from "../../utils/projects/projectSites";
 
 const POSITION = { lat: 45.52306, lng: -122.67648, accuracyM: 4, altitudeM: 52, timestampMs: 0 };
 

@@ -1,4 +1,4 @@
-import { formatHeading, formatStampText } from "../../utils/stampText";
+import { formatHeading, formatStampText } from "../../utils/capture/stampText";
 
 const CAPTURE = { capturedAt: "2027-01-08T09:41:07.250-08:00", projectName: "Alder Street Residence" };
 const POSITION = { lat: 45.52306, lng: -122.67648, accuracyM: 4, altitudeM: 52 };

@@ -1,4 +1,4 @@
-import { applyTagChanges, getCommonTags, parseTags } from "../../utils/tags";
+import { applyTagChanges, getCommonTags, parseTags } from "../../utils/photos/tags";
 
 test.each([
   ["  Unit   12 ,drywall,, ", ["Unit 12", "drywall"]],

@@ -3,9 +3,9 @@ import { Tabs } from "expo-router/js-tabs";
 import { TabBar } from "../../../components/app/TabBar";
 import { Avatar } from "../../../components/ui/Avatar";
 import { Icon } from "../../../components/ui/Icon";
+import { usePendingEditCount } from "../../../hooks/uploads/usePendingEdits";
+import { usePendingUploadCount } from "../../../hooks/uploads/useUploadRecords";
 import { useCurrentUser } from "../../../hooks/useCurrentUser";
-import { usePendingEditCount } from "../../../hooks/usePendingEdits";
-import { usePendingUploadCount } from "../../../hooks/useUploadRecords";
 
 function createTabOptions(title, icon) {
   return { title, tabBarIcon: ({ focused }) => <Icon name={icon} size={24} color={focused ? "on-accent" : "muted"} /> };

@@ -4,7 +4,7 @@ import { Screen } from "../../../components/app/Screen";
 import { PhotoSearch } from "../../../components/search/PhotoSearch";
 import { SearchScopePicker } from "../../../components/search/SearchScopePicker";
 import { PageHeader } from "../../../components/ui/PageHeader";
-import { useProjects } from "../../../hooks/useProjects";
+import { useProjects } from "../../../hooks/projects/useProjects";
 
 export default function SearchScreen() {
   const projects = useProjects().data ?? [];

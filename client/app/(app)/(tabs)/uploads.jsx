@@ -7,9 +7,9 @@ import { PageHeader } from "../../../components/ui/PageHeader";
 import { EditSheet } from "../../../components/uploads/EditSheet";
 import { UploadList } from "../../../components/uploads/UploadList";
 import { UploadSheet } from "../../../components/uploads/UploadSheet";
-import { usePendingEdits } from "../../../hooks/usePendingEdits";
-import { useFilteredRecords } from "../../../hooks/useUploadRecords";
-import { groupUploadRows } from "../../../utils/uploadListItems";
+import { usePendingEdits } from "../../../hooks/uploads/usePendingEdits";
+import { useFilteredRecords } from "../../../hooks/uploads/useUploadRecords";
+import { groupUploadRows } from "../../../utils/uploads/uploadListItems";
 
 export default function UploadsScreen() {
   const router = useRouter();

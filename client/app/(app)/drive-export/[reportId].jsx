@@ -3,7 +3,7 @@ import { useLocalSearchParams } from "expo-router";
 import { Screen } from "../../../components/app/Screen";
 import { DestinationPicker } from "../../../components/drives/DestinationPicker";
 import { DriveExportStatus } from "../../../components/drives/DriveExportStatus";
-import { useDriveExport } from "../../../hooks/useDriveExport";
+import { useDriveExport } from "../../../hooks/drives/useDriveExport";
 
 export default function DriveExportScreen() {
   const { mutation, driveExport, clearExport } = useDriveExport(useLocalSearchParams().reportId);

@@ -12,7 +12,7 @@ import { ListSkeleton } from "../../../../components/ui/ListSkeleton";
 import { PageHeader } from "../../../../components/ui/PageHeader";
 import { QueryFallback } from "../../../../components/ui/QueryFallback";
 import { UnconfirmedProjects } from "../../../../components/unconfirmedProjects/UnconfirmedProjects";
-import { useProjects } from "../../../../hooks/useProjects";
+import { useProjects } from "../../../../hooks/projects/useProjects";
 import { usePullToRefresh } from "../../../../hooks/usePullToRefresh";
 
 export default function ProjectsScreen() {

@@ -6,7 +6,7 @@ import { ScreenHeader } from "../../../../components/app/ScreenHeader";
 import { PhotoViewer } from "../../../../components/photo/PhotoViewer";
 import { QueryFallback } from "../../../../components/ui/QueryFallback";
 import { Skeleton, SkeletonBlock } from "../../../../components/ui/Skeleton";
-import { usePhoto } from "../../../../hooks/usePhoto";
+import { usePhoto } from "../../../../hooks/photos/usePhoto";
 
 const PHOTO_SKELETON = (
   <Skeleton label="Loading the photo" className="gap-3 px-4">

@@ -7,7 +7,7 @@ import { ScreenHeader } from "../../../../../../components/app/ScreenHeader";
 import { DayTimeline } from "../../../../../../components/dailyLog/DayTimeline";
 import { TimelineSkeleton } from "../../../../../../components/dailyLog/TimelineSkeleton";
 import { ProjectLoader } from "../../../../../../components/projects/ProjectLoader";
-import { formatDayTitle } from "../../../../../../utils/dayTimeline";
+import { formatDayTitle } from "../../../../../../utils/gallery/dayTimeline";
 
 export default function DayScreen() {
   const { projectId, date } = useLocalSearchParams();

@@ -1,0 +1,38 @@
+import { useMutation, useQuery } from "@tanstack/react-query";
+
+import { deleteAccount, getAccountDeletionPreview } from "../../api/deletion";
+import { deleteProject } from "../../api/projects";
+import { PROJECT_LIST_KEY } from "../../api/queryKeys";
+import { useSession, useUserServices } from "../useSession";
+
+// Every invalidation of the project list also refreshes the preview.
+const PREVIEW_KEY = [...PROJECT_LIST_KEY, "accountDeletionPreview"];
+
+export function useAccountDeletionPreview() {
+  const { http } = useUserServices();
+  return useQuery({
+    queryKey: PREVIEW_KEY,
+    queryFn: () => getAccountDeletionPreview(http),
+    // An outdated list of what will be erased is never shown.
+    gcTime: 0,
+    meta: { isPersisted: false },
+  });
+}
+
+export function useDeleteSharedProject(projectId) {
+  const { http, queryClient } = useUserServices();
+  return useMutation({
+    mutationFn: () => deleteProject(http, projectId),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY }),
+  });
+}
+
+/** Returns a function that takes an identity proof, deletes the account, and erases the user's data on this phone. */
+export function useDeleteAccount() {
+  const session = useSession();
+  const { http } = useUserServices();
+  return async (proof) => {
+    await deleteAccount(http, proof);
+    await session.handleAccountDeleted();
+  };
+}
