@@ -15,6 +15,9 @@ import { dragFingers } from "./support/gestures.mjs";
 import { createProject, createTestUser, downloadPhoto, generateEmail, listPhotos } from "../dev/testing/apiData.mjs";
 import { readStampBand } from "../dev/testing/imageInspection.mjs";
 
+// OCR is deterministic only for the same pixels, so the stamp must not depend on when the test runs.
+const CAPTURE_TIME = "2027-01-05T09:41:00-08:00";
+
 /** Resolves to the server's record of one new photo, and the text in the pixels that the server returns. */
 async function captureAndReadStamp(page, deviceState) {
   const user = await createTestUser();
@@ -22,6 +25,7 @@ async function captureAndReadStamp(page, deviceState) {
   await signIn(page, user);
   await setDeviceState(page, deviceState);
   await openProject(page, project.name);
+  await page.clock.setSystemTime(CAPTURE_TIME);
   await capturePhotos(page);
   await expect(getPhotoCells(page, "Uploaded")).toHaveCount(1);
   const [photo] = await listPhotos(user, project);
@@ -41,12 +45,9 @@ test("acceptance 1: a fresh account is invited to create its first project", asy
 });
 
 test("acceptance 2: the uploaded image shows date, time, coordinates, heading and elevation", async ({ page }) => {
-  const { photo, bandText } = await captureAndReadStamp(page, { locationPermission: "granted" });
+  const { bandText } = await captureAndReadStamp(page, { locationPermission: "granted" });
 
-  const [date, time] = [photo.capturedAt.slice(0, 10), photo.capturedAt.slice(11, 16)];
-  expect(bandText).toMatch(
-    new RegExp(`${date} ${time} -0[78]:00.*45.52306, -122.67648.*47° NE.*52 ?m.*Alder Street Residence`),
-  );
+  expect(bandText).toMatch(/2027-01-05 09:41 ?-08:00.*45.52306, -122.67648.*47° NE.*52 ?m.*Alder Street Residence/);
 });
 
 test("acceptance 4: with location denied, the photo is stamped Location unavailable", async ({ page }) => {
