@@ -4,6 +4,7 @@ import { Asset } from "expo-asset";
 import * as indexedDb from "idb-keyval";
 import { TextInput } from "react-native";
 
+import { simulateFontScale } from "./browserFontScale";
 import { createFakeAdapters } from "./fakes";
 
 const DEVICE_STATE_KEY = "deviceState";
@@ -65,6 +66,7 @@ export async function prepareBrowserHost(deviceStore) {
   // End-to-end tests set apiPort, so that one build works with any server.
   const apiUrl = `http://${window.location.hostname}:${globalThis.apiPort ?? process.env.EXPO_PUBLIC_API_PORT}`;
   connectDeviceStore(deviceStore);
+  simulateFontScale(deviceStore);
   // The bottom sheet library calls this React Native function, which react-native-web has under its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 

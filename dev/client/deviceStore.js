@@ -24,6 +24,8 @@ export function createDeviceStore() {
       isOnline: true,
       isForeground: true,
       locale: "en-US",
+      // The system text size of the browser preview. A phone uses its own.
+      fontScale: 1,
       // A phone uses its real permissions, position and heading unless this is true.
       isSimulatingSensors: true,
       // A request changes "undetermined" to "granted", and leaves any other status as it is.

@@ -1,9 +1,9 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { getButton, getField, getTab, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 async function reopenCamera(page, deviceState) {
   await getButton(page, "Close camera").click();

@@ -4,13 +4,13 @@ import { setPlan } from "../../dev/testing/plans.mjs";
 import { getButton, getField, getTab, getText, openApp, openProject, setDeviceState, signIn } from "../support/app.mjs";
 import { allowDriveAccess } from "../support/drives.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
 let user;
 let project;
 let accountEmail;
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 test.beforeEach(async () => {
   user = await createTestUser();

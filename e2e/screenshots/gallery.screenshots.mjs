@@ -1,8 +1,8 @@
 import { capturePhotos, getButton, getPhotoCells, openProject, setDeviceState, signIn } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
-import { DEMO_OWNER, DEMO_VIEWER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { DEMO_OWNER, DEMO_VIEWER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 test("gallery and photo detail", async ({ page }) => {
   await signIn(page, DEMO_OWNER);

@@ -3,9 +3,9 @@ import { createBulkPhotos } from "../../dev/testing/bulkPhotos.mjs";
 import { getButton, getPhotoCells, openProject, signIn } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
 import { getCheckbox, getMap, getPins, pressAndHold, showLayout, zoomMap } from "../support/gallery.mjs";
-import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 async function openDemoProject(page) {
   await signIn(page, DEMO_OWNER);

@@ -24,14 +24,14 @@ import {
   tapCanvas,
 } from "../support/editor.mjs";
 import { test } from "../support/fixtures.mjs";
-import { emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
 const LONGEST_NAME = "Maria Guadalupe de los Angeles Reyes-Montenegro y Villanueva de Santisteban Ruiz";
 const VERSIONS_URL = "**/photos/*/versions";
 const FILE_URL = "**/photos/*/file?*";
 
 test.use({ hasTouch: true });
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 test("markup, edit and versions", async ({ page }) => {
   const user = await createTestUser();

@@ -14,11 +14,11 @@ import {
   signIn,
 } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots, saveWebPageScreenshots } from "../support/screenshots.mjs";
 
 let user, project;
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 test.beforeEach(async () => {
   user = await createTestUser();
   project = await createProject(user);
@@ -174,10 +174,10 @@ test("web pages", async ({ page }) => {
   await addMember(user, project, "admin");
   for (const name of ["terms", "privacy", "delete-account"]) {
     await page.goto(`${process.env.TEST_API_URL}/${name}`);
-    await saveScreenshots(page, `web-${name}`);
+    await saveWebPageScreenshots(page, `web-${name}`);
   }
   await getField(page, "Email").fill(user.email);
   await getButton(page, "Email me the link").click();
   await page.goto((await waitForMail(user.email, /delete your/)).text.match(/http\S+/)[0]);
-  await saveScreenshots(page, "web-delete-account-confirm");
+  await saveWebPageScreenshots(page, "web-delete-account-confirm");
 });

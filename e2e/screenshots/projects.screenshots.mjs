@@ -2,9 +2,9 @@ import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { setPlan } from "../../dev/testing/plans.mjs";
 import { getButton, getField, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 test("project list and account", async ({ page }) => {
   await signIn(page, DEMO_OWNER);

@@ -13,7 +13,7 @@ import {
   signIn,
 } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { DEMO_OWNER, DEMO_VIEWER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { DEMO_OWNER, DEMO_VIEWER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
 const LONGEST_TITLE = "Foundation and underslab plumbing inspection ".repeat(3).slice(0, 120);
 const LONGEST_DESCRIPTION = "Rebar is tied at twelve inches on center. ".repeat(24).slice(0, 1000);
@@ -27,7 +27,7 @@ const REPORT_STATES = [
 
 const getApiPattern = (path) => `*://*:${new URL(process.env.TEST_API_URL).port}${path}`;
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 async function saveSheet(page, buttonName, screenshotName) {
   await getButton(page, buttonName).first().click();

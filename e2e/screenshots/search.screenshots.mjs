@@ -12,9 +12,9 @@ import {
 } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
 import { holdRequests, showLayout } from "../support/gallery.mjs";
-import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 async function submitQuery(page, text, expectedLabel) {
   await getField(page, "Search photos").fill(text);

@@ -1,8 +1,8 @@
 import { getButton, getField, getText, openApp } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 test("sign in and sign up", async ({ page }) => {
   await openApp(page);

@@ -2,12 +2,12 @@ import { createProject, createTestUser, generateEmail } from "../../dev/testing/
 import { addMember, inviteMember, verifyEmail, waitForMail } from "../../dev/testing/teamData.mjs";
 import { getButton, getField, getTab, getText, openApp, openProject, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { DEMO_OWNER, emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { DEMO_OWNER, emulatePhone, saveScreenshots, saveWebPageScreenshots } from "../support/screenshots.mjs";
 
 const LONGEST_PROJECT_NAME = "Northwest Regional Medical Center Parking Structure and Łódź Pavilion, Phase 2B.";
 const LONGEST_DISPLAY_NAME = "María del Carmen Fernández-Villaverde de la Cruz y Wolfeschlegelsteinhausen III.";
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 async function saveSheetScreenshots(page, buttonName, name) {
   await getButton(page, buttonName).click();
@@ -43,14 +43,14 @@ test("members and project settings", async ({ page }) => {
 test("invitation from the mail to the project, and the profile", async ({ page }) => {
   const { email, code } = await createInvitation({ role: "viewer" });
   await page.setContent((await waitForMail(email, /invited you/)).html);
-  await saveScreenshots(page, "invitation-mail");
+  await saveWebPageScreenshots(page, "invitation-mail");
   await page.goto(`${process.env.TEST_API_URL}/dev/mailbox?to=${email}`);
   await getText(page, "invited you").click();
-  await saveScreenshots(page, "dev-mailbox");
+  await saveWebPageScreenshots(page, "dev-mailbox");
   await page.goto(`${process.env.TEST_API_URL}/invitations/unknown`);
-  await saveScreenshots(page, "invitation-page-unknown");
+  await saveWebPageScreenshots(page, "invitation-page-unknown");
   await page.goto(`${process.env.TEST_API_URL}/invitations/${code}`);
-  await saveScreenshots(page, "invitation-page");
+  await saveWebPageScreenshots(page, "invitation-page");
 
   await openApp(page, `/invitations/${code}`);
   await expect(getText(page, "invited you")).toBeVisible();

@@ -10,11 +10,11 @@ import {
   signIn,
 } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { emulateDevice, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
 const SITE_CENTER = { centerLat: 45.52306, centerLng: -122.67648 };
 
-test.beforeEach(emulateDevice);
+test.beforeEach(emulatePhone);
 
 test("uploads", async ({ page }) => {
   const user = await createTestUser();

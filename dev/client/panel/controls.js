@@ -3,6 +3,7 @@ import { Platform } from "react-native";
 import { PLATFORM_ACCOUNTS, POSITIONS } from "../deviceStore";
 
 const PERMISSIONS = { Granted: "granted", "Not asked": "undetermined", Denied: "denied", Blocked: "blocked" };
+const isBrowser = () => Platform.OS === "web";
 const isSimulatingSensors = (state) => state.isSimulatingSensors;
 
 /** Each control sets the device store's `stateKey` to one of its `options`. */
@@ -14,8 +15,9 @@ export const PANEL_CONTROLS = [
     label: "App",
     stateKey: "isForeground",
     options: { Foreground: true, Background: false },
-    isVisible: () => Platform.OS === "web",
+    isVisible: isBrowser,
   },
+  { label: "Text size", stateKey: "fontScale", options: { "100%": 1, "130%": 1.3, "200%": 2 }, isVisible: isBrowser },
   {
     label: "Store",
     stateKey: "purchaseOutcome",
@@ -30,7 +32,7 @@ export const PANEL_CONTROLS = [
     label: "Permissions and sensors",
     stateKey: "isSimulatingSensors",
     options: { Real: false, Simulated: true },
-    isVisible: () => Platform.OS !== "web",
+    isVisible: () => !isBrowser(),
   },
   { label: "Camera permission", stateKey: "cameraPermission", options: PERMISSIONS, isVisible: isSimulatingSensors },
   {
