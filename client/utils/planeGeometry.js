@@ -1,10 +1,12 @@
 // A point is [x, y] and a rect is { x, y, width, height }. Gestures call these functions on the UI runtime.
 // The worklet transform does not hoist, so a worklet must be declared above the worklets that call it.
 
-export function clamp(value, min, max) {
+export function clampNumber(value, min, max) {
   "worklet";
   return Math.min(Math.max(value, min), max);
 }
+
+export { clampNumber as clamp };
 
 export function getDistance([x1, y1], [x2, y2]) {
   "worklet";
@@ -19,7 +21,7 @@ export function getMidpoint([x1, y1], [x2, y2]) {
 export function getDistanceToSegment([x, y], [x1, y1], [x2, y2]) {
   "worklet";
   const [dx, dy] = [x2 - x1, y2 - y1];
-  const fraction = clamp(((x - x1) * dx + (y - y1) * dy) / (dx * dx + dy * dy || 1), 0, 1);
+  const fraction = clampNumber(((x - x1) * dx + (y - y1) * dy) / (dx * dx + dy * dy || 1), 0, 1);
   return getDistance([x, y], [x1 + fraction * dx, y1 + fraction * dy]);
 }
 
@@ -43,7 +45,7 @@ export function inflateRect({ x, y, width, height }, margin) {
 
 export function clampPoint([x, y], rect) {
   "worklet";
-  return [clamp(x, rect.x, rect.x + rect.width), clamp(y, rect.y, rect.y + rect.height)];
+  return [clampNumber(x, rect.x, rect.x + rect.width), clampNumber(y, rect.y, rect.y + rect.height)];
 }
 
 export function containsPoint(rect, [x, y]) {
@@ -55,8 +57,8 @@ export function containsPoint(rect, [x, y]) {
 export function centerRectWithin({ width, height }, center, container) {
   "worklet";
   return {
-    x: clamp(center[0] - width / 2, container.x, container.x + container.width - width),
-    y: clamp(center[1] - height / 2, container.y, container.y + container.height - height),
+    x: clampNumber(center[0] - width / 2, container.x, container.x + container.width - width),
+    y: clampNumber(center[1] - height / 2, container.y, container.y + container.height - height),
     width,
     height,
   };

@@ -1,6 +1,6 @@
 // The crop frame is a rect inside `bounds`. A handle is [xSide, ySide], each -1, 0 or 1: [-1, -1] is the top left
 // corner, [1, 0] the right edge, and [0, 0] the inside, which moves the frame.
-import { centerRectWithin, clamp, containsPoint, getCenter, inflateRect } from "../planeGeometry";
+import { centerRectWithin, clampNumber, containsPoint, getCenter, inflateRect } from "../planeGeometry";
 
 const MIN_EDGE_RATIO = 0.1;
 
@@ -52,13 +52,13 @@ export function dragFrame({ frame, handle: [xSide, ySide], delta, aspectRatio, b
   const minEdge = MIN_EDGE_RATIO * Math.min(bounds.width, bounds.height);
   const maxWidth = getMaxLength(xSide, frame.x, frame.width, bounds.x, bounds.width);
   const maxHeight = getMaxLength(ySide, frame.y, frame.height, bounds.y, bounds.height);
-  let width = clamp(frame.width + xSide * delta[0], minEdge, maxWidth);
-  let height = clamp(frame.height + ySide * delta[1], minEdge, maxHeight);
+  let width = clampNumber(frame.width + xSide * delta[0], minEdge, maxWidth);
+  let height = clampNumber(frame.height + ySide * delta[1], minEdge, maxHeight);
 
   if (aspectRatio) {
     const [xWeight, yWeight] = [Math.abs(xSide), Math.abs(ySide)];
     const meanWidth = (xWeight * width + yWeight * height * aspectRatio) / (xWeight + yWeight);
-    width = clamp(meanWidth, minEdge * Math.max(1, aspectRatio), Math.min(maxWidth, maxHeight * aspectRatio));
+    width = clampNumber(meanWidth, minEdge * Math.max(1, aspectRatio), Math.min(maxWidth, maxHeight * aspectRatio));
     height = width / aspectRatio;
   }
 

@@ -1,5 +1,5 @@
 // A viewport is { scale, x, y }. It shows the image point [px, py] at [x + px * scale, y + py * scale] on the screen.
-import { clamp, getDistance, getMidpoint } from "../planeGeometry";
+import { clampNumber, getDistance, getMidpoint } from "../planeGeometry";
 
 const MAX_ZOOM = 8;
 
@@ -30,7 +30,7 @@ export function toGroupTransform({ scale, x, y }) {
 function constrainOffset(offset, contentLength, containerLength) {
   "worklet";
   const freeLength = containerLength - contentLength;
-  return freeLength >= 0 ? freeLength / 2 : clamp(offset, freeLength, 0);
+  return freeLength >= 0 ? freeLength / 2 : clampNumber(offset, freeLength, 0);
 }
 
 /** Zooms and pans so that the image follows two fingers from `startPoints` to `points`, as far as its edges allow. */
@@ -38,7 +38,7 @@ export function pinchViewport({ viewport, startPoints, points, imageSize, contai
   "worklet";
   const minScale = Math.min(containerSize.width / imageSize.width, containerSize.height / imageSize.height);
   const zoomFactor = getDistance(points[0], points[1]) / Math.max(1, getDistance(startPoints[0], startPoints[1]));
-  const scale = clamp(viewport.scale * zoomFactor, minScale, minScale * MAX_ZOOM);
+  const scale = clampNumber(viewport.scale * zoomFactor, minScale, minScale * MAX_ZOOM);
   const anchor = toImagePoint(viewport, getMidpoint(startPoints[0], startPoints[1]));
   const focus = getMidpoint(points[0], points[1]);
   return {

@@ -2,13 +2,13 @@
 import { MARKUP_SIZES } from "../../config/markup";
 import {
   centerRectWithin,
-  clamp,
+  clampNumber,
+  clampPoint,
   containsPoint,
   getBounds,
   getCenter,
   getDistance,
   getDistanceToSegment,
-  clampPoint,
   inflateRect,
 } from "../planeGeometry";
 
@@ -93,7 +93,7 @@ export function getHandlePoints({ type, points }) {
 export function moveShape(shape, [deltaX, deltaY], { x, y, width, height }) {
   "worklet";
   const [centerX, centerY] = getCenter(getBounds(shape.points));
-  const offsetX = clamp(deltaX, Math.min(0, x - centerX), Math.max(0, x + width - centerX));
-  const offsetY = clamp(deltaY, Math.min(0, y - centerY), Math.max(0, y + height - centerY));
+  const offsetX = clampNumber(deltaX, Math.min(0, x - centerX), Math.max(0, x + width - centerX));
+  const offsetY = clampNumber(deltaY, Math.min(0, y - centerY), Math.max(0, y + height - centerY));
   return { ...shape, points: shape.points.map((point) => [point[0] + offsetX, point[1] + offsetY]) };
 }
