@@ -58,10 +58,13 @@ main.add_command(verify_storage)
 @main.command("serve")
 def serve_api() -> None:
     """Serve the API on API_HOST and API_PORT."""
-    settings = Settings()
+    run_uvicorn("snapline.main:app", Settings())
+
+
+def run_uvicorn(app_path: str, settings: Settings) -> None:
     configure_logging(settings.log_level)
     uvicorn.run(
-        "snapline.main:app",
+        app_path,
         host=settings.api_host,
         port=settings.api_port,
         workers=settings.api_process_count,

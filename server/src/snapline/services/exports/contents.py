@@ -1,4 +1,4 @@
-"""Writes an account and its projects into an export. docs/data.md describes the layout."""
+"""Writes an account and its projects into an export. docs/user-guide.md describes the layout."""
 
 from collections.abc import Iterator
 from uuid import UUID
