@@ -5,7 +5,7 @@ import * as SplashScreen from "expo-splash-screen";
 
 import { AppProviders } from "./components/app/AppProviders";
 
-const routeContext = require.context("./app", true, /\.jsx$/);
+const routeContext = require.context("./app", true, /\.jsx?$/);
 
 SplashScreen.preventAutoHideAsync();
 
