@@ -12,6 +12,8 @@ export default function AppLayout() {
         <Stack.Screen name="(tabs)" />
         {/* A native modal would cover the sheets and toasts of the root layout. */}
         <Stack.Screen name="camera" options={{ animation: "slide_from_bottom", gestureEnabled: false }} />
+        {/* From iOS 26, a swipe anywhere goes back by default, which conflicts with the photo pager. */}
+        <Stack.Screen name="photos/[photoId]/index" options={{ fullScreenGestureEnabled: false }} />
         <Stack.Screen name="photos/[photoId]/markup" options={{ animation: "fade", gestureEnabled: false }} />
         <Stack.Screen name="photos/[photoId]/edit" options={{ animation: "fade", gestureEnabled: false }} />
         <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
