@@ -79,11 +79,14 @@ export const FONT_FAMILIES = {
   bold: "Inter_700Bold",
 };
 
+// The limit of the system's text size. Titles have a lower one, so that a long word still fits on a line.
+export const MAX_FONT_SCALE = 2;
+
 export const TEXT_VARIANTS = {
-  pageTitle: { weight: "bold", fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
-  title: { weight: "bold", fontSize: 22, lineHeight: 28, letterSpacing: -0.3 },
-  header: { weight: "bold", fontSize: 18, lineHeight: 24, letterSpacing: -0.2 },
-  cardTitle: { weight: "semibold", fontSize: 16, lineHeight: 22 },
+  pageTitle: { weight: "bold", fontSize: 28, lineHeight: 34, letterSpacing: -0.5, maxFontScale: 1.4 },
+  title: { weight: "bold", fontSize: 22, lineHeight: 28, letterSpacing: -0.3, maxFontScale: 1.6 },
+  header: { weight: "bold", fontSize: 18, lineHeight: 24, letterSpacing: -0.2, maxFontScale: 1.8 },
+  cardTitle: { weight: "semibold", fontSize: 16, lineHeight: 22, maxFontScale: 1.9 },
   body: { weight: "regular", fontSize: 15, lineHeight: 22 },
   label: { weight: "medium", fontSize: 14, lineHeight: 20 },
   secondary: { weight: "regular", fontSize: 13, lineHeight: 18 },

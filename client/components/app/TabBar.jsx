@@ -47,7 +47,7 @@ export function TabBar({ state, descriptors, navigation, insets }) {
   const middleIndex = Math.floor(tabs.length / 2);
 
   return (
-    <View className="border-t border-border bg-background" style={{ paddingBottom: Math.max(insets.bottom - 8, 4) }}>
+    <View className="border-t border-border bg-background" style={{ paddingBottom: Math.max(insets.bottom, 4) }}>
       <View role="tablist" className="w-full max-w-content flex-row self-center">
         {tabs.slice(0, middleIndex)}
         <CameraTab />

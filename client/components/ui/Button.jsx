@@ -15,7 +15,7 @@ const VARIANTS = {
 
 function getShapeClassName({ variant, isCompact }) {
   if (variant === "link") return "";
-  return isCompact ? "min-h-10 rounded-full px-4 py-1" : "min-h-[52px] rounded-lg px-5 py-2";
+  return isCompact ? "min-h-10 rounded-3xl px-4 py-1" : "min-h-[52px] rounded-lg px-4 py-2";
 }
 
 /** A compact button is a pill. While `isLoading`, the button shows progress and ignores presses. */

@@ -29,7 +29,7 @@ export function ConfirmSheet({
           isLoading={isLoading}
           onPress={onConfirm}
         />
-        <Button label={cancelLabel} variant="secondary" onPress={onClose} />
+        <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onClose} />
       </View>
     </Sheet>
   );

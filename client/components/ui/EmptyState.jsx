@@ -7,7 +7,7 @@ import { Text } from "./Text";
 /** Fills the free space of a screen. `action` holds the props of its Button. */
 export function EmptyState({ icon, title, message, action }) {
   return (
-    <ScrollView contentContainerClassName="grow items-center justify-center p-8" keyboardShouldPersistTaps="handled">
+    <ScrollView contentContainerClassName="grow items-center justify-center p-6" keyboardShouldPersistTaps="handled">
       <View className="w-full max-w-sm items-center">
         <IconCircle icon={icon} size={80} />
         <Text role="heading" variant="title" className="mt-5 text-center">

@@ -21,7 +21,10 @@ function SheetForm({
   const form = useFormik({
     initialValues,
     validationSchema,
-    onSubmit: (values, { setStatus }) => onSubmit(values).then(onSubmitted, (error) => setStatus({ error })),
+    onSubmit(values, { setStatus }) {
+      setStatus(null);
+      return onSubmit(values).then(onSubmitted, (error) => setStatus({ error }));
+    },
   });
 
   useEffect(() => onDirtyChange(form.dirty), [form.dirty, onDirtyChange]);

@@ -6,7 +6,7 @@ import { Text } from "./Text";
 export function PageHeader({ title, children }) {
   return (
     <View className="min-h-16 w-full max-w-content flex-row flex-wrap items-center justify-between gap-x-3 self-center px-4 py-2">
-      <Text role="heading" variant="pageTitle" maxFontSizeMultiplier={1.4} className="py-[7px]">
+      <Text role="heading" variant="pageTitle" className="py-[7px]">
         {title}
       </Text>
       {children}

@@ -17,8 +17,7 @@ export function RadioGroup({ label, options, value, onChange }) {
             className={`min-h-14 flex-row items-center gap-3 px-3 py-2 ${isSelected ? "bg-accent-tint" : "bg-transparent"}`}
             onPress={() => onChange(option.value)}
           >
-            <RowText label={option.label} description={option.description} />
-            {option.accessory}
+            <RowText label={option.label} description={option.description} accessory={option.accessory} />
             <Icon
               name={isSelected ? "checkmark-circle" : "ellipse-outline"}
               size={24}

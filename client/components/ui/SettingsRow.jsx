@@ -4,7 +4,7 @@ import { Icon } from "./Icon";
 import { RowText } from "./RowText";
 import { Touchable } from "./Touchable";
 
-/** A row of a RowGroup. With `onPress` it is a button and has a chevron. `children` go after the text. */
+/** A row of a RowGroup. With `onPress` it is a button and has a chevron. `children` are its accessory. */
 export function SettingsRow({ icon, label, description, onPress, children }) {
   const Container = onPress ? Touchable : View;
   return (
@@ -12,8 +12,7 @@ export function SettingsRow({ icon, label, description, onPress, children }) {
       <View className="h-9 w-9 items-center justify-center rounded-lg bg-accent">
         <Icon name={icon} color="on-accent" />
       </View>
-      <RowText label={label} description={description} />
-      {children}
+      <RowText label={label} description={description} accessory={children} />
       {onPress && <Icon name="chevron-forward" color="muted" />}
     </Container>
   );

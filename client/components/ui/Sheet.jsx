@@ -1,15 +1,11 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  BottomSheetTextInput,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetBackdrop, BottomSheetModal, BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useCallback, useEffect, useRef } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./IconButton";
 import { SheetContainer } from "./SheetProvider";
+import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
 import { TextInputContext } from "./TextField";
 import { ThemeScope } from "./ThemeScope";
@@ -92,7 +88,7 @@ export function Sheet({ isOpen, onClose, title, hasUnsavedInput = false, childre
       keyboardBlurBehavior="restore"
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <SheetScrollView>
         <ThemeScope scheme={scheme}>
           <View
             role="dialog"
@@ -102,8 +98,8 @@ export function Sheet({ isOpen, onClose, title, hasUnsavedInput = false, childre
             style={{ paddingBottom: insets.bottom + 16 }}
           >
             <View className="mt-2.5 h-1 w-10 self-center rounded-full bg-input-border opacity-50" />
-            <View className="mb-1 flex-row items-center">
-              <Text role="heading" variant="header" className="flex-1 py-2">
+            <View className="mb-1 flex-row items-start">
+              <Text role="heading" variant="header" className="flex-1 self-center py-2">
                 {title}
               </Text>
               <IconButton icon="close" label="Close" color="muted" className="-mr-3" onPress={onClose} />
@@ -113,7 +109,7 @@ export function Sheet({ isOpen, onClose, title, hasUnsavedInput = false, childre
             </TextInputContext>
           </View>
         </ThemeScope>
-      </BottomSheetScrollView>
+      </SheetScrollView>
     </BottomSheetModal>
   );
 }
