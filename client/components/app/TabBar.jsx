@@ -27,6 +27,11 @@ export function TabBar({ state, descriptors, navigation, insets }) {
     if (!isSelected) navigation.navigate(route.name);
   }
 
+  // A screen's own bar has replaced the tabs. The bottom inset still belongs to the tab bar.
+  if (descriptors[state.routes[state.index].key].options.tabBarStyle?.display === "none") {
+    return <View className="bg-background" style={{ height: insets.bottom }} />;
+  }
+
   const tabs = state.routes.map((route, index) => {
     const { title, tabBarIcon, tabBarBadge } = descriptors[route.key].options;
     const isSelected = index === state.index;
