@@ -19,7 +19,7 @@ export function ActionBarItem({ icon, label, color = "text", isDisabled, classNa
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      className={`min-h-14 flex-1 items-center justify-center gap-1 py-1.5 ${isDisabled ? "opacity-40" : ""} ${className}`}
+      className={`min-h-14 min-w-12 shrink grow items-center gap-1 py-[7px] ${isDisabled ? "opacity-40" : ""} ${className}`}
       {...touchableProps}
     >
       <Icon name={icon} size={22} color={color} />

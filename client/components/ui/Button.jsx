@@ -13,6 +13,10 @@ const VARIANTS = {
   destructive: { className: "bg-destructive", color: "on-destructive" },
 };
 
+// A translucent accent is brown on the dark background, so a disabled primary button is gray.
+const getVariantStyle = ({ variant, isDisabled }) =>
+  VARIANTS[isDisabled && variant === "primary" ? "secondary" : variant];
+
 function getShapeClassName({ variant, isCompact }) {
   if (variant === "link") return "";
   return isCompact ? "min-h-10 rounded-3xl px-4 py-1" : "min-h-[52px] rounded-lg px-4 py-2";
@@ -29,7 +33,7 @@ export function Button({
   className = "",
   ...touchableProps
 }) {
-  const { className: variantClassName, color } = VARIANTS[variant];
+  const { className: variantClassName, color } = getVariantStyle({ variant, isDisabled });
   return (
     <Touchable
       aria-label={label}
@@ -46,6 +50,7 @@ export function Button({
           variant={isCompact ? "label" : "cardTitle"}
           weight="semibold"
           color={color}
+          maxFontSizeMultiplier={1.6}
           className="shrink text-center"
         >
           {label}

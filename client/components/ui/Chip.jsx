@@ -8,7 +8,11 @@ import { Touchable } from "./Touchable";
 export function Chip({ label, icon, iconColor, trailingIcon, isSelected, className = "", ...touchableProps }) {
   const color = isSelected ? "on-accent" : "text";
   return (
-    <Touchable aria-label={label} className={`min-h-12 max-w-full justify-center ${className}`} {...touchableProps}>
+    <Touchable
+      aria-label={label}
+      className={`min-h-12 max-w-full justify-center py-1 ${className}`}
+      {...touchableProps}
+    >
       <View
         className={`min-h-10 flex-row items-center gap-1.5 rounded-full px-3.5 py-1 ${isSelected ? "bg-accent" : "bg-control"}`}
       >

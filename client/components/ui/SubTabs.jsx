@@ -14,7 +14,7 @@ export function SubTabs({ tabs, selectedName, onSelect }) {
           icon={icon}
           label={label}
           color={name === selectedName ? "accent-text" : "muted"}
-          className={`-mb-px border-b-2 ${name === selectedName ? "border-accent-strong" : "border-transparent"}`}
+          className={`-mb-px basis-0 border-b-2 ${name === selectedName ? "border-accent-strong" : "border-transparent"}`}
           onPress={() => onSelect(name)}
         />
       ))}

@@ -6,6 +6,7 @@ import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 import { FONT_FAMILIES, MAX_FONT_SCALE } from "../../config/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useThemeColors } from "../../hooks/useTheme";
 import { formatNumber } from "../../utils/text";
 
@@ -32,6 +33,7 @@ function getBorderClassName({ error, isFocused }) {
 export function TextField({ label, icon, hint, error, characterLimit, isPassword, onFocus, onBlur, ...inputProps }) {
   const { Input } = useContext(TextInputContext);
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
 
@@ -55,7 +57,7 @@ export function TextField({ label, icon, hint, error, characterLimit, isPassword
       <View
         className={`flex-row items-center gap-2.5 rounded-lg border bg-background pl-3.5 ${isPassword ? "" : "pr-3.5"} ${getBorderClassName({ error, isFocused })}`}
       >
-        {icon && <Icon name={icon} color="accent-text" />}
+        {icon && !isLargeText && <Icon name={icon} color="accent-text" />}
         <Input
           aria-label={label}
           style={[INPUT_STYLE, inputProps.multiline && MULTILINE_STYLE, { color: colors.text }]}

@@ -9,8 +9,8 @@ import { ToastContext } from "../../hooks/useToast";
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
-// A toast is below the header, where it covers neither the shutter, the tab bar nor the keyboard.
-const HEADER_HEIGHT = 64;
+// A toast is below the header and a project's sub-tabs, where it covers no navigation and the keyboard cannot hide it.
+const TOP_OFFSET = 120;
 
 /** Provides useToast() and shows the most recent toast over `children`. */
 export function ToastProvider({ children }) {
@@ -37,7 +37,7 @@ export function ToastProvider({ children }) {
       {toast && (
         <View
           className="absolute w-full max-w-content self-center px-4"
-          style={{ top: insets.top + HEADER_HEIGHT, pointerEvents: toast.action ? "auto" : "none" }}
+          style={{ top: insets.top + TOP_OFFSET, pointerEvents: toast.action ? "auto" : "none" }}
         >
           <Animated.View entering={FadeIn} style={{ borderRadius: 8, boxShadow: RAISED_SHADOW }}>
             <Banner
