@@ -27,6 +27,8 @@ from snapline.services.users import find_user_by_email
 
 # Longer than the idle timeout of common proxies, which answer 502 when the server closes a connection that they reuse.
 KEEP_ALIVE_TIMEOUT_SECONDS = 125
+# A new process answers Uvicorn's health check only after its imports, which under load exceed the default of 5 seconds.
+HEALTH_CHECK_TIMEOUT_SECONDS = 120
 
 
 class OperatorGroup(click.Group):
@@ -71,6 +73,7 @@ def run_uvicorn(app_path: str, settings: Settings) -> None:
         forwarded_allow_ips=settings.trusted_proxies,
         timeout_graceful_shutdown=settings.shutdown_timeout_seconds,
         timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_SECONDS,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         server_header=False,
         log_config=None,
