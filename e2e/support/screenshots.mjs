@@ -69,10 +69,14 @@ async function saveColorSchemes(page, deviceName, name) {
   }
 }
 
-/** Writes screenshots/<device>/<name>.dark.jpg and .light.jpg of the app, and checks its accessibility. */
-export async function saveScreenshots(page, name) {
+/**
+ * Writes screenshots/<device>/<name>.dark.jpg and .light.jpg of the app, and checks its accessibility. `scrollTo` is a
+ * locator that is scrolled to the top on each device.
+ */
+export async function saveScreenshots(page, name, { scrollTo } = {}) {
   for (const deviceName of DEVICE_NAMES) {
     await switchDevice(page, DEVICES[deviceName]);
+    await scrollTo?.evaluate((element) => element.scrollIntoView());
     await saveColorSchemes(page, deviceName, name);
   }
   if (DEVICE_NAMES.at(-1) !== "phone") await switchDevice(page, DEVICES.phone);
