@@ -4,8 +4,8 @@ import { Button } from "./Button";
 import { IconCircle } from "./IconCircle";
 import { Text } from "./Text";
 
-/** Fills the free space of a screen. `action` holds the props of its Button. */
-export function EmptyState({ icon, title, message, action }) {
+/** Fills the free space of a screen. `action` holds the props of its Button, and `children` go after it. */
+export function EmptyState({ icon, title, message, action, children }) {
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center p-6" keyboardShouldPersistTaps="handled">
       <View className="w-full max-w-sm items-center">
@@ -17,6 +17,7 @@ export function EmptyState({ icon, title, message, action }) {
           {message}
         </Text>
         {action && <Button className="mt-6 min-w-52" {...action} />}
+        {children}
       </View>
     </ScrollView>
   );
