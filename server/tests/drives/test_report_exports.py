@@ -11,6 +11,7 @@ from tests.support.reports import create_report, download_pdf, generate_report
 from tests.support.responses import get_error
 
 FILE_NAME = "Lot 4-5- footings.pdf"
+FAILURE_SUBJECT = "Your report didn’t reach OneDrive"
 
 
 @pytest.fixture
@@ -62,13 +63,21 @@ def test_failed_export_is_mailed(app, owner, drive, report):
 
     export_report(drive, report)
 
-    assert read_mail(app, owner.email)[0]["subject"] == "Your report didn’t reach OneDrive"
+    assert read_mail(app, owner.email)[0]["subject"] == FAILURE_SUBJECT
 
 
 def test_export_fails_when_the_grant_turns_out_to_be_revoked(drive, report):
     drive.revoke_grants()
 
     assert export_report(drive, report)["errorCode"] == "drive_reconnect_required"
+
+
+def test_export_that_a_revoked_grant_stopped_is_mailed(app, owner, drive, report):
+    drive.revoke_grants()
+
+    export_report(drive, report)
+
+    assert FAILURE_SUBJECT in [mail["subject"] for mail in read_mail(app, owner.email)]
 
 
 def test_export_to_a_paused_drive_is_refused(drive, report):

@@ -13,7 +13,11 @@ from snapline.models.drive import DriveConnection, DriveErrorCode, DriveExport, 
 from snapline.schemas.drives import DrivePage, DriveProviderResponse, DriveResponse
 from snapline.services.context import Context, UserContext
 from snapline.services.drives.conditions import HAS_VALID_GRANT, IS_ACTIVE_LINK
-from snapline.services.drives.notifications import publish_connection_change, queue_reconnect_mail
+from snapline.services.drives.notifications import (
+    publish_connection_change,
+    queue_export_failure_mail,
+    queue_reconnect_mail,
+)
 from snapline.services.errors import NotFoundError
 
 logger = logging.getLogger(__name__)
@@ -58,7 +62,7 @@ def build_same_grant_condition(connection: DriveConnection) -> ColumnElement[boo
 
 
 def pause_connection(context: Context, connection: DriveConnection) -> None:
-    """Records that the grant was revoked. Only the first call for a grant has an effect, so the user gets one mail."""
+    """Records that the grant was revoked. Only the first call for a grant has an effect, so no mail is repeated."""
     paused_connection = context.session.scalar(
         update(DriveConnection)
         .where(build_same_grant_condition(connection), HAS_VALID_GRANT)
@@ -67,11 +71,14 @@ def pause_connection(context: Context, connection: DriveConnection) -> None:
     )
     if paused_connection is None:
         return
-    context.session.execute(
+    failed_file_names = context.session.scalars(
         update(DriveExport)
         .filter_by(connection_id=connection.id, status=DriveExportStatus.PENDING)
         .values(status=DriveExportStatus.FAILED, error_code=DriveErrorCode.RECONNECT_REQUIRED)
+        .returning(DriveExport.file_name)
     )
+    for file_name in failed_file_names.all():
+        queue_export_failure_mail(context, paused_connection, file_name)
     queue_reconnect_mail(context, paused_connection)
     publish_connection_change(context, paused_connection)
 
