@@ -1,12 +1,15 @@
 from dataclasses import replace
 from datetime import UTC, datetime, timedelta
 from functools import partial
+from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
 
 from snapline.adapters import create_adapters
 from snapline.app import create_app
+from snapline.services.plans.account_plans import find_own_subscription
+from tests.support.accounts import create_test_user
 from tests.support.concurrency import run_concurrently
 from tests.support.maintenance import run_maintenance
 from tests.support.plans import create_purchase_token, format_time_from_now, get_plan, post_purchase, set_plan
@@ -111,6 +114,25 @@ def test_purchase_of_another_account_returns_409(owner, outsider):
     post_purchase(owner, purchase_token)
 
     assert get_error(post_purchase(outsider, purchase_token)) == (409, "purchase_in_use")
+
+
+def test_simultaneous_purchases_with_one_token_serve_one_account(app, owner):
+    purchase_token = create_purchase_token(owner)
+
+    responses = run_concurrently([partial(post_purchase, create_test_user(app), purchase_token) for _ in range(5)])
+
+    assert sorted(response.status_code for response in responses) == [200] + [409] * 4
+
+
+def test_subscription_that_ended_can_be_bought_again_for_another_account(runtime, owner, outsider):
+    store_subscription_id = str(uuid4())
+    post_purchase(owner, create_purchase_token(owner, id=store_subscription_id)).raise_for_status()
+    with runtime.begin_transaction() as context:
+        find_own_subscription(context, owner.user_id).expires_at = context.now - timedelta(days=30)
+
+    response = post_purchase(outsider, create_purchase_token(outsider, id=store_subscription_id))
+
+    assert response.json()["tier"] == "pro"
 
 
 def test_renewal_in_the_store_extends_the_plan(owner, change_store_subscription):

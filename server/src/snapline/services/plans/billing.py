@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import func, select
 
 from snapline.adapters.purchase_verifier import StoreSubscription
 from snapline.config.tiers import TRIAL_DURATION, Tier
@@ -54,12 +54,7 @@ def apply_purchase(context: UserContext, purchase_token: str) -> PlanResponse:
         raise InvalidInputError("invalid_purchase", "the store does not recognize purchaseToken")
     if purchase.expires_at <= context.now:
         raise ConflictError("purchase_expired", f"the subscription has ended: expires_at={purchase.expires_at}")
-    if context.session.scalar(
-        select(
-            exists().where(Subscription.store_subscription_id == purchase.id, Subscription.user_id != context.user.id)
-        )
-    ):
-        raise ConflictError("purchase_in_use", "the subscription belongs to another account")
+    _claim_store_subscription(context, purchase.id)
     _save_purchase(context, context.user.id, purchase_token, purchase)
     return get_plan(context)
 
@@ -75,6 +70,20 @@ def refresh_subscription(runtime: Runtime, subscription_id: UUID) -> None:
             _save_purchase(context, subscription.user_id, subscription.purchase_token, purchase)
         else:
             save_subscription(context, subscription.user_id, tier=Tier.FREE)
+
+
+def _claim_store_subscription(context: UserContext, store_subscription_id: str) -> None:
+    """A store can reuse the id when its customer subscribes again, so only an active subscription reserves it."""
+    lock_key = func.hashtextextended(f"store_subscription:{store_subscription_id}", 0)
+    context.session.execute(select(func.pg_advisory_xact_lock(lock_key)))
+    payer_id = context.session.scalar(
+        select(Subscription.user_id).filter_by(store_subscription_id=store_subscription_id)
+    )
+    if payer_id is None or payer_id == context.user.id:
+        return
+    if find_own_subscription(context, payer_id):
+        raise ConflictError("purchase_in_use", "the subscription belongs to another account")
+    save_subscription(context, payer_id, tier=Tier.FREE)
 
 
 def _save_purchase(context: Context, user_id: UUID, purchase_token: str, purchase: StoreSubscription) -> None:
