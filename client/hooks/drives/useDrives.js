@@ -50,7 +50,7 @@ export function useConnectDrive(onConnected) {
   return useConnectionMutation((request) => authorizeDrive({ http, authBrowser }, request), onConnected);
 }
 
-/** Completes an authorization from the route's parameters, which have it when the return link launched the app. */
+/** Completes an authorization from the route's parameters, which have it when no browser session awaited it. */
 export function useDriveReturnLink() {
   const { http } = useUserServices();
   const { state, code, error } = useLocalSearchParams();
