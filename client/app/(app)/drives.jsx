@@ -12,6 +12,7 @@ import { ScrollContent } from "../../components/ui/ScrollContent";
 import { SectionTitle } from "../../components/ui/SectionTitle";
 import { Text } from "../../components/ui/Text";
 import { useDriveReturnLink, useDrives } from "../../hooks/drives/useDrives";
+import { DRIVES_OFFLINE_MESSAGE } from "../../utils/drives/driveMessages";
 
 export default function DrivesScreen() {
   const query = useDrives();
@@ -20,7 +21,7 @@ export default function DrivesScreen() {
   return (
     <Screen>
       <ScreenHeader title="Drives" />
-      <OfflineBanner />
+      {query.data && <OfflineBanner message={DRIVES_OFFLINE_MESSAGE} />}
       {query.data ? (
         <ScrollContent>
           {query.data.items.length === 0 ? (

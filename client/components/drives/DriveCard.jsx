@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { DRIVE_PROVIDERS } from "../../config/drives";
+import { DriveRow } from "./DriveRow";
 import { useDisconnectDrive, useReconnectAction } from "../../hooks/drives/useDrives";
 import { formatCount } from "../../utils/text";
 import { Badge } from "../ui/Badge";
@@ -9,8 +9,12 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 import { RowGroup } from "../ui/RowGroup";
-import { SettingsRow } from "../ui/SettingsRow";
-import { Text } from "../ui/Text";
+
+function getDriveBadge({ needsReconnect, projectCount }) {
+  if (needsReconnect) return { label: "No access", icon: "alert-circle", tone: "danger" };
+  const label = projectCount > 0 ? `Linked to ${formatCount(projectCount, "project")}` : "Connected";
+  return { label, icon: "checkmark-circle", tone: "success" };
+}
 
 export function DriveCard({ drive }) {
   const [isConfirming, setIsConfirming] = useState(false);
@@ -22,27 +26,17 @@ export function DriveCard({ drive }) {
   return (
     <>
       <RowGroup>
-        <SettingsRow
-          icon={DRIVE_PROVIDERS[drive.provider].icon}
-          label={drive.providerName}
-          description={drive.accountEmail}
-        >
-          {drive.needsReconnect ? (
-            <Badge label="No access" icon="alert-circle" tone="danger" isLabelHidden />
-          ) : (
-            <Badge label="Connected" icon="checkmark" tone="success" isLabelHidden />
-          )}
-        </SettingsRow>
+        <DriveRow drive={drive} />
         {drive.needsReconnect && (
           <View className="gap-3 p-3">
             <Banner message="Snapline lost access to this drive. Reconnect it, and sync catches up on every photo it missed." />
             <Button {...reconnectAction} />
           </View>
         )}
-        <View className="flex-row items-center gap-3 px-3">
-          <Text variant="secondary" color="muted" className="flex-1 py-2">
-            {drive.projectCount > 0 ? `Sync is on for ${projects}` : "No project syncs here"}
-          </Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3 px-3">
+          <View className="py-3">
+            <Badge {...getDriveBadge(drive)} />
+          </View>
           <Button
             label="Disconnect"
             aria-label={`Disconnect ${drive.providerName}`}

@@ -13,17 +13,18 @@ export function DriveExportStatus({ driveExport: { status, fileName, errorCode }
   const goBack = useGoBack();
   const drive = useDrives().data?.items.find(({ id }) => id === driveId);
   const reconnectAction = useReconnectAction({ provider: drive?.provider, driveId }, { onReconnected: onRetry });
+  const driveName = drive?.providerName ?? "your drive";
   const retryAction = { label: "Try again", icon: "refresh", onPress: onRetry };
   const propsByStatus = {
     pending: {
       icon: "cloud-upload-outline",
-      title: "Saving to your drive",
+      title: `Saving to ${driveName}`,
       message: "You can leave this screen. We’ll email you if the report doesn’t arrive.",
       action: { label: "Exporting…", variant: "secondary", isLoading: true },
     },
     done: {
       icon: "checkmark",
-      title: "Saved to your drive",
+      title: `Saved to ${driveName}`,
       message: fileName,
       action: { label: "Done", onPress: goBack },
     },
@@ -37,7 +38,7 @@ export function DriveExportStatus({ driveExport: { status, fileName, errorCode }
   return (
     <>
       <ScreenHeader title="Export to drive" />
-      <OfflineBanner />
+      {status === "pending" && <OfflineBanner message="You’re offline. The export carries on." />}
       <View aria-live="polite" className="flex-1">
         <EmptyState {...propsByStatus[status]} />
       </View>

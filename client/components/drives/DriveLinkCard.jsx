@@ -2,13 +2,12 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { DriveLinkStatus } from "./DriveLinkStatus";
+import { DriveRow } from "./DriveRow";
 import { RemoveLinkButton } from "./RemoveLinkButton";
-import { DRIVE_PROVIDERS } from "../../config/drives";
 import { useSetDriveLinkEnabled } from "../../hooks/drives/useDriveLinks";
 import { Button } from "../ui/Button";
 import { Icon } from "../ui/Icon";
 import { RowGroup } from "../ui/RowGroup";
-import { SettingsRow } from "../ui/SettingsRow";
 import { Switch } from "../ui/Switch";
 import { Text } from "../ui/Text";
 
@@ -19,14 +18,14 @@ export function DriveLinkCard({ link }) {
 
   return (
     <RowGroup>
-      <SettingsRow icon={DRIVE_PROVIDERS[link.provider].icon} label={link.providerName} description={link.accountEmail}>
+      <DriveRow drive={link}>
         <Switch
           label={`Sync to ${link.providerName}`}
           value={setEnabled.isPending ? setEnabled.variables : link.enabled}
           isDisabled={setEnabled.isPending}
           onChange={setEnabled.mutate}
         />
-      </SettingsRow>
+      </DriveRow>
       <View className="gap-3 p-3">
         <View className="flex-row items-center gap-2 rounded-lg bg-control px-3 py-2">
           <Icon name="folder" size={18} color="accent-text" />
@@ -40,7 +39,7 @@ export function DriveLinkCard({ link }) {
         {link.isOwnDrive ? (
           <Button label="Change folder" variant="link" isCompact onPress={handleChooseFolder} />
         ) : (
-          <Text variant="secondary" color="muted" className="flex-1 py-2">
+          <Text variant="secondary" color="muted" numberOfLines={2} className="flex-1 py-2">
             Linked by {link.userName}
           </Text>
         )}

@@ -27,9 +27,12 @@ export function DriveLinkStatus({ link, onChooseFolder }) {
 
   return (
     <>
-      <View className="flex-row items-center gap-3">
-        <RowText label={formatLinkCounts(link)} description={formatLastSync(link)} />
-        <Badge {...getLinkBadge(link)} />
+      <View className="flex-row">
+        <RowText
+          label={formatLinkCounts(link)}
+          description={formatLastSync(link)}
+          accessory={<Badge {...getLinkBadge(link)} />}
+        />
       </View>
       {isLinkSyncing(link) && (
         <ProgressBar label="Sync progress" progress={link.syncedCount / (link.syncedCount + link.pendingCount)} />

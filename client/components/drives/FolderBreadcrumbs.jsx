@@ -1,26 +1,45 @@
-import { Fragment, useRef } from "react";
+import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
-import { Chip } from "../ui/Chip";
 import { Icon } from "../ui/Icon";
+import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
+/** The opened folder, after links to its ancestors. It keeps the opened folder in view. */
 export function FolderBreadcrumbs({ rootName, path, onPathChange }) {
   const scrollRef = useRef(null);
   const names = [rootName, ...path.map((folder) => folder.name)];
+  const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
   return (
-    <View className="w-full max-w-content self-center">
+    <View className="w-full max-w-content self-center px-4 py-1">
       <ScrollView
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="items-center gap-1 px-4"
-        onContentSizeChange={() => scrollRef.current.scrollToEnd({ animated: false })}
+        className="rounded-lg border border-border bg-surface"
+        contentContainerClassName="gap-1.5 px-3"
+        onLayout={scrollToEnd}
+        onContentSizeChange={scrollToEnd}
       >
         {names.map((name, depth) => (
-          <Fragment key={depth}>
+          <Touchable
+            key={depth}
+            aria-label={name}
+            className="min-h-12 max-w-64 flex-row items-center gap-1.5"
+            onPress={() => onPathChange(path.slice(0, depth))}
+          >
             {depth > 0 && <Icon name="chevron-forward" size={16} color="muted" />}
-            <Chip label={name} isSelected={depth === path.length} onPress={() => onPathChange(path.slice(0, depth))} />
-          </Fragment>
+            <Text
+              variant="label"
+              weight="semibold"
+              color={depth === path.length ? "text" : "accent-text"}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              className="shrink"
+            >
+              {name}
+            </Text>
+          </Touchable>
         ))}
       </ScrollView>
     </View>

@@ -58,7 +58,7 @@ export function FolderBrowser({ drive, path, action, onPathChange }) {
             icon="search"
             placeholder="Site name"
             defaultValue={siteSearch}
-            returnKeyType="search"
+            enterKeyHint="search"
             autoCorrect={false}
             onChangeText={(text) => text === "" && setSiteSearch("")}
             onSubmitEditing={({ nativeEvent }) => setSiteSearch(nativeEvent.text)}

@@ -8,6 +8,8 @@ import { useUserServices } from "../useSession";
 // Providers page over files too, so a page can have no folders. Loading continues until the list has this many.
 const PRELOADED_FOLDER_COUNT = 500;
 const CACHE_TIME_MS = 60_000;
+// "Lot 2" precedes "Lot 10". In Hermes, localeCompare would create a collator for each comparison.
+const NAME_COLLATOR = new Intl.Collator("en", { numeric: true });
 
 export function useDriveFolders({ driveId, parentRef, siteSearch }) {
   const { http } = useUserServices();
@@ -23,7 +25,7 @@ export function useDriveFolders({ driveId, parentRef, siteSearch }) {
   const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
   // Dropbox lists in no particular order.
   const folders = useMemo(
-    () => data?.pages.flatMap((page) => page.items).sort((a, b) => a.name.localeCompare(b.name)) ?? [],
+    () => data?.pages.flatMap((page) => page.items).sort((a, b) => NAME_COLLATOR.compare(a.name, b.name)) ?? [],
     [data],
   );
   const canLoadNextPage = hasNextPage && !isFetching && !isError;

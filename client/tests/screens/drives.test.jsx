@@ -3,8 +3,11 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { createProject, createTestUser, generateEmail, uploadPhoto } from "../../../dev/testing/apiData.mjs";
 import { answerConsent, connectDrive, linkDrive, setDriveBehavior } from "../../../dev/testing/drives.mjs";
 import { redirectSystemPath } from "../../app/+native-intent";
+import { authorizeDrive } from "../../services/driveAuthorization";
 import { findButton, pressButton, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
+
+const RETURN_LINK_EVENT = { path: "snapline://drives?state=a&code=b", initial: false };
 
 let user;
 let project;
@@ -14,15 +17,15 @@ beforeEach(async () => {
   project = await createProject(user);
 });
 
-function createPhoneThatAnswers(answer) {
+function createPhoneWithConsent(consent) {
   const phone = createTestPhone();
-  phone.adapters.authBrowser.openSession = (url) => answerConsent(user, url, answer);
+  phone.adapters.authBrowser.openSession = (url) => answerConsent(user, url, consent);
   return phone;
 }
 
 test("connecting a drive shows its account", async () => {
   const email = generateEmail();
-  await renderApp({ user, url: "/drives", phone: createPhoneThatAnswers({ email }) });
+  await renderApp({ user, url: "/drives", phone: createPhoneWithConsent({ email }) });
 
   await pressButton("OneDrive");
 
@@ -30,7 +33,7 @@ test("connecting a drive shows its account", async () => {
 });
 
 test("denying access says what to do", async () => {
-  await renderApp({ user, url: "/drives", phone: createPhoneThatAnswers({ email: user.email, decision: "deny" }) });
+  await renderApp({ user, url: "/drives", phone: createPhoneWithConsent({ email: user.email, decision: "deny" }) });
 
   await pressButton("Dropbox");
 
@@ -47,8 +50,19 @@ test("a return link that launches the app completes the connection", async () =>
   expect(await screen.findByText(email)).toBeOnTheScreen();
 });
 
-test("a return link does not navigate a running app", () => {
-  expect(redirectSystemPath({ path: "snapline://drives?state=a&code=b", initial: false })).toBeNull();
+test("a return link does not navigate while its browser session is open", async () => {
+  const redirectedPaths = [];
+  const authBrowser = { openSession: async () => void redirectedPaths.push(redirectSystemPath(RETURN_LINK_EVENT)) };
+
+  await authorizeDrive({ http: user.http, authBrowser }, { provider: "dropbox" });
+
+  expect(redirectedPaths).toEqual([null]);
+});
+
+test("a return link navigates after the system has reported its browser session as dismissed", async () => {
+  await authorizeDrive({ http: user.http, authBrowser: { openSession: async () => null } }, { provider: "dropbox" });
+
+  expect(redirectSystemPath(RETURN_LINK_EVENT)).toBe(RETURN_LINK_EVENT.path);
 });
 
 test("disconnecting removes the drive", async () => {
@@ -68,6 +82,16 @@ test("the folder list loads every page", async () => {
   await renderApp({ user, url: `/drive-sync/${project.id}?driveId=${drive.id}` });
 
   expect(await findButton("Subcontractors")).toBeOnTheScreen();
+});
+
+test("the folder list orders numbers by value", async () => {
+  const drive = await connectDrive(user);
+  for (const name of ["Lot 10", "Lot 2"])
+    await user.http.post(`/drives/${drive.id}/folders`, { parentRef: "root", name });
+
+  await renderApp({ user, url: `/drive-sync/${project.id}?driveId=${drive.id}` });
+
+  expect((await screen.findAllByText(/^Lot /))[0]).toHaveTextContent("Lot 2");
 });
 
 test("Back in the folder list goes up one level", async () => {

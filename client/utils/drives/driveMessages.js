@@ -1,3 +1,5 @@
+export const DRIVES_OFFLINE_MESSAGE = "You’re offline. Drives need a connection.";
+
 export const DRIVE_ERROR_MESSAGES = {
   drive_access_denied:
     "Snapline wasn’t given access. Try again and choose Allow. A work account may need your IT admin’s approval.",
