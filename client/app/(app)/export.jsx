@@ -1,6 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
 
-import { OfflineBanner } from "../../components/app/OfflineBanner";
 import { Screen } from "../../components/app/Screen";
 import { ScreenHeader } from "../../components/app/ScreenHeader";
 import { ExportPanel } from "../../components/exports/ExportPanel";
@@ -12,7 +11,6 @@ export default function ExportScreen() {
   return (
     <Screen>
       <ScreenHeader title={projectId ? "Export project" : "Export my data"} subtitle={project?.name} />
-      <OfflineBanner message="You’re offline. Exporting needs a connection." />
       <ExportPanel projectId={projectId} />
     </Screen>
   );

@@ -1,11 +1,12 @@
 import { View } from "react-native";
 
-import { ExportFileCard } from "./ExportFileCard";
-import { ExportProgressCard } from "./ExportProgressCard";
+import { ExportDownloadBar } from "./ExportDownloadBar";
+import { ExportStatus } from "./ExportStatus";
 import { useDataExport, useStartExport } from "../../hooks/account/useDataExport";
 import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { formatCount } from "../../utils/text";
+import { OfflineBanner } from "../app/OfflineBanner";
 import { Banner } from "../ui/Banner";
 import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";
@@ -13,7 +14,6 @@ import { Card } from "../ui/Card";
 import { CardsSkeleton } from "../ui/CardsSkeleton";
 import { IconList } from "../ui/IconList";
 import { QueryFallback } from "../ui/QueryFallback";
-import { ScreenIntro } from "../ui/ScreenIntro";
 import { ScrollContent } from "../ui/ScrollContent";
 import { SectionTitle } from "../ui/SectionTitle";
 
@@ -29,10 +29,19 @@ const ACCOUNT_CONTENTS = [
   ...PROJECT_CONTENTS,
 ];
 
+function StartExportButton({ projectId, ...buttonProps }) {
+  const { mutate: startExport, error, isPending } = useStartExport(projectId);
+  return (
+    <>
+      {error && <Banner message={getErrorMessage(error)} />}
+      <Button {...buttonProps} isLoading={isPending} onPress={() => startExport()} />
+    </>
+  );
+}
+
 /** Starts, follows and downloads the export of a project, or of the account when `projectId` is null. */
 export function ExportPanel({ projectId }) {
   const query = useDataExport(projectId);
-  const { mutate: startExport, error, isPending } = useStartExport(projectId);
   const pendingUploadCount = usePendingUploadCount(projectId);
   const dataExport = query.data;
 
@@ -40,14 +49,15 @@ export function ExportPanel({ projectId }) {
     return <QueryFallback query={query} subject="your export" skeleton={<CardsSkeleton label="Loading export" />} />;
   }
 
-  const status = dataExport?.status;
+  const isReady = dataExport?.status === "ready";
   return (
     <>
+      <OfflineBanner message="You’re offline. Exporting needs a connection." />
       <ScrollContent>
-        <ScreenIntro icon="download" title="Your records, in one ZIP" message="Included with every plan." />
-        {status === "pending" && <ExportProgressCard dataExport={dataExport} />}
-        {status === "ready" && <ExportFileCard key={dataExport.id} dataExport={dataExport} />}
-        {status === "failed" && <Banner message="The export didn’t finish. Start it again." />}
+        <ExportStatus dataExport={dataExport} />
+        {isReady && (
+          <StartExportButton projectId={projectId} label="Make a new export" icon="refresh" variant="outline" />
+        )}
         {pendingUploadCount > 0 && (
           <Banner
             tone="warning"
@@ -62,15 +72,10 @@ export function ExportPanel({ projectId }) {
           </Card>
         </View>
       </ScrollContent>
-      {status !== "pending" && (
+      {isReady && <ExportDownloadBar key={dataExport.id} dataExport={dataExport} />}
+      {(dataExport === null || dataExport.status === "failed") && (
         <BottomBar>
-          {error && <Banner message={getErrorMessage(error)} />}
-          <Button
-            label={status === "ready" ? "Make a new export" : "Start export"}
-            variant={status === "ready" ? "secondary" : "primary"}
-            isLoading={isPending}
-            onPress={() => startExport()}
-          />
+          <StartExportButton projectId={projectId} label="Start export" />
         </BottomBar>
       )}
     </>
