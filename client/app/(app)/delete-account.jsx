@@ -1,8 +1,8 @@
+import { BlocksSkeleton } from "../../components/account/BlocksSkeleton";
 import { OfflineBanner } from "../../components/app/OfflineBanner";
 import { Screen } from "../../components/app/Screen";
 import { ScreenHeader } from "../../components/app/ScreenHeader";
 import { AccountDeletion } from "../../components/deletion/AccountDeletion";
-import { ListSkeleton } from "../../components/ui/ListSkeleton";
 import { QueryFallback } from "../../components/ui/QueryFallback";
 import { useAccountDeletionPreview } from "../../hooks/account/useAccountDeletion";
 
@@ -11,14 +11,19 @@ export default function DeleteAccountScreen() {
   return (
     <Screen>
       <ScreenHeader title="Delete account" />
-      <OfflineBanner message="You’re offline. Deleting needs a connection." />
+      {query.data && <OfflineBanner message="You’re offline. Deleting needs a connection." />}
       {query.data ? (
         <AccountDeletion preview={query.data} />
       ) : (
         <QueryFallback
           query={query}
           subject="your account"
-          skeleton={<ListSkeleton label="Loading your account" rowCount={3} />}
+          skeleton={
+            <BlocksSkeleton
+              label="Loading your account"
+              blockClassNames={["h-11", "h-4 w-1/3", "h-32", "h-4 w-1/2", "h-28"]}
+            />
+          }
         />
       )}
     </Screen>

@@ -1,9 +1,9 @@
+import { BlocksSkeleton } from "../../components/account/BlocksSkeleton";
 import { OfflineBanner } from "../../components/app/OfflineBanner";
 import { Screen } from "../../components/app/Screen";
 import { ScreenHeader } from "../../components/app/ScreenHeader";
 import { DeletedProjectCard } from "../../components/deletion/DeletedProjectCard";
 import { EmptyState } from "../../components/ui/EmptyState";
-import { ListSkeleton } from "../../components/ui/ListSkeleton";
 import { QueryFallback } from "../../components/ui/QueryFallback";
 import { ScrollContent } from "../../components/ui/ScrollContent";
 import { Text } from "../../components/ui/Text";
@@ -17,12 +17,12 @@ export default function DeletedProjectsScreen() {
   return (
     <Screen>
       <ScreenHeader title="Deleted projects" />
-      <OfflineBanner message="You’re offline. Restoring needs a connection." />
+      {projects && <OfflineBanner message="You’re offline. Restoring needs a connection." />}
       {!projects && (
         <QueryFallback
           query={query}
           subject="deleted projects"
-          skeleton={<ListSkeleton label="Loading deleted projects" rowCount={2} />}
+          skeleton={<BlocksSkeleton label="Loading deleted projects" blockClassNames={["h-11", "h-20", "h-20"]} />}
         />
       )}
       {projects?.length === 0 && (

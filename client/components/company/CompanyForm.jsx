@@ -10,8 +10,8 @@ import { companyFormSchema, toCompanyFormValues } from "../../utils/companyForm"
 import { getErrorMessage } from "../../utils/errorMessages";
 import { UnsavedChangesGuard } from "../app/UnsavedChangesGuard";
 import { Banner } from "../ui/Banner";
-import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";
+import { FormBottomBar } from "../ui/FormBottomBar";
 import { FormField } from "../ui/FormField";
 import { ScrollContent } from "../ui/ScrollContent";
 import { SectionTitle } from "../ui/SectionTitle";
@@ -60,10 +60,10 @@ export function CompanyForm({ company }) {
           onSubmitEditing={form.submitForm}
         />
       </ScrollContent>
-      <BottomBar>
+      <FormBottomBar>
         {error && <Banner message={getErrorMessage(error)} />}
         <Button label="Save" isDisabled={!form.dirty} isLoading={isPending} onPress={form.submitForm} />
-      </BottomBar>
+      </FormBottomBar>
       <UnsavedChangesGuard isEnabled={form.dirty} subject="your changes" />
     </FormikProvider>
   );

@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { View } from "react-native";
 
 import { ApiError } from "../../api/ApiError";
 import { useChooseLogo, useDeleteLogo } from "../../hooks/account/useCompany";
@@ -7,6 +6,7 @@ import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 
 const TOO_LARGE_MESSAGE = "That image is too large. Choose one under 5 MB.";
@@ -32,35 +32,40 @@ export function LogoActions({ hasLogo }) {
     if (company) showToast({ message: "Logo saved." });
   }
 
+  async function handleRemove() {
+    await deleteLogo.mutateAsync();
+    showToast({ message: "Logo removed." });
+  }
+
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <ButtonRow>
         <Button
-          label={hasLogo ? "Replace logo" : "Choose logo"}
+          label={hasLogo ? "Replace" : "Choose logo"}
+          aria-label={hasLogo ? "Replace logo" : "Choose logo"}
           icon="image-outline"
           variant="outline"
-          className="grow"
           isLoading={chooseLogo.isPending}
           onPress={() => chooseLogo.mutate(undefined, { onSuccess: handleLogoChosen })}
         />
         {hasLogo && (
           <Button
             label="Remove"
+            aria-label="Remove logo"
             icon="trash-outline"
             variant="outline"
-            className="grow"
             onPress={() => setIsConfirming(true)}
           />
         )}
-      </View>
+      </ButtonRow>
       {chooseLogo.error && <Banner message={getLogoErrorMessage(chooseLogo.error)} />}
       <ConfirmRequestSheet
         isOpen={isConfirming}
         title="Remove your logo?"
         message="New reports won’t have it. PDFs that you already made don’t change."
-        confirmLabel="Remove logo"
+        confirmLabel="Yes, remove"
         isDestructive
-        onConfirm={deleteLogo.mutateAsync}
+        onConfirm={handleRemove}
         onClose={() => setIsConfirming(false)}
       />
     </>

@@ -14,7 +14,7 @@ function Logo({ logoVersion }) {
   );
 }
 
-/** The company as on a report's page, which is white in both themes. */
+/** The company as on a report's page, which follows neither the theme nor the system's text size. */
 export function ReportHeaderPreview({ name, contactLine, logoVersion }) {
   return (
     <ThemeScope scheme="light">
@@ -31,10 +31,10 @@ export function ReportHeaderPreview({ name, contactLine, logoVersion }) {
             </View>
           )}
           <View className="flex-1">
-            <Text variant="cardTitle" weight="bold" color={name ? "text" : "muted"} numberOfLines={2}>
+            <Text variant="cardTitle" weight="bold" color={name ? "text" : "muted"} allowFontScaling={false}>
               {name || "Your company"}
             </Text>
-            <Text variant="secondary" color="muted" numberOfLines={3}>
+            <Text variant="secondary" color="muted" allowFontScaling={false}>
               {contactLine || "How clients reach you"}
             </Text>
           </View>

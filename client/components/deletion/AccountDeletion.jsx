@@ -34,6 +34,12 @@ export function AccountDeletion({ preview }) {
         <Text color="text-secondary">
           You’ll be signed out everywhere, and we’ll erase your data within 30 days. This can’t be undone.
         </Text>
+        <Button
+          label="Export my data first"
+          icon="download-outline"
+          variant="outline"
+          onPress={() => router.navigate("/export")}
+        />
         {hasPrerequisites && (
           <View className="gap-2">
             <SectionTitle>First, decide about these</SectionTitle>
@@ -57,12 +63,6 @@ export function AccountDeletion({ preview }) {
           />
         )}
         <DeletionEffects preview={preview} erasedUploadCount={isUploadLossAccepted ? pendingUploadCount : 0} />
-        <Button
-          label="Export my data first"
-          icon="download-outline"
-          variant="outline"
-          onPress={() => router.navigate("/export")}
-        />
       </ScrollContent>
       <BottomBar>
         <Button
@@ -75,7 +75,7 @@ export function AccountDeletion({ preview }) {
       <ConfirmIdentitySheet
         isOpen={isConfirming}
         title="Confirm it’s you"
-        message="This deletes your account for good."
+        message="Your account and your own projects will be erased. This can’t be undone."
         confirmLabel="Delete for good"
         isDestructive
         errorMessages={ERROR_MESSAGES}

@@ -18,14 +18,19 @@ export function DeletedProjectCard({ project }) {
   );
   return (
     <Card className="gap-3 p-3.5">
-      <View className="flex-row items-center gap-3">
-        <RowText label={project.name} description={description} />
-        <Button
-          label="Restore"
-          aria-label={`Restore ${project.name}`}
-          isCompact
-          isLoading={isPending}
-          onPress={() => restoreProject()}
+      <View className="flex-row">
+        <RowText
+          label={project.name}
+          description={description}
+          accessory={
+            <Button
+              label="Restore"
+              aria-label={`Restore ${project.name}`}
+              isCompact
+              isLoading={isPending}
+              onPress={() => restoreProject()}
+            />
+          }
         />
       </View>
       {error && !canUpgradeResolve(error.code) && <Banner message={getErrorMessage(error)} />}

@@ -12,8 +12,8 @@ export function PendingUploadsCard({ pendingUploadCount, onAcceptLoss }) {
       label={`${formatCount(pendingUploadCount, "photo")} not uploaded`}
       description="This phone has the only copy."
       actions={[
-        { label: "Open Uploads", onPress: () => router.dismissTo("/uploads") },
-        { label: "Erase with account", variant: "outline", onPress: onAcceptLoss },
+        { label: "Review", onPress: () => router.dismissTo("/uploads") },
+        { label: "Erase too", variant: "outline", onPress: onAcceptLoss },
       ]}
     />
   );

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { Card } from "../ui/Card";
 import { IconCircle } from "../ui/IconCircle";
 import { RowText } from "../ui/RowText";
@@ -13,11 +14,11 @@ export function PrerequisiteCard({ icon, label, description, actions }) {
         <IconCircle icon={icon} size={40} />
         <RowText label={label} description={description} />
       </View>
-      <View className="flex-row flex-wrap gap-x-2">
+      <ButtonRow>
         {actions.map((action) => (
-          <Button key={action.label} isCompact className="grow" {...action} />
+          <Button key={action.label} isCompact {...action} />
         ))}
-      </View>
+      </ButtonRow>
     </Card>
   );
 }

@@ -9,7 +9,7 @@ import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 import { UnconfirmedProjectCard } from "../unconfirmedProjects/UnconfirmedProjectCard";
 
 export function SharedProjectCard({ project }) {
-  const deleteProject = useDeleteSharedProject(project.id);
+  const deleteProject = useDeleteSharedProject(project);
   const unconfirmedProject = useUnconfirmedProjects().find(({ id }) => id === project.id);
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);

@@ -4,6 +4,7 @@ import { deleteAccount, getAccountDeletionPreview } from "../../api/deletion";
 import { deleteProject } from "../../api/projects";
 import { PROJECT_LIST_KEY } from "../../api/queryKeys";
 import { useSession, useUserServices } from "../useSession";
+import { useToast } from "../useToast";
 
 // Every invalidation of the project list also refreshes the preview.
 const PREVIEW_KEY = [...PROJECT_LIST_KEY, "accountDeletionPreview"];
@@ -19,11 +20,15 @@ export function useAccountDeletionPreview() {
   });
 }
 
-export function useDeleteSharedProject(projectId) {
+export function useDeleteSharedProject(project) {
   const { http, queryClient } = useUserServices();
+  const showToast = useToast();
   return useMutation({
-    mutationFn: () => deleteProject(http, projectId),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY }),
+    mutationFn: () => deleteProject(http, project.id),
+    onSuccess() {
+      showToast({ message: `${project.name} was deleted` });
+      queryClient.invalidateQueries({ queryKey: PROJECT_LIST_KEY });
+    },
   });
 }
 

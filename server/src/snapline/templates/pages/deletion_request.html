@@ -5,7 +5,7 @@
 <p class="muted">You don’t need the app for this. We’ll email you a link that shows what will be deleted, and asks you to confirm.</p>
 <form method="post">
   <label for="email">Email</label>
-  <input id="email" name="email" inputmode="email" autocomplete="email" autocapitalize="none" value="{{ email }}" required />
+  <input id="email" name="email" inputmode="email" autocomplete="email" autocapitalize="none" spellcheck="false" value="{{ email }}" required />
   {% if error_code == "invalid_email" %}
   <p class="error" role="alert">That doesn’t look like an email address.</p>
   {% elif error_code %}
@@ -20,5 +20,5 @@
     <li>To keep a copy, first use Export my data in the app.</li>
   </ul>
 </div>
-<a href="privacy">Privacy</a>
+<a class="button secondary" href="privacy">How we handle your data</a>
 {% endblock %}

@@ -12,6 +12,12 @@
     color: var(--text);
     font: inherit;
   }
+  select {
+    padding-right: 44px;
+    appearance: none;
+    background: var(--background) url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Cpath d='M3 6l5 5 5-5' fill='none' stroke='%238593a8' stroke-width='2' stroke-linecap='round'/%3E%3C/svg%3E") no-repeat right 14px center / 16px;
+    text-overflow: ellipsis;
+  }
   ul { padding-left: 20px; }
   li + li { margin-top: 8px; }
   .error, .warning { padding: 12px 14px; border-radius: 8px; }
