@@ -13,8 +13,10 @@ export function ProfileCard() {
       <View className="flex-row items-center gap-3">
         <Avatar name={displayName} size={52} />
         <View className="flex-1">
-          <Text variant="header">{displayName}</Text>
-          <Text variant="secondary" color="muted">
+          <Text variant="header" numberOfLines={2}>
+            {displayName}
+          </Text>
+          <Text variant="secondary" color="muted" numberOfLines={1} ellipsizeMode="middle">
             {email}
           </Text>
         </View>

@@ -23,7 +23,7 @@ export function LegalLinks() {
           className="min-h-12 justify-center px-2"
           onPress={() => webPages.openPage(getUrl(anonymousHttp))}
         >
-          <Text variant="secondary" color="muted" className="underline">
+          <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} className="underline">
             {label}
           </Text>
         </Touchable>

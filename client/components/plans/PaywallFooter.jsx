@@ -1,11 +1,12 @@
 import { LegalLinks } from "./LegalLinks";
 import { useBillingMutation } from "../../hooks/plans/usePlan";
 import { useAdapters } from "../../hooks/useAdapters";
+import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useGoBack } from "../../hooks/useGoBack";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
-import { BILLING_ERROR_MESSAGES, getPaywallAction, getPlanStatus } from "../../utils/plans/planText";
-import { Banner } from "../ui/Banner";
+import { getPaywallAction } from "../../utils/plans/paywallText";
+import { BILLING_ERROR_MESSAGES, getPlanStatus } from "../../utils/plans/planText";
 import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";
 import { Text } from "../ui/Text";
@@ -18,6 +19,9 @@ export function PaywallFooter({ plan, priceList, offer, isPriceStale }) {
   const { mutate, error, isPending } = useBillingMutation();
   const canPurchase = Boolean(appStore.purchases) && priceList.isPurchaseAvailable;
   const action = getPaywallAction({ plan, priceList, offer, canPurchase });
+  const errorMessage = error && getErrorMessage(error, BILLING_ERROR_MESSAGES);
+
+  useAnnouncement(errorMessage);
 
   const callBilling = (billing) =>
     action.kind === "trial" ? billing.startTrial() : billing.purchase(offer.tier, { seatCount: priceList.seatCount });
@@ -31,7 +35,11 @@ export function PaywallFooter({ plan, priceList, offer, isPriceStale }) {
 
   return (
     <BottomBar>
-      {error && <Banner message={getErrorMessage(error, BILLING_ERROR_MESSAGES)} />}
+      {errorMessage && (
+        <Text role="alert" variant="label" color="danger-text" maxFontSizeMultiplier={1.3} className="text-center">
+          {errorMessage}
+        </Text>
+      )}
       <Button
         label={action.label}
         isDisabled={!action.kind || isPriceStale}

@@ -5,9 +5,9 @@ import { PaywallFooter } from "./PaywallFooter";
 import { SeatCountField } from "./SeatCountField";
 import { TierCard } from "./TierCard";
 import { usePlan, usePriceList } from "../../hooks/plans/usePlan";
-import { getSuggestedTier } from "../../utils/plans/planLimits";
-import { getPaywallHeading } from "../../utils/plans/planText";
-import { Banner } from "../ui/Banner";
+import { getPaywallHeading } from "../../utils/plans/paywallText";
+import { getSuggestedTier, SEAT_CHANGE_REASON } from "../../utils/plans/planLimits";
+import { OfflineBanner } from "../app/OfflineBanner";
 import { CardsSkeleton } from "../ui/CardsSkeleton";
 import { QueryFallback } from "../ui/QueryFallback";
 import { ScreenIntro } from "../ui/ScreenIntro";
@@ -18,7 +18,7 @@ function getBadge(tier, plan, { trialTier, trialDayCount }) {
   return tier === trialTier && plan.isTrialAvailable ? { label: `${trialDayCount} days free`, tone: "solid" } : null;
 }
 
-/** The body of the Paywall. `reason` is the 402 code that opened it, if any. */
+/** The body of the Paywall. `reason` is that of `openPaywall`. */
 export function PlanChooser({ reason }) {
   const [chosenTier, setChosenTier] = useState(null);
   const [chosenSeatCount, setChosenSeatCount] = useState(null);
@@ -34,10 +34,20 @@ export function PlanChooser({ reason }) {
   }
 
   const selectedTier = chosenTier ?? getSuggestedTier({ plan, offers: priceList.offers, reason });
+  const seatCountField = (
+    <SeatCountField
+      priceList={priceList}
+      seatCount={seatCount}
+      subscribedSeatCount={plan.subscription?.seatCount}
+      onChange={setChosenSeatCount}
+    />
+  );
   return (
     <>
+      <OfflineBanner message="You’re offline. Upgrading needs a connection." />
       <ScrollContent>
         <ScreenIntro {...getPaywallHeading(reason, plan)} />
+        {reason === SEAT_CHANGE_REASON && seatCountField}
         <View role="radiogroup" aria-label="Plan" className="gap-2.5">
           {priceList.offers.map((offer) => (
             <TierCard
@@ -49,10 +59,7 @@ export function PlanChooser({ reason }) {
             />
           ))}
         </View>
-        <SeatCountField priceList={priceList} seatCount={seatCount} onChange={setChosenSeatCount} />
-        {plan.subscription?.seatCount > seatCount && (
-          <Banner tone="warning" message="If you’ve given out more seats than this, the newest are taken back." />
-        )}
+        {reason !== SEAT_CHANGE_REASON && seatCountField}
       </ScrollContent>
       <PaywallFooter
         plan={plan}

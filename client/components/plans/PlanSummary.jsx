@@ -2,75 +2,63 @@ import { View } from "react-native";
 
 import { useOpenPaywall } from "../../hooks/plans/usePaywall";
 import { usePlan } from "../../hooks/plans/usePlan";
-import { formatBytes } from "../../utils/byteSizes";
-import { formatUsage, getPlanStatus } from "../../utils/plans/planText";
-import { joinDetails } from "../../utils/text";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
+import { getPlanStatus, getUsageWarning, listUsageTexts } from "../../utils/plans/planText";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { InlineQueryFallback } from "../ui/InlineQueryFallback";
 import { ProgressBar } from "../ui/ProgressBar";
-import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
 import { Text } from "../ui/Text";
 
 function PlanStatus({ plan }) {
   const openPaywall = useOpenPaywall();
+  const layoutClassName = useIsLargeText() ? "p-3" : "flex-row items-center py-1 pl-3 pr-2";
   const { name, detail } = getPlanStatus(plan);
   return (
-    <View className="flex-row items-center gap-2 rounded-lg bg-accent-tint py-0.5 pl-3 pr-2">
-      <Text variant="label" weight="regular" color="accent-text" className="flex-1 py-1">
+    <View className={`gap-2 rounded-lg bg-accent-tint ${layoutClassName}`}>
+      <View className="shrink grow">
         <Text variant="label" weight="bold" color="accent-text">
           {name}
         </Text>
-        {detail && ` · ${detail}`}
-      </Text>
+        {detail && (
+          <Text variant="secondary" color="accent-text" numberOfLines={2}>
+            {detail}
+          </Text>
+        )}
+      </View>
       <Button label={plan.tier === "pro" ? "Change" : "Upgrade"} isCompact onPress={() => openPaywall()} />
     </View>
   );
 }
 
-function UsageMeters({ plan: { limits, usage } }) {
-  const hasStorageLimit = limits.storageBytes !== null;
+function PlanUsage({ plan }) {
+  const { limits, usage } = plan;
+  const warning = getUsageWarning(plan);
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Text variant="secondary" color="text-secondary">
-          {formatBytes(usage.storageBytes)} {hasStorageLimit ? `of ${formatBytes(limits.storageBytes)}` : "stored"}
-        </Text>
-        <Text variant="secondary" color="text-secondary">
-          {joinDetails(
-            formatUsage(usage.projectCount, limits.projectCount, "project"),
-            limits.monthlyReportCount > 0 && formatUsage(usage.monthlyReportCount, limits.monthlyReportCount, "report"),
-          )}
-        </Text>
+        {listUsageTexts(plan).map((text) => (
+          <Text key={text} variant="secondary" color="text-secondary">
+            {text}
+          </Text>
+        ))}
       </View>
-      {hasStorageLimit && <ProgressBar label="Storage used" progress={usage.storageBytes / limits.storageBytes} />}
-      {hasStorageLimit && usage.storageBytes >= limits.storageBytes && (
-        <Text variant="secondary" color="danger-text">
-          Storage is full. Everything stays readable, and new photos wait on the phone.
-        </Text>
+      {limits.storageBytes !== null && (
+        <ProgressBar label="Storage used" progress={usage.storageBytes / limits.storageBytes} />
       )}
+      {warning && <Banner tone="warning" message={warning} />}
     </View>
   );
 }
 
 /** The plan, its status and its usage. */
 export function PlanSummary() {
-  const { data: plan, isPaused, isError, refetch } = usePlan();
-  if (plan) {
-    return (
-      <>
-        <PlanStatus plan={plan} />
-        <UsageMeters plan={plan} />
-      </>
-    );
-  }
-  if (isPaused)
-    return <Banner tone="neutral" icon="cloud-offline-outline" message="Your plan will load when you have signal." />;
-  if (isError)
-    return <Banner message="Couldn’t load your plan." action={{ label: "Retry", onPress: () => refetch() }} />;
+  const query = usePlan();
+  if (!query.data) return <InlineQueryFallback query={query} subject="your plan" />;
   return (
-    <Skeleton label="Loading your plan" className="gap-3">
-      <SkeletonBlock className="h-[52px]" />
-      <SkeletonBlock className="h-8" />
-    </Skeleton>
+    <>
+      <PlanStatus plan={query.data} />
+      <PlanUsage plan={query.data} />
+    </>
   );
 }

@@ -1,18 +1,30 @@
 import { View } from "react-native";
 
 import INPUT_LIMITS from "../../config/inputLimits.json";
+import { Banner } from "../ui/Banner";
 import { RowText } from "../ui/RowText";
 import { Stepper } from "../ui/Stepper";
 
-export function SeatCountField({ priceList: { teamDiscountPercent, teamDiscountMinSeatCount }, seatCount, onChange }) {
-  const description =
+export function SeatCountField({ priceList, seatCount, subscribedSeatCount = 0, onChange }) {
+  const { teamDiscountPercent, teamDiscountMinSeatCount } = priceList;
+  const discountText =
     seatCount >= teamDiscountMinSeatCount
       ? `You save ${teamDiscountPercent}% on each`
       : `${teamDiscountPercent}% off with ${teamDiscountMinSeatCount} or more`;
   return (
-    <View className="flex-row items-center gap-3 pl-1">
-      <RowText label="Seats" description={description} />
-      <Stepper pluralNoun="seats" value={seatCount} {...INPUT_LIMITS.PriceList.seatCount} onChange={onChange} />
-    </View>
+    <>
+      <View className="flex-row pl-1">
+        <RowText
+          label="Seats"
+          description={`Invited crew don’t need one\n${discountText}`}
+          accessory={
+            <Stepper pluralNoun="seats" value={seatCount} {...INPUT_LIMITS.PriceList.seatCount} onChange={onChange} />
+          }
+        />
+      </View>
+      {seatCount < subscribedSeatCount && (
+        <Banner tone="warning" message="If you’ve given out more seats than this, the newest are taken back." />
+      )}
+    </>
   );
 }

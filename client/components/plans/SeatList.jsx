@@ -5,8 +5,8 @@ import { SeatRow } from "./SeatRow";
 import { SeatSheet } from "./SeatSheet";
 import { useOpenPaywall } from "../../hooks/plans/usePaywall";
 import { useCurrentUser } from "../../hooks/useCurrentUser";
-import { TIER_NAMES } from "../../utils/plans/planText";
-import { formatCount } from "../../utils/text";
+import { SEAT_CHANGE_REASON } from "../../utils/plans/planLimits";
+import { formatUsage, TIER_NAMES } from "../../utils/plans/planText";
 import { Avatar } from "../ui/Avatar";
 import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";
@@ -22,6 +22,7 @@ export function SeatList({ subscription, seats }) {
   const { displayName, email } = useCurrentUser();
   const openPaywall = useOpenPaywall();
   const [isAssigning, setIsAssigning] = useState(false);
+  const handleChangeSeats = () => openPaywall(SEAT_CHANGE_REASON);
 
   if (!subscription) {
     return (
@@ -29,7 +30,7 @@ export function SeatList({ subscription, seats }) {
         icon="people-outline"
         title="One bill for the whole crew"
         message="Buy seats and give them out by email. Each person gets the plan for their own projects, and teams pay less."
-        action={{ label: "See plans", onPress: () => openPaywall() }}
+        action={{ label: "See plans", onPress: handleChangeSeats }}
       />
     );
   }
@@ -39,12 +40,12 @@ export function SeatList({ subscription, seats }) {
     <>
       <ScrollContent>
         <Card className="gap-3 p-3.5">
-          <View className="flex-row items-center gap-3">
+          <View className="flex-row">
             <RowText
-              label={`${usedSeatCount} of ${formatCount(subscription.seatCount, "seat")} in use`}
+              label={`${formatUsage(usedSeatCount, subscription.seatCount, "seat")} in use`}
               description={`Each has the ${TIER_NAMES[subscription.tier]} plan`}
+              accessory={<Button label="Change" variant="outline" isCompact onPress={handleChangeSeats} />}
             />
-            <Button label="Change" variant="outline" isCompact onPress={() => openPaywall()} />
           </View>
           <ProgressBar label="Seats in use" progress={usedSeatCount / subscription.seatCount} />
         </Card>
@@ -62,7 +63,7 @@ export function SeatList({ subscription, seats }) {
         {usedSeatCount < subscription.seatCount ? (
           <Button label="Assign a seat" icon="person-add" onPress={() => setIsAssigning(true)} />
         ) : (
-          <Button label="Add seats" icon="add" onPress={() => openPaywall()} />
+          <Button label="Add seats" icon="add" onPress={handleChangeSeats} />
         )}
       </BottomBar>
       <SeatSheet isOpen={isAssigning} onClose={() => setIsAssigning(false)} />

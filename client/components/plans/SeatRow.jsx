@@ -13,26 +13,37 @@ import { Sheet } from "../ui/Sheet";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
+function SeatHolder({ seat }) {
+  return (
+    <>
+      <Avatar name={seat.email} />
+      <RowText label={seat.email} description={seat.isActive ? "Active" : "Starts once they verify this email"} />
+    </>
+  );
+}
+
 export function SeatRow({ seat }) {
   const [openSheetName, setOpenSheetName] = useState(null);
-  const { mutate: releaseSeat, error, isPending } = useReleaseSeat();
+  const { mutate: releaseSeat, error, isPending } = useReleaseSeat(seat);
   const closeSheet = () => setOpenSheetName(null);
 
   return (
     <>
       <Touchable className="min-h-16 flex-row items-center gap-3 px-3 py-2" onPress={() => setOpenSheetName("actions")}>
-        <Avatar name={seat.email} />
-        <RowText label={seat.email} description={seat.isActive ? "Active" : "Starts once they verify this email"} />
+        <SeatHolder seat={seat} />
         <Icon name="chevron-forward" color="muted" />
       </Touchable>
-      <Sheet isOpen={openSheetName === "actions"} title={seat.email} onClose={closeSheet}>
+      <Sheet isOpen={openSheetName === "actions"} title="Manage seat" onClose={closeSheet}>
+        <View className="flex-row items-center gap-3">
+          <SeatHolder seat={seat} />
+        </View>
         <Text color="text-secondary">
           Without the seat they go back to their own plan. They keep their photos and stay on your projects.
         </Text>
         {error && <Banner message={getErrorMessage(error)} />}
         <View className="gap-2">
           <Button label="Give it to someone else" onPress={() => setOpenSheetName("reassign")} />
-          <Button label="Take back seat" variant="outline" isLoading={isPending} onPress={() => releaseSeat(seat.id)} />
+          <Button label="Take back seat" variant="outline" isLoading={isPending} onPress={() => releaseSeat()} />
         </View>
       </Sheet>
       <SeatSheet seat={seat} isOpen={openSheetName === "reassign"} onClose={closeSheet} />

@@ -1,7 +1,6 @@
 import { object } from "yup";
 
 import { useAssignSeat } from "../../hooks/plans/useSeats";
-import { useToast } from "../../hooks/useToast";
 import { emailSchema } from "../../utils/auth/authSchemas";
 import { EmailField } from "../auth/EmailField";
 import { FormSheet } from "../ui/FormSheet";
@@ -14,14 +13,7 @@ const ERROR_MESSAGES = {
 
 /** Gives a free seat to an email address, or reassigns `seat`. */
 export function SeatSheet({ seat, isOpen, onClose }) {
-  const { mutateAsync: assignSeat } = useAssignSeat();
-  const showToast = useToast();
-
-  async function handleSubmit({ email }) {
-    const assignedSeat = await assignSeat({ seatId: seat?.id, email });
-    showToast({ message: `We emailed ${assignedSeat.email} about the seat.` });
-  }
-
+  const { mutateAsync: assignSeat } = useAssignSeat(seat);
   return (
     <FormSheet
       isOpen={isOpen}
@@ -32,7 +24,7 @@ export function SeatSheet({ seat, isOpen, onClose }) {
       validationSchema={SEAT_SCHEMA}
       submitLabel="Give seat"
       errorMessages={ERROR_MESSAGES}
-      onSubmit={handleSubmit}
+      onSubmit={assignSeat}
     >
       <EmailField
         autoComplete="off"

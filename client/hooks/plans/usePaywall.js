@@ -3,7 +3,10 @@ import { Keyboard } from "react-native";
 
 import { canUpgradeResolve } from "../../utils/plans/planLimits";
 
-/** Returns `openPaywall(reason)`. The optional `reason` is a key of UPGRADE_REASONS. Close any open sheet first. */
+/**
+ * Returns `openPaywall(reason)`. The optional `reason` is a key of UPGRADE_REASONS, or SEAT_CHANGE_REASON. Close any
+ * open sheet first.
+ */
 export function useOpenPaywall() {
   const router = useRouter();
   return (reason) => {

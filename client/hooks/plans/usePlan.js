@@ -3,6 +3,7 @@ import { useIsFocused } from "expo-router";
 
 import { getPriceList } from "../../api/plans";
 import { createBilling } from "../../services/plans/billing";
+import { resetEntitlements } from "../../services/plans/entitlements";
 import { useAdapters } from "../useAdapters";
 import { useUserServices } from "../useSession";
 
@@ -31,8 +32,12 @@ export function useBillingMutation() {
   const { editQueue, queryClient } = useUserServices();
   return useMutation({
     mutationFn: (callBilling) => callBilling(billing),
-    // A project that was created offline may have been refused by the previous plan.
-    onSuccess: () => editQueue.retryAllEdits(),
+    onSuccess(newPlan) {
+      if (!newPlan) return;
+      resetEntitlements(queryClient);
+      // A project that was created offline may have been refused by the previous plan.
+      editQueue.retryAllEdits();
+    },
     // The plan affects every project, and it may have changed even when the response was lost.
     onSettled: () => void queryClient.invalidateQueries(),
   });

@@ -1,37 +1,40 @@
 import { addHours } from "date-fns";
 
-import { formatPrice, getPaywallHeading, getPlanStatus } from "../../utils/plans/planText";
+import { getPlanStatus, getTrialNotice, getUsageWarning } from "../../utils/plans/planText";
 
-test.each([
-  [0, "$0"],
-  [1200, "$12"],
-  [3060, "$30.60"],
-  [246_505, "$2,465.05"],
-])("%i cents is %s", (cents, expected) => {
-  expect(formatPrice(cents)).toBe(expected);
-});
+const formatTimeFromNow = (hourCount) => addHours(new Date(), hourCount).toISOString();
 
 test.each([
   [14 * 24, "14 days left"],
   [25, "1 day left"],
   [3, "Less than a day left"],
 ])("a trial that ends in %i hours shows %s", (hourCount, expected) => {
-  const endsAt = addHours(new Date(), hourCount).toISOString();
-
-  expect(getPlanStatus({ tier: "essential", source: "trial", endsAt }).detail).toBe(expected);
+  expect(getPlanStatus({ tier: "essential", source: "trial", endsAt: formatTimeFromNow(hourCount) }).detail).toBe(
+    expected,
+  );
 });
 
 test.each([
-  ["project_limit", "Essential covers 3 projects, and you’re using 5."],
-  ["storage_limit", "Essential covers 10 GB, and you’re using 12 GB."],
-  ["report_limit", "Essential covers 10 reports a month, and you’ve made them all."],
-  ["constructor", "Inviting your crew is free on every plan."],
-])("the Paywall's message for the reason %s", (reason, expected) => {
-  const plan = {
-    tier: "essential",
-    limits: { projectCount: 3, storageBytes: 10e9, monthlyReportCount: 10 },
-    usage: { projectCount: 5, storageBytes: 12e9, monthlyReportCount: 10 },
-  };
+  ["trial", 73, null],
+  ["trial", 71, expect.stringMatching(/^Your trial ends/)],
+  ["store", 71, null],
+  ["default", -71, expect.stringMatching(/^Your trial ended/)],
+  ["default", -73, null],
+])("the notice of a plan from the source %s, %i hours before the end of the trial", (source, hourCount, expected) => {
+  expect(getTrialNotice({ source, trialEndsAt: formatTimeFromNow(hourCount) })).toEqual(expected);
+});
 
-  expect(getPaywallHeading(reason, plan).message).toBe(expected);
+test.each([
+  [{ projectCount: 2, storageBytes: 100e6 }, null],
+  [{ projectCount: 2, storageBytes: 199.6e6 }, expect.stringMatching(/^Storage is almost full/)],
+  [{ projectCount: 3, storageBytes: 1e9 }, expect.stringMatching(/^Storage is full/)],
+  [{ projectCount: 3, storageBytes: 0 }, expect.stringMatching(/^All your projects keep working/)],
+])("the warning for the usage %j on Free", (usage, expected) => {
+  expect(getUsageWarning({ limits: { projectCount: 2, storageBytes: 200e6 }, usage })).toEqual(expected);
+});
+
+test("a plan without limits has no usage warning", () => {
+  const limits = { projectCount: null, storageBytes: null };
+
+  expect(getUsageWarning({ limits, usage: { projectCount: 40, storageBytes: 1e12 } })).toBeNull();
 });

@@ -27,6 +27,9 @@ export const UPGRADE_REASONS = {
   },
 };
 
+/** The reason of a Paywall that was opened to change the number of seats. */
+export const SEAT_CHANGE_REASON = "seat_change";
+
 /** The text of every 402 code. */
 export const PLAN_LIMIT_MESSAGES = {
   ...Object.fromEntries(Object.entries(UPGRADE_REASONS).map(([code, { message }]) => [code, message])),
@@ -40,9 +43,10 @@ export const canUpgradeResolve = (code) => Object.hasOwn(UPGRADE_REASONS, code);
 export const isStorageLimit = (code) => code === "storage_limit" || code === "owner_storage_limit";
 
 /** The tier that the Paywall preselects. Essential must be an upgrade, and have room for what `reason` refused. */
-export function getSuggestedTier({ plan: { tier, source, usage }, offers, reason }) {
+export function getSuggestedTier({ plan: { tier, source, subscription, usage }, offers, reason }) {
+  if (reason === SEAT_CHANGE_REASON && subscription) return subscription.tier;
   const { limits } = offers.find((offer) => offer.tier === "essential");
-  const isUpgrade = tier === "free" || (source === "trial" && !reason);
+  const isUpgrade = tier === "free" || (source === "trial" && !canUpgradeResolve(reason));
   const requiredProjectCount = usage.projectCount + (reason === "project_limit" ? 1 : 0);
   const hasCapacity = requiredProjectCount <= limits.projectCount && usage.storageBytes < limits.storageBytes;
   return isUpgrade && hasCapacity ? "essential" : "pro";

@@ -1,10 +1,13 @@
-import { addDays, formatISO } from "date-fns";
 import { millisecondsInDay } from "date-fns/constants";
 
 import { formatBytes } from "../byteSizes";
 import { formatShortDate } from "../dates";
-import { canUpgradeResolve, UPGRADE_REASONS } from "./planLimits";
 import { formatCount, formatNumber } from "../text";
+
+// The server refuses a photo that does not fit, so uploads stop before the usage reaches the limit.
+const STORAGE_WARNING_RATIO = 0.9;
+// The notice appears this long before the end of a trial, and stays this long after it.
+const TRIAL_NOTICE_PERIOD_MS = 3 * millisecondsInDay;
 
 export const TIER_NAMES = { free: "Free", essential: "Essential", pro: "Pro" };
 
@@ -17,27 +20,6 @@ export const BILLING_ERROR_MESSAGES = {
   purchase_in_use: "That subscription belongs to another Snapline account. Sign in with that one to use it.",
   trial_unavailable: "This account has already had its free trial.",
 };
-
-const DEFAULT_PAYWALL_HEADING = {
-  icon: "rocket",
-  title: "Choose your plan",
-  message: "Inviting your crew is free on every plan.",
-};
-
-/** "$12" or "$1,030.60". */
-export function formatPrice(cents) {
-  const fraction = cents % 100 === 0 ? "" : `.${String(cents % 100).padStart(2, "0")}`;
-  return `$${formatNumber(Math.floor(cents / 100))}${fraction}`;
-}
-
-/** The lines of a tier's card. */
-export function listTierFeatures({ projectCount, storageBytes, monthlyReportCount, hasSearch }) {
-  const searchFeatures = hasSearch ? ["Search in your own words"] : [];
-  if (projectCount === null) return ["Unlimited projects, storage and reports", ...searchFeatures];
-  const [projects, storage] = [formatCount(projectCount, "project"), formatBytes(storageBytes)];
-  if (monthlyReportCount === 0) return [`Stamped photos, ${projects}, ${storage}`, ...searchFeatures];
-  return [`${projects} and ${storage}`, `${formatCount(monthlyReportCount, "PDF report")} a month`, ...searchFeatures];
-}
 
 function formatTrialRemainder(endsAt) {
   const dayCount = Math.round((Date.parse(endsAt) - Date.now()) / millisecondsInDay);
@@ -59,40 +41,29 @@ export function getPlanStatus({ tier, source, endsAt, payerName, trialEndsAt, su
 export const formatUsage = (usedCount, limit, noun) =>
   limit === null ? formatCount(usedCount, noun) : `${formatNumber(usedCount)} of ${formatCount(limit, noun)}`;
 
-function formatReachedLimit(reason, { tier, limits, usage }) {
-  const prefix = `${TIER_NAMES[tier]} covers`;
-  if (reason === "project_limit" && limits.projectCount !== null) {
-    const usedAmount = limits.projectCount === 2 && usage.projectCount === 2 ? "both" : usage.projectCount;
-    return `${prefix} ${formatCount(limits.projectCount, "project")}, and you’re using ${usedAmount}.`;
-  }
-  if (reason === "storage_limit" && limits.storageBytes !== null) {
-    return `${prefix} ${formatBytes(limits.storageBytes)}, and you’re using ${formatBytes(usage.storageBytes)}.`;
-  }
-  if (reason === "report_limit" && limits.monthlyReportCount) {
-    return `${prefix} ${formatCount(limits.monthlyReportCount, "report")} a month, and you’ve made them all.`;
-  }
-  return UPGRADE_REASONS[reason].message;
+/** `["2.4 GB of 10 GB", "2 of 3 projects", "3 of 10 reports"]`. */
+export function listUsageTexts({ limits, usage }) {
+  const storageSuffix = limits.storageBytes === null ? "stored" : `of ${formatBytes(limits.storageBytes)}`;
+  return [
+    `${formatBytes(usage.storageBytes)} ${storageSuffix}`,
+    formatUsage(usage.projectCount, limits.projectCount, "project"),
+    limits.monthlyReportCount > 0 && formatUsage(usage.monthlyReportCount, limits.monthlyReportCount, "report"),
+  ].filter(Boolean);
 }
 
-/** The icon, title and message of the Paywall. `reason` is the 402 code that opened it, if any. */
-export function getPaywallHeading(reason, plan) {
-  if (!canUpgradeResolve(reason)) return DEFAULT_PAYWALL_HEADING;
-  return { ...UPGRADE_REASONS[reason], message: formatReachedLimit(reason, plan) };
+/** Explains the most urgent limit that the usage is close to or over. Returns null when there is none. */
+export function getUsageWarning({ limits, usage }) {
+  const storageRatio = usage.storageBytes / (limits.storageBytes ?? Infinity);
+  if (storageRatio >= 1) return "Storage is full. Everything stays readable, and new photos wait on the phone.";
+  if (storageRatio >= STORAGE_WARNING_RATIO) return "Storage is almost full. Photos that don’t fit wait on the phone.";
+  const isOverProjectLimit = usage.projectCount > (limits.projectCount ?? Infinity);
+  return isOverProjectLimit ? "All your projects keep working. A new one needs a bigger plan." : null;
 }
 
-/** The Paywall's main button for the selected `offer`. `kind` is "trial", "purchase", or null when it is disabled. */
-export function getPaywallAction({ plan, priceList, offer, canPurchase }) {
-  const { seatCount, trialTier, trialDayCount } = priceList;
-  if (plan.isTrialAvailable && offer.tier === trialTier && seatCount === 1) {
-    const endDate = formatShortDate(formatISO(addDays(new Date(), trialDayCount)));
-    const note = `No payment now. Returns to Free on ${endDate}.`;
-    return { kind: "trial", label: `Start ${trialDayCount}-day free trial`, note };
-  }
-  if (plan.subscription?.tier === offer.tier && plan.subscription.seatCount === seatCount) {
-    return { kind: null, label: "Your current plan", note: "Choose another plan or number of seats to change it." };
-  }
-  const label = `Subscribe for ${formatPrice(offer.totalPriceCents)} / month`;
-  if (!canPurchase) return { kind: null, label, note: BILLING_ERROR_MESSAGES.billing_unavailable };
-  const seatNote = seatCount > 1 ? `${seatCount} seats at ${formatPrice(offer.seatPriceCents)}. ` : "";
-  return { kind: "purchase", label, note: `${seatNote}Renews monthly until you cancel in your store account.` };
+/** Returns null unless the account is about to return to Free from its trial, or just has. */
+export function getTrialNotice({ source, trialEndsAt }) {
+  if (!trialEndsAt || Math.abs(Date.parse(trialEndsAt) - Date.now()) > TRIAL_NOTICE_PERIOD_MS) return null;
+  const date = formatShortDate(trialEndsAt);
+  if (source === "trial") return `Your trial ends ${date}. Your photos and reports stay.`;
+  return source === "default" ? `Your trial ended ${date}. Your photos and reports stay.` : null;
 }

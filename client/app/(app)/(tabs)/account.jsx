@@ -1,6 +1,7 @@
 import { CompanyRows } from "../../../components/account/CompanyRows";
 import { DataRows } from "../../../components/account/DataRows";
 import { FullResolutionRow } from "../../../components/account/FullResolutionRow";
+import { PlanRows } from "../../../components/account/PlanRows";
 import { ProfileCard } from "../../../components/account/ProfileCard";
 import { ProfileRow } from "../../../components/account/ProfileRow";
 import { SignOutRow } from "../../../components/account/SignOutRow";
@@ -22,6 +23,7 @@ export default function AccountScreen() {
           <ProfileRow />
         </RowGroup>
         <CompanyRows />
+        <PlanRows />
         <DataRows />
         <RowGroup title="This phone">
           <FullResolutionRow />
