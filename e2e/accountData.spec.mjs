@@ -1,11 +1,11 @@
 import { createHash } from "node:crypto";
 
-import { openFromAccount } from "./support/account.mjs";
+import { openDeletionLink, openFromAccount, signInAndOpen } from "./support/account.mjs";
 import { capturePhotos, getButton, getField, getText, signIn } from "./support/app.mjs";
 import { expect, test } from "./support/fixtures.mjs";
 import { createProject, createTestUser, downloadBytes, listPhotos, uploadPhoto } from "../dev/testing/apiData.mjs";
 import { fillStorage } from "../dev/testing/plans.mjs";
-import { addMember, waitForMail } from "../dev/testing/teamData.mjs";
+import { addMember } from "../dev/testing/teamData.mjs";
 
 let user, project;
 
@@ -25,8 +25,7 @@ async function confirmDeletion(page) {
 }
 
 test("Export my data hands the server's ZIP to the share sheet", async ({ page }) => {
-  await signIn(page, user);
-  await openFromAccount(page, "Export my data");
+  await signInAndOpen(page, user, "Export my data");
 
   await getButton(page, "Start export").click();
   await getButton(page, "Download").click();
@@ -41,8 +40,7 @@ test("Export my data hands the server's ZIP to the share sheet", async ({ page }
 
 test("the team keeps a project that was transferred during account deletion", async ({ page }) => {
   const teammate = await addMember(user, project, "admin");
-  await signIn(page, user);
-  await openFromAccount(page, "Delete account");
+  await signInAndOpen(page, user, "Delete account");
 
   await getButton(page, "Transfer Alder Street Residence").click();
   await page.getByRole("radio", { name: /Linh Nguyen/ }).click();
@@ -66,19 +64,19 @@ test("a pending upload blocks the deletion until its loss is accepted, and is th
   await expect(getButton(page, "Delete my account")).toBeDisabled();
   expect(await readPhoneStorage()).toContain(user.id);
 
-  await getButton(page, "Erase with account").click();
+  await getButton(page, "Erase too").click();
   await confirmDeletion(page);
 
-  expect(await readPhoneStorage()).not.toContain(user.id);
+  await expect.poll(readPhoneStorage).not.toContain(user.id);
 });
 
 test("the app confirms a deletion whose response was lost", async ({ page }) => {
-  await signIn(page, user);
-  await openFromAccount(page, "Delete account");
+  await signInAndOpen(page, user, "Delete account");
   await expect(getButton(page, "Delete my account")).toBeEnabled();
   await page.route("**/me/deletion", async (route) => {
+    if (route.request().method() !== "POST") return route.continue();
     await route.fetch();
-    await route.abort();
+    return route.abort();
   });
 
   await confirmDeletion(page);
@@ -88,11 +86,8 @@ test("the app confirms a deletion whose response was lost", async ({ page }) => 
 
 test("the web page deletes an account without the app", async ({ page }) => {
   const teammate = await addMember(user, project, "admin");
-  await page.goto(`${process.env.TEST_API_URL}/delete-account`);
-  await getField(page, "Email").fill(user.email);
-  await getButton(page, "Email me the link").click();
+  await openDeletionLink(page, user.email);
 
-  await page.goto((await waitForMail(user.email, /delete your/)).text.match(/http\S+/)[0]);
   await page.getByRole("combobox").selectOption(teammate.membershipId);
   await getButton(page, "Delete my account").click();
 

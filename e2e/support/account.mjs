@@ -1,9 +1,42 @@
-import { getButton, getField, getTab } from "./app.mjs";
+import { expect } from "@playwright/test";
+
+import { getButton, getField, getTab, openProject, signIn } from "./app.mjs";
+import { waitForMail } from "../../dev/testing/teamData.mjs";
+
+export async function openAccount(page, user) {
+  await signIn(page, user);
+  await getTab(page, "Account").click();
+}
 
 /** `name` is the start of a row's or a button's name on the Account tab. */
 export async function openFromAccount(page, name) {
   await getTab(page, "Account").click();
   await page.getByRole("button", { name: new RegExp(`^${name}`) }).click();
+}
+
+export async function signInAndOpen(page, user, rowName) {
+  await signIn(page, user);
+  await openFromAccount(page, rowName);
+}
+
+/** Opens the gallery of a project whose plan has no reports, once the app has loaded that restriction. */
+export async function openProjectWithoutReports(page, name) {
+  await openProject(page, name);
+  await getTab(page, "Reports").click();
+  await expect(getButton(page, "See plans")).toBeVisible();
+  await getTab(page, "Photos").click();
+}
+
+export async function requestDeletionLink(page, email) {
+  await page.goto(`${process.env.TEST_API_URL}/delete-account`);
+  await getField(page, "Email").fill(email);
+  await getButton(page, "Email me the link").click();
+}
+
+export async function openDeletionLink(page, email) {
+  await requestDeletionLink(page, email);
+  await expect(page.getByRole("heading", { name: "Check your email" })).toBeVisible();
+  await page.goto((await waitForMail(email, /delete your/)).text.match(/http\S+/)[0]);
 }
 
 export async function submitNewProject(page, name) {
