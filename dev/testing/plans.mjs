@@ -3,6 +3,11 @@ export async function setPlan(user, tier, fields) {
   await user.http.put("/dev/plan", { tier, ...fields });
 }
 
+/** Buys a renewing subscription in the fake store. */
+export async function purchasePlan(user, tier) {
+  await user.http.post("/billing/purchases", (await user.http.post("/dev/store/purchases", { tier })).data);
+}
+
 export async function getPlan(user) {
   return (await user.http.get("/billing/plan")).data;
 }

@@ -1,109 +1,135 @@
 import { createProject, createTestUser, uploadPhoto } from "../../dev/testing/apiData.mjs";
 import { connectDrive, linkDrive, revokeDrive, setDriveBehavior } from "../../dev/testing/drives.mjs";
 import { setPlan } from "../../dev/testing/plans.mjs";
-import { getButton, getField, getTab, getText, openApp, openProject, setDeviceState, signIn } from "../support/app.mjs";
-import { allowDriveAccess } from "../support/drives.mjs";
-import { expect, test } from "../support/fixtures.mjs";
-import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { generateReport } from "../../dev/testing/reportData.mjs";
+import { addMember } from "../../dev/testing/teamData.mjs";
+import { signInAndOpen } from "../support/account.mjs";
+import { getButton, getTab, getText, openApp, openProject, setDeviceState, signIn } from "../support/app.mjs";
+import { test } from "../support/fixtures.mjs";
+import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestNames.mjs";
+import { emulatePhone } from "../support/screenshots.mjs";
+import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
+import { saveQueryStates, saveScrolledTo, saveWhenVisible, transformResponses } from "../support/stateScreenshots.mjs";
 
-let user;
-let project;
-let accountEmail;
+let user, project;
 
 test.beforeEach(emulatePhone);
-
 test.beforeEach(async () => {
   user = await createTestUser();
   project = await createProject(user);
-  accountEmail = `office.${user.id.slice(0, 4)}@example.com`;
 });
+test.afterEach(({ page }) => page.unrouteAll({ behavior: "ignoreErrors" }));
 
-async function saveWhenVisible(locator, name) {
-  await expect(locator).toBeVisible();
-  await saveScreenshots(locator.page(), name);
+const connectOfficeDrive = (provider) => connectDrive(user, provider, `office.${user.id.slice(-6)}@example.com`);
+
+async function signInAt(page, path) {
+  await signIn(page, user);
+  await openApp(page, path);
 }
 
+const saveSyncSection = (locator, name) =>
+  saveWhenVisible(locator, name, { scrollTo: locator.page().getByRole("heading", { name: "Drive sync" }) });
+
+test("Drives without a drive", async ({ page }) => {
+  await signInAndOpen(page, user, "Drives");
+  await saveWhenVisible(getButton(page, "SharePoint"), "drives-empty");
+  await openApp(page, `/project-settings/${project.id}`);
+  await saveSyncSection(getButton(page, /^Sync to a drive/), "drive-sync-empty");
+});
+
+test("Drives without their data", async ({ page }) => {
+  await saveQueryStates(page, "drives", "/drives", () => signInAndOpen(page, user, "Drives"));
+});
+
 test("choosing a drive and a folder", async ({ page }) => {
-  await uploadPhoto(user, project);
-  await signIn(page, user);
-  await openProject(page, project.name);
-  await getButton(page, "Project settings").click();
-  await saveWhenVisible(getButton(page, /^Sync to a drive/), "drive-sync-empty");
-  await getButton(page, /^Sync to a drive/).click();
-  await saveWhenVisible(getButton(page, "SharePoint"), "drive-choice-empty");
-  await allowDriveAccess(getButton(page, "Google Drive"), accountEmail);
+  await connectOfficeDrive("gdrive");
+  await connectOfficeDrive("sharepoint");
+  await signInAt(page, `/drive-sync/${project.id}`);
+  await saveWhenVisible(getButton(page, /^Google Drive office/), "drive-choice");
+  await getButton(page, /^Google Drive office/).click();
   await saveWhenVisible(getButton(page, "New folder"), "drive-folders-empty");
+  await saveSheetScreenshots(page, "New folder", "drive-new-folder");
   await getButton(page, "Back").click();
-  await allowDriveAccess(getButton(page, "SharePoint"), accountEmail);
-  await expect(getText(page, "SharePoint connected")).toBeVisible();
-  await expect(getText(page, "SharePoint connected")).toBeHidden();
+  await getButton(page, /^SharePoint office/).click();
   await saveWhenVisible(getButton(page, "Head Office"), "drive-sites");
   await getButton(page, "Field Operations").click();
   await getButton(page, "Documents").click();
   await saveWhenVisible(getButton(page, "Jobs"), "drive-folders");
-  await setDeviceState(page, { isOnline: false });
-  await getButton(page, "Jobs").click();
-  await saveScreenshots(page, "drive-folders-offline");
-  await setDeviceState(page, { isOnline: true });
-  await getButton(page, "New folder").click();
-  await getField(page, "Folder name").fill("Site photos");
-  await saveScreenshots(page, "drive-new-folder");
-  await getButton(page, "Create folder").click();
-  await expect(getButton(page, "Site photos")).toBeVisible();
-  await getButton(page, "Sync to this folder").click();
-  await saveWhenVisible(getText(page, "Up to date"), "drive-sync");
 });
 
-test("sync states and the Drives screen", async ({ page }) => {
-  const revokedDrive = await connectDrive(user, "gdrive", accountEmail);
-  const slowDrive = await connectDrive(user, "dropbox", accountEmail);
-  const fullDrive = await connectDrive(user, "onedrive", accountEmail);
+test("a folder without its data", async ({ page }) => {
+  const { id } = await connectOfficeDrive("dropbox");
+  await saveQueryStates(page, "drive-folders", `/drives/${id}/folders`, () =>
+    signInAt(page, `/drive-sync/${project.id}?driveId=${id}`),
+  );
+});
+
+test("a syncing drive", async ({ page }) => {
   await uploadPhoto(user, project);
-  for (const drive of [revokedDrive, slowDrive, fullDrive]) await linkDrive(user, project, drive);
+  await linkDrive(user, project, await connectOfficeDrive("dropbox"));
+  await signInAt(page, `/project-settings/${project.id}`);
+  await saveSyncSection(getText(page, "Up to date"), "drive-sync");
+  await saveSheetScreenshots(page, "Remove Dropbox", "drive-sync-remove");
+  // A real backfill ends before its progress can be captured.
+  await transformResponses(page, `/projects/${project.id}/drive-links`, ({ items }) => ({
+    items: items.map((link) => ({ ...link, pendingCount: 1214, syncedCount: 3656 })),
+  }));
+  // Reconnecting refetches every query.
+  await setDeviceState(page, { isOnline: false });
+  await setDeviceState(page, { isOnline: true });
+  await saveSyncSection(getText(page, /^Syncing$/), "drive-sync-progress");
+});
+
+test("a teammate's full drive, with the longest names", async ({ page }) => {
+  const longProject = await createProject(user, { name: LONGEST_PROJECT_NAME });
+  const admin = await addMember(user, longProject, "admin", { displayName: LONGEST_DISPLAY_NAME });
+  const drive = await connectDrive(admin, "onedrive");
+  await setDriveBehavior(admin, drive, { isFull: true });
+  await linkDrive(admin, longProject, drive);
+  await uploadPhoto(user, longProject);
+  await signInAt(page, `/project-settings/${longProject.id}`);
+  await saveSyncSection(getText(page, "The drive is full"), "drive-sync-longest");
+});
+
+test("a revoked drive", async ({ page }) => {
+  const drive = await connectOfficeDrive("gdrive");
+  await linkDrive(user, project, drive);
+  await linkDrive(user, project, await connectOfficeDrive("dropbox"));
+  await connectOfficeDrive("onedrive");
+  await revokeDrive(user, drive);
+  await uploadPhoto(user, project);
   await signIn(page, user);
-  await revokeDrive(user, revokedDrive);
-  await setDriveBehavior(user, slowDrive, { isStallingWrites: true });
-  await setDriveBehavior(user, fullDrive, { isFull: true });
-  await uploadPhoto(user, project);
   await openProject(page, project.name);
   await saveWhenVisible(getButton(page, "Reconnect drive"), "drive-alert");
   await getButton(page, "Project settings").click();
-  await saveWhenVisible(getText(page, /^Syncing$/), "drive-sync-reconnect");
-  await getButton(page, "Add another drive").evaluate((element) => element.scrollIntoView(false));
-  await saveScreenshots(page, "drive-sync-states");
-  await setDriveBehavior(user, slowDrive, {});
-  await getButton(page, "Back").click();
+  await saveSyncSection(getText(page, "Snapline lost access"), "drive-sync-reconnect");
+  await getButton(page, "Change folder").first().click();
+  await saveWhenVisible(getText(page, "No access to Google Drive"), "drive-folders-reconnect");
+  await openApp(page);
   await getTab(page, "Account").click();
-  await getButton(page, "Drives Reconnect drive").scrollIntoViewIfNeeded();
-  await saveScreenshots(page, "drive-account-row");
+  await saveScrolledTo(getButton(page, /^Drives Reconnect drive/), "drive-account-row");
   await getButton(page, /^Drives/).click();
-  await saveScreenshots(page, "drives");
-  await getButton(page, "Disconnect Dropbox").click();
-  await saveScreenshots(page, "drive-disconnect");
+  await saveWhenVisible(getButton(page, "Disconnect Dropbox"), "drives");
+  await saveSheetScreenshots(page, "Disconnect Dropbox", "drive-disconnect");
 });
 
 test("exporting a report", async ({ page }) => {
   await setPlan(user, "pro");
-  const items = [{ photoId: (await uploadPhoto(user, project)).id, title: "Footing forms" }];
-  const { data: report } = await user.http.post(`/projects/${project.id}/reports`, {
-    title: "Foundation inspection",
-    items,
-  });
-  await user.http.post(`/reports/${report.id}/pdf`);
-  const drive = await connectDrive(user, "dropbox", accountEmail);
+  const report = await generateReport(user, project, [await uploadPhoto(user, project)]);
+  const drive = await connectOfficeDrive("dropbox");
+  await user.http.post(`/drives/${drive.id}/folders`, { parentRef: "root", name: LONGEST_PROJECT_NAME });
   await setDriveBehavior(user, drive, { isFull: true });
-  await signIn(page, user);
-  await openApp(page, `/reports/${project.id}/${report.id}`);
-  await saveWhenVisible(getButton(page, "Export to drive"), "drive-export-action");
+  await signInAt(page, `/reports/${project.id}/${report.id}`);
   await getButton(page, "Export to drive").click();
-  await saveScreenshots(page, "drive-choice");
-  await getButton(page, `Dropbox ${accountEmail}`).click();
+  await getButton(page, /^Dropbox office/).click();
   await saveWhenVisible(getButton(page, "Jobs"), "drive-export-folders");
   await getButton(page, "Export to this folder").click();
   await saveWhenVisible(getButton(page, "Try again"), "drive-export-failed");
-  await setDriveBehavior(user, drive, { isStallingWrites: true });
-  await getButton(page, "Try again").click();
-  await saveWhenVisible(getText(page, "Saving to your drive"), "drive-export-pending");
   await setDriveBehavior(user, drive, {});
+  // The screen shows the export as pending until it can read the status.
+  await page.route("**/drive-exports/*", (route) => route.abort());
+  await getButton(page, "Try again").click();
+  await saveWhenVisible(getText(page, "Saving to Dropbox"), "drive-export-pending");
+  await page.unrouteAll();
   await saveWhenVisible(getText(page, "Foundation inspection.pdf"), "drive-export-done");
 });

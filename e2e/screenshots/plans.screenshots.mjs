@@ -1,20 +1,14 @@
+import { addHours } from "date-fns";
+
 import { createProject, createTestUser, uploadPhoto } from "../../dev/testing/apiData.mjs";
-import { fillStorage, setPlan } from "../../dev/testing/plans.mjs";
-import { addMember, waitForMail } from "../../dev/testing/teamData.mjs";
-import { openFromAccount, submitNewProject } from "../support/account.mjs";
-import {
-  capturePhotos,
-  getButton,
-  getField,
-  getPhotoCells,
-  getTab,
-  getText,
-  openProject,
-  setDeviceState,
-  signIn,
-} from "../support/app.mjs";
-import { expect, test } from "../support/fixtures.mjs";
-import { emulatePhone, saveScreenshots, saveWebPageScreenshots } from "../support/screenshots.mjs";
+import { setPlan } from "../../dev/testing/plans.mjs";
+import { verifyEmail } from "../../dev/testing/teamData.mjs";
+import { openProjectWithoutReports, signInAndOpen, submitNewProject } from "../support/account.mjs";
+import { getButton, getPhotoCells, getText, setDeviceState, signIn } from "../support/app.mjs";
+import { test } from "../support/fixtures.mjs";
+import { DEMO_OWNER, emulatePhone } from "../support/screenshots.mjs";
+import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
+import { saveQueryStates, saveWhenVisible } from "../support/stateScreenshots.mjs";
 
 let user, project;
 
@@ -22,162 +16,60 @@ test.beforeEach(emulatePhone);
 test.beforeEach(async () => {
   user = await createTestUser();
   project = await createProject(user);
-  await uploadPhoto(user, project);
-  await createProject(user, { name: "Harbor Point Tower" });
 });
 
-test("paywall", async ({ page }) => {
-  await fillStorage(user, project);
+test("Paywall at the project limit", async ({ page }) => {
+  await createProject(user, { name: "Harbor Point Tower" });
   await signIn(page, user);
-  await getTab(page, "Account").click();
-  await saveScreenshots(page, "account-storage-full");
-  await getTab(page, "Projects").click();
   await submitNewProject(page, "Cedar Court");
-  await expect(getText(page, "Room for your next job")).toBeVisible();
-  await saveScreenshots(page, "paywall");
-  await getButton(page, "Start 14-day free trial").click();
-  await saveScreenshots(page, "paywall-trial-started");
-  await getButton(page, "Create project").click();
-  await getTab(page, "Account").click();
-  await expect(getText(page, "is active")).toBeHidden();
-  await saveScreenshots(page, "account-trial");
-  await getButton(page, "Upgrade").click();
+  await saveWhenVisible(getText(page, "Room for your next job"), "paywall");
   await getButton(page, "More seats").click();
   await getButton(page, "More seats").click();
   await setDeviceState(page, { purchaseOutcome: "failure" });
   await getButton(page, "Subscribe for $30.60 / month").click();
-  await saveScreenshots(page, "paywall-failed");
+  await saveWhenVisible(getText(page, "The store couldn’t finish that"), "paywall-failed", {
+    scrollTo: page.getByRole("radio", { name: /^Pro/ }),
+  });
 });
 
-test("plan while loading, after an error and offline", async ({ page }) => {
-  const pendingRoutes = [];
-  await page.route("**/billing/**", (route) => pendingRoutes.push(route));
+test("Paywall without a store, at the end of a trial", async ({ page }) => {
+  await setPlan(user, "free", { trialEndsAt: addHours(new Date(), 48) });
   await signIn(page, user);
-  await getTab(page, "Account").click();
-  await saveScreenshots(page, "account-loading");
-  await getTab(page, "Projects").click();
-  await submitNewProject(page, "Cedar Court");
-  await saveScreenshots(page, "paywall-loading");
-  await page.route("**/billing/**", (route) => route.abort());
-  await Promise.all(pendingRoutes.map((route) => route.abort()));
-  await expect(getButton(page, "Retry")).toBeVisible();
-  await saveScreenshots(page, "paywall-error");
-  await page.unroute("**/billing/**");
-  await getButton(page, "Retry").click();
-  await expect(getText(page, "Room for your next job")).toBeVisible();
-  await setDeviceState(page, { isOnline: false });
-  await getButton(page, "Start 14-day free trial").click();
-  await saveScreenshots(page, "paywall-offline");
+  await setDeviceState(page, { purchaseOutcome: "unavailable" });
+  await saveWhenVisible(getText(page, "Your trial ends"), "trial-notice");
+  await getButton(page, "See plans").click();
+  await saveWhenVisible(getText(page, "Purchases aren’t available"), "paywall-unavailable");
 });
 
-test("account screens offline", async ({ page }) => {
-  await signIn(page, user);
-  await setDeviceState(page, { isOnline: false });
-  await getTab(page, "Account").click();
-  await saveScreenshots(page, "account-offline");
-  const rowsByName = { seats: "Team seats", export: "Export my data", "delete-account": "Delete account" };
-  for (const [name, row] of Object.entries(rowsByName)) {
-    await openFromAccount(page, row);
-    await saveScreenshots(page, `${name}-offline`);
-    await getButton(page, "Back").click();
-  }
+test("Paywall without its prices", async ({ page }) => {
+  await saveQueryStates(page, "paywall", "/billing/prices", () => signInAndOpen(page, user, "Upgrade"));
 });
 
-test("locked feature and project export", async ({ page }) => {
+test("locked feature", async ({ page }) => {
+  await uploadPhoto(user, project);
   await signIn(page, user);
-  await openProject(page, project.name);
-  await getButton(page, "Project settings").click();
-  await getButton(page, /^Export project/).scrollIntoViewIfNeeded();
-  await saveScreenshots(page, "export-project-row");
-  await getButton(page, /^Export project/).click();
-  await getButton(page, "Start export").click();
-  await expect(getButton(page, "Download")).toBeVisible();
-  await saveScreenshots(page, "export-project");
-  await getButton(page, "Back").click();
-  await getButton(page, "Back").click();
-  await Promise.all([page.waitForResponse("**/entitlements"), getPhotoCells(page).click()]);
-  await getButton(page, "Add to report").click();
-  await saveScreenshots(page, "locked-feature-sheet");
+  await openProjectWithoutReports(page, project.name);
+  await getPhotoCells(page).click();
+  await saveSheetScreenshots(page, "Add to report", "locked-feature-sheet");
 });
 
-test("seats", async ({ page }) => {
-  await signIn(page, user);
-  await openFromAccount(page, "Team seats");
-  await saveScreenshots(page, "seats-empty");
+test("Team seats", async ({ page }) => {
+  const holder = await createTestUser();
+  await verifyEmail(holder);
+  await signInAndOpen(page, user, "Team seats");
+  await saveWhenVisible(getText(page, "One bill for the whole crew"), "seats-empty");
   await setPlan(user, "pro", { seatCount: 4 });
-  await user.http.post("/billing/seats", { email: "luis@example.com" });
   await user.http.post("/billing/seats", { email: "priya.raman@example.com" });
-  await expect(getText(page, "3 of 4 seats in use")).toBeVisible();
-  await saveScreenshots(page, "seats");
+  await user.http.post("/billing/seats", { email: holder.email });
+  await saveWhenVisible(getText(page, "3 of 4 seats in use"), "seats");
   await getText(page, "priya.raman@example.com").click();
-  await saveScreenshots(page, "seats-actions");
-  await getButton(page, "Take back seat").click();
-  await expect(getText(page, "2 of 4 seats in use")).toBeVisible();
-  await getText(page, "luis@example.com").click();
-  await getButton(page, "Give it to someone else").click();
-  await saveScreenshots(page, "seats-reassign");
+  await saveWhenVisible(getButton(page, "Take back seat"), "seats-actions");
+  await saveSheetScreenshots(page, "Give it to someone else", "seats-reassign");
+  await getButton(page, "Change").click();
+  await getButton(page, "Fewer seats").click();
+  await saveWhenVisible(getButton(page, "Subscribe for $73.95 / month"), "paywall-seats");
 });
 
-test("company", async ({ page }) => {
-  await signIn(page, user);
-  await openFromAccount(page, "Name and logo");
-  await saveScreenshots(page, "company-empty");
-  await getField(page, "Company name").fill("Reyes Builders");
-  await getField(page, "Contact line").fill("(503) 555-0142 · CCB 204118");
-  await getButton(page, "Choose logo").click();
-  await getButton(page, "Save").click();
-  await expect(getButton(page, "Replace logo")).toBeVisible();
-  await expect(page.getByRole("alert")).toBeHidden();
-  await saveScreenshots(page, "company");
-});
-
-test("export", async ({ page }) => {
-  await signIn(page, user);
-  await openFromAccount(page, "Export my data");
-  await saveScreenshots(page, "export");
-  // The real job finishes before its progress can be captured.
-  const items = [{ projectId: null, status: "pending", photoCount: 312, exportedPhotoCount: 150 }];
-  await page.route(/:\d+\/exports$/, async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { items } }),
-  );
-  await getButton(page, "Start export").click();
-  await saveScreenshots(page, "export-progress");
-  await page.unrouteAll({ behavior: "wait" });
-  await expect(getButton(page, "Download")).toBeVisible();
-  await saveScreenshots(page, "export-ready");
-});
-
-test("deleted projects", async ({ page }) => {
-  await user.http.delete(`/projects/${project.id}`);
-  await signIn(page, user);
-  await openFromAccount(page, "Deleted projects");
-  await saveScreenshots(page, "deleted-projects");
-  await getButton(page, "Restore Alder Street Residence").click();
-  await saveScreenshots(page, "deleted-projects-empty");
-});
-
-test("account deletion", async ({ page }) => {
-  await addMember(user, project, "admin");
-  await fillStorage(user, project);
-  await signIn(page, user);
-  await capturePhotos(page);
-  await openFromAccount(page, "Delete account");
-  await saveScreenshots(page, "delete-account");
-  await getButton(page, "Erase with account").click();
-  await getButton(page, "Delete Alder Street Residence").click();
-  await getButton(page, "Yes, delete it").click();
-  await getButton(page, "Delete my account").click();
-  await saveScreenshots(page, "delete-account-confirm");
-});
-
-test("web pages", async ({ page }) => {
-  await addMember(user, project, "admin");
-  for (const name of ["terms", "privacy", "delete-account"]) {
-    await page.goto(`${process.env.TEST_API_URL}/${name}`);
-    await saveWebPageScreenshots(page, `web-${name}`);
-  }
-  await getField(page, "Email").fill(user.email);
-  await getButton(page, "Email me the link").click();
-  await page.goto((await waitForMail(user.email, /delete your/)).text.match(/http\S+/)[0]);
-  await saveWebPageScreenshots(page, "web-delete-account-confirm");
+test("Team seats without their data", async ({ page }) => {
+  await saveQueryStates(page, "seats", "/billing/seats", () => signInAndOpen(page, DEMO_OWNER, "Team seats"));
 });
