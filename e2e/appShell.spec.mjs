@@ -16,6 +16,37 @@ test("a sheet that is reopened while it closes opens again", async ({ page }) =>
   await expect(page.getByRole("dialog")).toBeInViewport();
 });
 
+test("a sheet that is closed before it slides in leaves the page", async ({ page }) => {
+  await signIn(page, await createTestUser());
+  await page.evaluate(() => {
+    const observer = new MutationObserver(() => {
+      const closeButton = document.querySelector("[role=dialog] [aria-label=Close]");
+      if (!closeButton) return;
+      observer.disconnect();
+      closeButton.click();
+      globalThis.wasClosePressed = true;
+    });
+    observer.observe(document.body, { childList: true, subtree: true });
+  });
+
+  await getButton(page, "Join with a code").click();
+  await page.waitForFunction(() => globalThis.wasClosePressed);
+
+  await expect(page.getByRole("dialog", { includeHidden: true })).toHaveCount(0);
+});
+
+test("a sheet that a tap outside has closed opens again", async ({ page }) => {
+  await signIn(page, await createTestUser());
+  await getButton(page, "Join with a code").click();
+  await getField(page, "Invitation code").click();
+  await page.mouse.click(200, 100);
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+
+  await getButton(page, "Join with a code").click();
+
+  await expect(page.getByRole("dialog")).toBeInViewport();
+});
+
 test("a photo that failed to download appears when the connection returns", async ({ page }) => {
   const user = await createTestUser();
   await uploadPhoto(user, await createProject(user));

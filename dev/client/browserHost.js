@@ -62,11 +62,18 @@ function connectDeviceStore(deviceStore) {
   globalThis.deviceStore = deviceStore;
 }
 
+// A browser scrolls an "overflow: hidden" element to show a focused field, which displaces a sheet that is sliding in.
+function disableHiddenOverflowScrolling() {
+  const textContent = '[style*="overflow: hidden;"] { overflow: clip !important; }';
+  document.head.append(Object.assign(document.createElement("style"), { textContent }));
+}
+
 export async function prepareBrowserHost(deviceStore) {
   // End-to-end tests set apiPort, so that one build works with any server.
   const apiUrl = `http://${window.location.hostname}:${globalThis.apiPort ?? process.env.EXPO_PUBLIC_API_PORT}`;
   connectDeviceStore(deviceStore);
   simulateFontScale(deviceStore);
+  disableHiddenOverflowScrolling();
   // The bottom sheet library calls this React Native function, which react-native-web has under its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 

@@ -1,4 +1,5 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { BottomSheetBackdrop } from "@gorhom/bottom-sheet";
+import { PortalProvider } from "@gorhom/portal";
 import { createContext, useContext, useEffect, useState } from "react";
 import { View } from "react-native";
 
@@ -10,7 +11,7 @@ export function SheetProvider({ children }) {
   const isCovered = sheetCount > 0;
   return (
     <SetSheetCountContext value={setSheetCount}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <View
           // Otherwise the native view would exist only while it is hidden, and each change would reparent the screens.
           collapsable={false}
@@ -20,13 +21,13 @@ export function SheetProvider({ children }) {
         >
           {children}
         </View>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </SetSheetCountContext>
   );
 }
 
-/** Encloses a sheet for as long as it is on the screen. */
-export function SheetContainer({ children }) {
+/** Dims the screen under a sheet, and hides it from screen readers. */
+export function SheetBackdrop(backdropProps) {
   const setSheetCount = useContext(SetSheetCountContext);
 
   useEffect(() => {
@@ -34,5 +35,13 @@ export function SheetContainer({ children }) {
     return () => setSheetCount((count) => count - 1);
   }, [setSheetCount]);
 
-  return children;
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      accessible={false}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.6}
+    />
+  );
 }

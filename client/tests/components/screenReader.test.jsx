@@ -2,7 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 import { AccessibilityInfo, Text } from "react-native";
 
 import { Banner } from "../../components/ui/Banner";
-import { SheetContainer, SheetProvider } from "../../components/ui/SheetProvider";
+import { SheetBackdrop, SheetProvider } from "../../components/ui/SheetProvider";
 import { TextField } from "../../components/ui/TextField";
 import { ThemeScope } from "../../components/ui/ThemeScope";
 
@@ -15,7 +15,7 @@ const LightTheme = ({ children }) => <ThemeScope scheme="light">{children}</Them
 const ScreenWithSheet = ({ isOpen }) => (
   <SheetProvider>
     <Text>Projects</Text>
-    {isOpen && <SheetContainer />}
+    {isOpen && <SheetBackdrop />}
   </SheetProvider>
 );
 

@@ -1,12 +1,11 @@
-// The library's own mock renders the content of closed sheets too.
-import { Fragment, useImperativeHandle, useState } from "react";
+// A sheet without animation. The library's own mock never calls onClose.
+import { useImperativeHandle } from "react";
 
 export { ScrollView as BottomSheetScrollView, TextInput as BottomSheetTextInput } from "react-native";
 
-export const BottomSheetModalProvider = Fragment;
+export const BottomSheetBackdrop = () => null;
 
-export function BottomSheetModal({ ref, children }) {
-  const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss: () => setIsPresented(false) }));
-  return isPresented ? children : null;
+export default function BottomSheet({ ref, onClose, children }) {
+  useImperativeHandle(ref, () => ({ forceClose: onClose }));
+  return children;
 }

@@ -7,6 +7,7 @@ Object.assign(globalThis, globalThis.nodeGlobals);
 jest.mock("react-native-worklets", () => require("react-native-worklets/lib/module/mock"));
 jest.mock("react-native-keyboard-controller", () => require("react-native-keyboard-controller/jest"));
 jest.mock("@gorhom/bottom-sheet", () => require("./bottomSheetMock"));
+jest.mock("@gorhom/portal", () => ({ Portal: require("react").Fragment, PortalProvider: require("react").Fragment }));
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const measureList = () => ({ x: 0, y: 0, width: 390, height: 844 });
   return {
