@@ -8,8 +8,15 @@ test.each([
   expect(parseEmailList(text)).toEqual(expectedEmails);
 });
 
-test("the invite form names the entry that is not an address", () => {
-  expect(() => inviteFormSchema.validateSync({ email: "dan@example.com linh@example" })).toThrow("“linh@example”");
+test.each(["linh@example", "(linh@example.com)", "mailto:linh@example.com", "linh..nguyen@example.com"])(
+  "the invite form names the invalid entry %j",
+  (entry) => {
+    expect(() => inviteFormSchema.validateSync({ email: `dan@example.com ${entry}` })).toThrow(`“${entry}”`);
+  },
+);
+
+test.each(["sean.o'brien+site@mail.example.co.uk", "łukasz@przykład.pl"])("the invite form accepts %j", (email) => {
+  expect(inviteFormSchema.isValidSync({ email })).toBe(true);
 });
 
 test("the invite form refuses more than 50 addresses", () => {

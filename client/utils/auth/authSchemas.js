@@ -7,20 +7,20 @@ const { displayName: DISPLAY_NAME_LIMITS, password: PASSWORD_LIMITS } = INPUT_LI
 export const NEW_PASSWORD_HINT = `At least ${PASSWORD_LIMITS.minLength} characters.`;
 
 // Yup's email() accepts a domain without a dot and rejects non-ASCII addresses; the server does the opposite.
+const EMAIL_ATOM = /[^\s@.,:;"()<>[\]\\]+/.source;
+const EMAIL_PATTERN = new RegExp(`^${EMAIL_ATOM}(\\.${EMAIL_ATOM})*@${EMAIL_ATOM}(\\.${EMAIL_ATOM})+$`);
+
 export const emailSchema = string()
   .trim()
   .required("Enter an email address.")
-  .matches(/^[^\s@,]+@[^\s@.,]+(\.[^\s@.,]+)+$/, {
-    message: "That doesn’t look like an email address.",
-    excludeEmptyString: true,
-  });
+  .matches(EMAIL_PATTERN, { message: "That doesn’t look like an email address.", excludeEmptyString: true });
 
 export const displayNameSchema = string()
   .trim()
   .required("Enter your name.")
   .max(DISPLAY_NAME_LIMITS.maxLength, "Use ${max} characters or fewer.");
 
-export const newPasswordSchema = string()
+const newPasswordSchema = string()
   .required("Choose a password.")
   .min(PASSWORD_LIMITS.minLength, "Use at least ${min} characters.")
   .max(PASSWORD_LIMITS.maxLength, "Use ${max} characters or fewer.");

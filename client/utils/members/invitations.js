@@ -3,7 +3,7 @@ import { object, string } from "yup";
 import { ROLES } from "./roles";
 import { emailSchema } from "../auth/authSchemas";
 
-export const MAX_EMAILS_PER_FORM = 50;
+const MAX_EMAILS_PER_FORM = 50;
 const CODE_LENGTH = 10;
 // `Dan Kowalski <dan@example.com>` or `"Kowalski, Dan" <dan@example.com>`, as mail apps copy a recipient.
 const NAMED_ADDRESS_PATTERN = /(?:"[^"]*"\s*|[^,;<>"@]*)<([^<>]*)>/g;
