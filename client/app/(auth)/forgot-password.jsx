@@ -11,9 +11,8 @@ export default function ForgotPasswordScreen() {
   const router = useRouter();
   const [email, setEmail] = useState(useLocalSearchParams().email ?? "");
   const [isCodeSent, setIsCodeSent] = useState(false);
-  const signInLink = (
-    <AuthSwitchLink question="Remembered it?" label="Sign in" onPress={() => router.dismissTo("/sign-in")} />
-  );
+  const openSignIn = () => router.dismissTo("/sign-in");
+  const signInLink = <AuthSwitchLink question="Remembered it?" label="Sign in" onPress={openSignIn} />;
 
   function handleSent(recipient) {
     setEmail(recipient);
@@ -22,13 +21,17 @@ export default function ForgotPasswordScreen() {
 
   if (!isCodeSent)
     return (
-      <AuthScreen title="Reset your password" subtitle="We’ll email you a code.">
+      <AuthScreen title="Reset your password" subtitle="We’ll email you a code." onBack={openSignIn}>
         <ResetRequestForm initialEmail={email} onSent={handleSent} />
         {signInLink}
       </AuthScreen>
     );
   return (
-    <AuthScreen title="Check your email" subtitle={`If ${email} has an account, a code is on its way.`}>
+    <AuthScreen
+      title="Check your email"
+      subtitle={`If ${email} has an account, a code is on its way.`}
+      onBack={openSignIn}
+    >
       <PasswordResetForm email={email} />
       <View>
         <AuthSwitchLink question="Wrong address?" label="Change it" onPress={() => setIsCodeSent(false)} />

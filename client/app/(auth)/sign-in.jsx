@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { FormikProvider, useFormik } from "formik";
 
 import { AuthScreen } from "../../components/auth/AuthScreen";
@@ -22,10 +22,12 @@ export default function SignInScreen() {
   const signIn = useSignIn();
   const [passwordRef, focusPasswordProps] = useNextField();
   const form = useFormik({
-    initialValues: { email: "", password: "" },
+    initialValues: { email: useLocalSearchParams().email ?? "", password: "" },
+    enableReinitialize: true,
     validationSchema: signInSchema,
     onSubmit: (values) => signIn.mutate(values),
   });
+  const openWithEmail = (pathname) => router.navigate({ pathname, params: { email: form.values.email } });
 
   return (
     <AuthScreen title="Snapline" subtitle="Every jobsite photo, stamped and filed.">
@@ -41,12 +43,12 @@ export default function SignInScreen() {
         variant="link"
         isCompact
         className="-my-3 self-end"
-        onPress={() => router.navigate({ pathname: "/forgot-password", params: { email: form.values.email } })}
+        onPress={() => openWithEmail("/forgot-password")}
       />
       {signIn.error && <Banner message={getErrorMessage(signIn.error, ERROR_MESSAGES)} />}
       <Button label="Sign in" isLoading={signIn.isPending} onPress={form.submitForm} />
       <PlatformSignIn />
-      <AuthSwitchLink question="New here?" label="Create an account" onPress={() => router.navigate("/sign-up")} />
+      <AuthSwitchLink question="New here?" label="Create an account" onPress={() => openWithEmail("/sign-up")} />
     </AuthScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { useRouter } from "expo-router";
+import { useLocalSearchParams, useRouter } from "expo-router";
 import { FormikProvider, useFormik } from "formik";
 
 import { AuthScreen } from "../../components/auth/AuthScreen";
@@ -24,13 +24,14 @@ export default function SignUpScreen() {
   const [emailRef, focusEmailProps] = useNextField();
   const [passwordRef, focusPasswordProps] = useNextField();
   const form = useFormik({
-    initialValues: { displayName: "", email: "", password: "" },
+    initialValues: { displayName: "", email: useLocalSearchParams().email ?? "", password: "" },
     validationSchema: signUpSchema,
     onSubmit: (values) => signUp.mutate(values),
   });
+  const openSignIn = () => router.dismissTo({ pathname: "/sign-in", params: { email: form.values.email } });
 
   return (
-    <AuthScreen title="Create your account" subtitle="Stamped jobsite photos, free to start.">
+    <AuthScreen title="Create your account" subtitle="Stamped jobsite photos, free to start." onBack={openSignIn}>
       <PendingInvitationNotice />
       <FormikProvider value={form}>
         <DisplayNameField {...focusEmailProps} />
@@ -40,11 +41,7 @@ export default function SignUpScreen() {
       {signUp.error && <Banner message={getErrorMessage(signUp.error, ERROR_MESSAGES)} />}
       <Button label="Create account" isLoading={signUp.isPending} className="mt-2" onPress={form.submitForm} />
       <PlatformSignIn />
-      <AuthSwitchLink
-        question="Already have an account?"
-        label="Sign in"
-        onPress={() => router.dismissTo("/sign-in")}
-      />
+      <AuthSwitchLink question="Already have an account?" label="Sign in" onPress={openSignIn} />
       <LegalLinks />
     </AuthScreen>
   );

@@ -3,15 +3,20 @@ import { View } from "react-native";
 
 import logo from "../../assets/logo.png";
 import { Screen } from "../app/Screen";
+import { IconButton } from "../ui/IconButton";
 import { ScrollContent } from "../ui/ScrollContent";
 import { Text } from "../ui/Text";
 
-export function AuthScreen({ title, subtitle, children }) {
+/** With `onBack`, the screen has a back button beside the logo. */
+export function AuthScreen({ title, subtitle, onBack, children }) {
   return (
     <Screen>
       <ScrollContent className="justify-center">
         <View className="w-full max-w-md gap-4 self-center px-2">
           <View className="mb-3 items-center">
+            {onBack && (
+              <IconButton icon="chevron-back" label="Back" className="absolute -left-4 top-2" onPress={onBack} />
+            )}
             <Image source={logo} accessibilityLabel="Snapline logo" style={{ width: 66, height: 66 }} />
             <Text role="heading" variant="pageTitle" className="mt-3 text-center">
               {title}

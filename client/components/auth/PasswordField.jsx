@@ -1,11 +1,8 @@
-import { useFormikContext } from "formik";
-
 import { NEW_PASSWORD_HINT } from "../../utils/auth/authSchemas";
 import { FormField } from "../ui/FormField";
 
 /** Its return key submits the form, unless `fieldProps` say otherwise. */
 export function PasswordField({ isNew, ...fieldProps }) {
-  const { submitForm } = useFormikContext();
   return (
     <FormField
       name="password"
@@ -14,8 +11,7 @@ export function PasswordField({ isNew, ...fieldProps }) {
       hint={isNew ? NEW_PASSWORD_HINT : undefined}
       isPassword
       autoComplete={isNew ? "new-password" : "current-password"}
-      enterKeyHint="go"
-      onSubmitEditing={submitForm}
+      shouldSubmitOnReturn
       {...fieldProps}
     />
   );

@@ -16,7 +16,7 @@ export function ResetRequestForm({ initialEmail, onSent }) {
   });
   return (
     <FormikProvider value={form}>
-      <EmailField enterKeyHint="send" onSubmitEditing={form.submitForm} />
+      <EmailField shouldSubmitOnReturn />
       {sendMail.error && <Banner message={getErrorMessage(sendMail.error)} />}
       <Button label="Send code" isLoading={sendMail.isPending} className="mt-2" onPress={form.submitForm} />
     </FormikProvider>

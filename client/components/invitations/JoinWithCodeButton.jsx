@@ -38,6 +38,8 @@ export function JoinWithCodeButton() {
           hint="It’s in your invitation email. You can also paste the link."
           autoCapitalize="characters"
           autoCorrect={false}
+          autoFocus
+          shouldSubmitOnReturn
         />
       </FormSheet>
     </>

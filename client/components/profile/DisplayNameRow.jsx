@@ -22,7 +22,7 @@ export function DisplayNameRow({ user: { displayName } }) {
         onSubmit={updateProfile.mutateAsync}
         onClose={() => setIsOpen(false)}
       >
-        <DisplayNameField hint="Your team sees it beside your photos." />
+        <DisplayNameField hint="Your team sees it beside your photos." shouldSubmitOnReturn />
       </FormSheet>
     </>
   );

@@ -8,8 +8,8 @@ import { TextField } from "./TextField";
  * blur would move the control that the user is pressing. A submission focuses the first invalid field, which scrolls
  * it into view.
  */
-export function FormField({ ref, name, error, ...textFieldProps }) {
-  const { errors, isSubmitting, submitCount } = useFormikContext();
+export function FormField({ ref, name, error, shouldSubmitOnReturn, ...textFieldProps }) {
+  const { errors, isSubmitting, submitCount, submitForm } = useFormikContext();
   const [{ value }, meta, { setValue }] = useField(name);
   const ownRef = useRef(null);
   const inputRef = ref ?? ownRef;
@@ -25,6 +25,7 @@ export function FormField({ ref, name, error, ...textFieldProps }) {
       value={value}
       onChangeText={setValue}
       error={(submitCount > 0 && meta.error) || error}
+      {...(shouldSubmitOnReturn && { enterKeyHint: "go", onSubmitEditing: submitForm })}
       {...textFieldProps}
     />
   );

@@ -23,6 +23,26 @@ test("signing up with a registered email names the cause", async () => {
   expect(await screen.findByText(/already an account with that email/)).toBeOnTheScreen();
 });
 
+test("the typed email carries over from Sign in to Sign up", async () => {
+  await renderApp();
+  await fillFields({ Email: "dan+site@example.com" });
+
+  fireEvent.press(screen.getByRole("link", { name: "Create an account" }));
+
+  await findButton("Create account");
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue("dan+site@example.com");
+});
+
+test("the typed email carries over from Sign up to Sign in", async () => {
+  await renderApp({ url: "/sign-up" });
+  await fillFields({ Email: "dan+site@example.com" });
+
+  await pressButton("Back");
+
+  await findButton("Sign in");
+  expect(await screen.findByDisplayValue("dan+site@example.com")).toBeOnTheScreen();
+});
+
 test("signing in ignores the case and outer spaces of the email", async () => {
   const { email, password } = await createTestUser();
   await renderApp();
