@@ -25,6 +25,18 @@ test("concurrent 401 responses share one refresh", async () => {
   expect(requestedUrls.filter((url) => url === "/auth/refresh")).toHaveLength(1);
 });
 
+test("a request that gets a second 401 is not repeated again", async () => {
+  const phone = createTestPhone();
+  let requestCount = 0;
+  interceptRequests(phone, (config, sendRequest) => {
+    if (config.url === "/me" && ++requestCount <= 2) config.headers.Authorization = "Bearer expired";
+    return sendRequest(config);
+  });
+  const { http } = await startServices(phone, await createTestUser());
+
+  await expect(getCurrentUser(http)).rejects.toMatchObject({ status: 401 });
+});
+
 test("the access token is never written to storage", async () => {
   const phone = createTestPhone();
   const { tokenManager } = await startServices(phone, await createTestUser());
