@@ -8,7 +8,7 @@ import { RowText } from "../ui/RowText";
 /** `children` go below the summary. */
 export function InvitationCard({ invitation, children }) {
   return (
-    <Card className="gap-1 p-3">
+    <Card className="gap-2 p-3">
       <View className="flex-row items-center gap-3">
         <IconCircle icon="mail-open-outline" size={44} />
         <RowText label={invitation.projectName} description={describeInvitation(invitation)} />

@@ -7,6 +7,7 @@ import { getErrorMessage } from "../../utils/errorMessages";
 import { INVITATION_ERROR_MESSAGES } from "../../utils/members/invitations";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 
 function OwnInvitation({ invitation }) {
@@ -16,13 +17,12 @@ function OwnInvitation({ invitation }) {
   return (
     <InvitationCard invitation={invitation}>
       {accept.error && <Banner message={getErrorMessage(accept.error, INVITATION_ERROR_MESSAGES)} />}
-      <View className="-mb-1 mt-1 flex-row gap-2">
+      <ButtonRow className="-mb-1">
         <Button
           label="Decline"
           aria-label={`Decline ${invitation.projectName}`}
           variant="outline"
           isCompact
-          className="flex-1"
           onPress={() => setIsDeclining(true)}
         />
         <Button
@@ -30,10 +30,9 @@ function OwnInvitation({ invitation }) {
           aria-label={`Join ${invitation.projectName}`}
           isCompact
           isLoading={accept.isPending}
-          className="flex-1"
           onPress={() => accept.mutate(invitation.id)}
         />
-      </View>
+      </ButtonRow>
       <ConfirmRequestSheet
         isOpen={isDeclining}
         title={`Decline ${invitation.projectName}?`}

@@ -18,8 +18,11 @@ export function MemberRow({ member, onPress }) {
   return (
     <Container className="min-h-16 flex-row items-center gap-3 px-3 py-2.5" onPress={isPressable ? onPress : undefined}>
       {member.status === "invited" ? <IconCircle icon="mail-outline" size={40} /> : <Avatar name={name} />}
-      <RowText label={isCurrentUser ? `${name} (you)` : name} description={describeMember(member)} />
-      <Badge label={label} tone={tone} />
+      <RowText
+        label={isCurrentUser ? `${name} (you)` : name}
+        description={describeMember(member)}
+        accessory={<Badge label={label} tone={tone} />}
+      />
     </Container>
   );
 }

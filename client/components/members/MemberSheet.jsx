@@ -7,7 +7,6 @@ import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { describeMember, getMemberName, MEMBER_ERROR_MESSAGES } from "../../utils/members/members";
 import { ASSIGNABLE_ROLE_OPTIONS, ROLES } from "../../utils/members/roles";
-import { joinDetails } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { RadioGroup } from "../ui/RadioGroup";
@@ -38,7 +37,14 @@ function MemberActions({ member, onRemovePress, onClose }) {
 
   return (
     <>
-      <Text color="text-secondary">{joinDetails(member.email, describeMember(member))}</Text>
+      <View>
+        <Text variant="label" color="text-secondary">
+          {member.email}
+        </Text>
+        <Text variant="secondary" color="muted">
+          {describeMember(member)}
+        </Text>
+      </View>
       <RadioGroup label="Role" options={ASSIGNABLE_ROLE_OPTIONS} value={role} onChange={setRole} />
       {error && <Banner message={getErrorMessage(error, MEMBER_ERROR_MESSAGES)} />}
       <View className="gap-2">

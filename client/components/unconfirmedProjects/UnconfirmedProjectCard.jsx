@@ -6,6 +6,7 @@ import { getErrorMessage } from "../../utils/errorMessages";
 import { formatCount, joinDetails } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { Card } from "../ui/Card";
 import { ConfirmRequestSheet } from "../ui/ConfirmRequestSheet";
 import { IconCircle } from "../ui/IconCircle";
@@ -48,13 +49,12 @@ export function UnconfirmedProjectCard({ project }) {
         </View>
       )}
       {confirmation.error && <Banner message={getErrorMessage(confirmation.error)} />}
-      <View className="-mb-1 flex-row gap-2">
+      <ButtonRow className="-mb-1">
         <Button
           label="Not mine"
           aria-label={`Not mine: ${project.name}`}
           variant="outline"
           isCompact
-          className="flex-1"
           onPress={() => setIsRejecting(true)}
         />
         <Button
@@ -62,10 +62,9 @@ export function UnconfirmedProjectCard({ project }) {
           aria-label={`It’s mine: ${project.name}`}
           isCompact
           isLoading={confirmation.isPending}
-          className="flex-1"
           onPress={() => confirmation.mutate()}
         />
-      </View>
+      </ButtonRow>
       <ConfirmRequestSheet
         {...(isOwner ? OWNER_REJECTION_TEXTS : MEMBER_REJECTION_TEXTS)}
         isOpen={isRejecting}

@@ -4,7 +4,7 @@ import { useRouter } from "expo-router";
 import { leaveProject, transferOwnership } from "../../api/members";
 import { deleteProject, updateProject } from "../../api/projects";
 import { PROJECT_LIST_KEY } from "../../api/queryKeys";
-import { invalidateProject } from "../../services/cache/queryCache";
+import { updateCachedProject } from "../../services/cache/queryCache";
 import { useUserServices } from "../useSession";
 import { useToast } from "../useToast";
 
@@ -13,12 +13,7 @@ function useProjectMutation(projectId, sendRequest) {
   const { http, queryClient } = useUserServices();
   return useMutation({
     mutationFn: (variables) => sendRequest(http, projectId, variables),
-    onSuccess(project) {
-      queryClient.setQueryData(PROJECT_LIST_KEY, (projects) =>
-        projects?.map((item) => (item.id === projectId ? project : item)),
-      );
-      invalidateProject(queryClient, projectId);
-    },
+    onSuccess: (project) => updateCachedProject(queryClient, project),
   });
 }
 

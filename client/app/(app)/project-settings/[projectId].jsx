@@ -4,7 +4,7 @@ import { ProjectSettings } from "../../../components/projectSettings/ProjectSett
 import { Skeleton, SkeletonBlock } from "../../../components/ui/Skeleton";
 
 const SETTINGS_SKELETON = (
-  <Skeleton label="Loading the settings" className="gap-4 px-4 pt-2">
+  <Skeleton label="Loading the settings" className="w-full max-w-content gap-4 self-center px-4 pt-2">
     <SkeletonBlock className="h-60" />
     <SkeletonBlock className="h-28" />
   </Skeleton>

@@ -16,7 +16,7 @@
 <a class="button" href="{{ app_url }}">Open in Snapline</a>
 <section class="card">
   <h2>Don’t have the app yet?</h2>
-  <p>Install Snapline on your phone, then open this page again. Or create an account, choose “Join with a code” and enter:</p>
+  <p>Install Snapline on your phone, then open this page again. You can also choose “Join with a code” in the app and enter:</p>
   <p class="code">{{ code }}</p>
   {% if app_store_url %}
   <a class="button secondary" href="{{ app_store_url }}">Get it for iPhone</a>
