@@ -153,6 +153,18 @@ test.each([
   expect(listPhotoFiles()).toHaveLength(expectedFileCount);
 });
 
+test("freeing space deletes the files of an uploaded photo, and keeps those of a pending one", async () => {
+  const [uploadedRecord] = await queuePhotos(services, project);
+  phone.deviceStore.setState({ isOnline: true });
+  await waitForState(services, uploadedRecord, "uploaded");
+  phone.deviceStore.setState({ isOnline: false });
+  const [{ localPath }] = await queuePhotos(services, project);
+
+  await services.uploadQueue.deleteAllUploadedCopies();
+
+  expect(listPhotoFiles().sort()).toEqual([localPath, getMetadataPath(localPath)]);
+});
+
 test("a photo that is not uploaded never expires", async () => {
   const [record] = await queuePhotos(services, project);
 
