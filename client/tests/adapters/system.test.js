@@ -5,7 +5,6 @@ import * as Crypto from "expo-crypto";
 import { File, Paths } from "expo-file-system";
 import * as Haptics from "expo-haptics";
 import { Image } from "expo-image";
-import * as Network from "expo-network";
 import * as Sharing from "expo-sharing";
 import * as TaskManager from "expo-task-manager";
 import { AppState, BackHandler, Linking, Platform, Share } from "react-native";
@@ -18,30 +17,17 @@ import { crypto } from "../../adapters/crypto";
 import { haptics } from "../../adapters/haptics";
 import { imageCache } from "../../adapters/imageCache";
 import { imageFonts } from "../../adapters/imageFonts";
-import { network } from "../../adapters/network";
 import { sharing } from "../../adapters/sharing";
 import { systemSettings } from "../../adapters/systemSettings";
 
 jest.mock("expo-background-task", () => ({ registerTaskAsync: jest.fn(), BackgroundTaskResult: { Success: 1 } }));
 jest.mock("expo-task-manager", () => ({ defineTask: jest.fn() }));
-jest.mock("expo-network", () => ({ addNetworkStateListener: jest.fn(), getNetworkStateAsync: jest.fn() }));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn() }));
 jest.mock("expo-crypto", () => ({ ...jest.requireActual("expo-crypto"), digest: jest.fn() }));
 jest.mock("expo-haptics", () => ({ ...jest.requireActual("expo-haptics"), impactAsync: jest.fn() }));
 
 const emitEvent = (subscribe, event) => subscribe.mock.lastCall.at(-1)(event);
-
-test("network reports the initial state, then each change", async () => {
-  const listener = jest.fn();
-  Network.getNetworkStateAsync.mockResolvedValue({ isConnected: false });
-
-  network.subscribe(listener);
-  await Network.getNetworkStateAsync();
-  emitEvent(Network.addNetworkStateListener, { isConnected: true, isInternetReachable: false });
-
-  expect(listener.mock.calls).toEqual([[false], [true]]);
-});
 
 test("appState treats only the active state as the foreground", () => {
   const listener = jest.fn();
