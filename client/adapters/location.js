@@ -18,6 +18,7 @@ const LOW_POWER_OPTIONS = { accuracy: Location.Accuracy.Balanced, timeInterval: 
 // The stamp has no field for the error of an elevation, so one that may be further off than this is left out.
 const MAX_ALTITUDE_ERROR_M = 50;
 const MAX_DELIVERY_JITTER_MS = 250;
+const MAX_LAST_KNOWN_AGE_MS = 30_000;
 
 function getAltitudeM({ latitude, longitude, altitude, altitudeAccuracy }) {
   // Without an altitude, altitudeAccuracy is 0 on Android and negative on iOS.
@@ -66,9 +67,13 @@ export const location = {
       distanceInterval: 0,
       mayShowUserSettingsDialog: false,
     };
-    const subscription = Location.watchPositionAsync(options, ({ coords, mocked, timestamp }) => {
+    let hasFix = false;
+    let isStopped = false;
+
+    function handleFix({ coords, mocked, timestamp }) {
       // iOS marks invalid coordinates with a negative accuracy.
-      if (coords.accuracy < 0) return;
+      if (isStopped || coords.accuracy < 0) return;
+      hasFix = true;
       listener({
         timestampMs: convertTimestamp(timestamp),
         lat: coords.latitude,
@@ -77,7 +82,17 @@ export const location = {
         altitudeM: isLowPower ? null : getAltitudeM(coords),
         isMocked: Boolean(mocked),
       });
-    }).catch(() => null);
-    return async () => (await subscription)?.remove();
+    }
+
+    const subscription = Location.watchPositionAsync(options, handleFix).catch(() => null);
+    // The first fix of a watch can take several seconds, and the shutter does not wait for it.
+    Location.getLastKnownPositionAsync({ maxAge: MAX_LAST_KNOWN_AGE_MS })
+      .catch(() => null)
+      .then((lastFix) => lastFix && !hasFix && handleFix(lastFix));
+
+    return async () => {
+      isStopped = true;
+      (await subscription)?.remove();
+    };
   },
 };

@@ -9,6 +9,7 @@ import { computeLensBearing } from "../../utils/capture/lensBearing";
 jest.mock("expo-location", () => ({
   ...jest.requireActual("expo-location"),
   getForegroundPermissionsAsync: jest.fn(),
+  getLastKnownPositionAsync: jest.fn(),
   watchHeadingAsync: jest.fn(),
   watchPositionAsync: jest.fn(),
 }));
@@ -27,6 +28,7 @@ const emitEvent = (subscribe, event) => subscribe.mock.lastCall.at(-1)(event);
 beforeEach(() => {
   jest.resetAllMocks();
   jest.useFakeTimers();
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
   [Location.watchHeadingAsync, Location.watchPositionAsync].forEach((watch) => watch.mockResolvedValue(subscription));
   [Accelerometer, Magnetometer].forEach((sensor) => sensor.addListener.mockReturnValue(subscription));
 });
@@ -73,6 +75,25 @@ describe("location", () => {
     jest.advanceTimersByTime(1000);
 
     expect(reportFix({}, { timestamp: Date.now() - 2 * DAY_MS }).timestampMs).toBe(Date.now());
+  });
+
+  test("the last known fix is reported while the watch has none", async () => {
+    Location.getLastKnownPositionAsync.mockResolvedValue({ coords: COORDS, timestamp: Date.now() - 20_000 });
+
+    location.watchPosition(listener);
+    await jest.runAllTimersAsync();
+
+    expect(listener.mock.calls).toMatchObject([[{ lat: COORDS.latitude, timestampMs: Date.now() - 20_000 }]]);
+  });
+
+  test("the last known fix does not replace a fix of the watch", async () => {
+    Location.getLastKnownPositionAsync.mockResolvedValue({ coords: COORDS, timestamp: Date.now() - 20_000 });
+    location.watchPosition(listener);
+
+    reportFix({ latitude: 41 });
+    await jest.runAllTimersAsync();
+
+    expect(listener.mock.calls).toMatchObject([[{ lat: 41 }]]);
   });
 
   test("stopping before the watch has started still removes it", async () => {
