@@ -71,15 +71,13 @@ export function createStampWorker({ adapters, uploadQueue, uploadQueueStore, sho
     }
   }
 
-  function findCapturedRecord() {
-    for (const record of pendingRecords.values()) if (record.state === "captured") return record;
-    return null;
-  }
+  // The newest is first, because it is the one that the camera's "Last photo" button opens.
+  const findCapturedRecord = () => [...pendingRecords.values()].findLast(({ state }) => state === "captured");
 
   function scheduleStamp() {
     if (isBusy || !isRunning) return;
     isBusy = true;
-    // Rendering blocks the thread, so touches and screen updates get a turn before each photo.
+    // Laying out the stamp blocks the JavaScript thread, so pending touches and renders run before each photo.
     setTimeout(async () => {
       const record = isRunning && !shouldDefer() && findCapturedRecord();
       if (record) await attemptStamp(record);

@@ -1,6 +1,7 @@
 import { Skia } from "@shopify/react-native-skia";
 
 import { createParagraph } from "./imageText";
+import { drawWithPaint } from "./skiaPaint";
 import { STAMP_SEPARATOR } from "../../utils/capture/stampText";
 
 const BAND_HEIGHT_RATIO = 0.03;
@@ -23,10 +24,8 @@ export function drawStampBand(canvas, { width, height, bandHeight = getBandHeigh
   const bandTop = height - bandHeight;
   const padding = bandHeight * PADDING_RATIO;
 
-  const paint = Skia.Paint();
-  paint.setColor(Skia.Color(BAND_COLOR));
-  canvas.drawRect(Skia.XYWHRect(0, bandTop, width, bandHeight), paint);
-  paint.dispose();
+  const bandRect = Skia.XYWHRect(0, bandTop, width, bandHeight);
+  drawWithPaint({ color: BAND_COLOR }, (paint) => canvas.drawRect(bandRect, paint));
 
   const { lines, fontSize } = layOutStampText({ stampText, fontSet, bandHeight, maxWidth: width - 2 * padding });
   const lineHeight = bandHeight / lines.length;

@@ -44,6 +44,18 @@ test("stamping resumes after a restart with the readings of the capture, then de
   expect(phone.host.fileMap.has(getFramePath(record.localPath))).toBe(false);
 });
 
+test("the last capture of a burst is stamped first", async () => {
+  const frameBytes = await createTestImage({ width: 64, height: 48 });
+  const captureFrame = () => capturePhoto(services, PROJECT, { frameBytes });
+  const runWorklet = jest.spyOn(phone.adapters.workerThread, "runWorklet").mockReturnValue(new Promise(() => {}));
+
+  await Promise.all([captureFrame(), captureFrame(), captureFrame()]);
+
+  await waitUntil(() => runWorklet.mock.calls.length === 1);
+  const { pendingRecords } = services.uploadQueueStore.getState();
+  expect([...pendingRecords.values()].map((record) => record.attemptCount)).toEqual([0, 0, 1]);
+});
+
 test("the sha256 covers the file with its EXIF", async () => {
   const { record, bytes } = await captureStampedBytes();
 
@@ -95,11 +107,13 @@ test.each([
   expect((await decodeImage(bytes)).width).toBe(expectedWidth);
 });
 
-test("a frame that cannot be decoded is kept, and does not block the next", async () => {
+test("a frame that cannot be decoded is kept, and does not block the others", async () => {
+  const intact = await capturePhoto(services, PROJECT);
   const damaged = await capturePhoto(services, PROJECT, { frameBytes: new Uint8Array(100) });
 
-  await captureStampedBytes();
+  await waitUntil(services.capturePipeline.isIdle);
 
+  expect(getRecord(services, intact.id).state).toBe("queued");
   expect(getRecord(services, damaged.id)).toMatchObject({ state: "failed", errorCode: "stamp_failed" });
   expect(phone.host.fileMap.has(getFramePath(damaged.localPath))).toBe(true);
 });
@@ -165,6 +179,6 @@ test("forty 12 MP captures in a row are all saved, with one decoded image at a t
   const records = [];
   for (let index = 0; index < 40; index++) records.push(await capturePhoto(services, PROJECT, { frameBytes }));
 
-  for (const record of records) await waitForState(services, record, "queued");
+  for (const record of records.reverse()) await waitForState(services, record, "queued");
   expect(liveImageCounts).toEqual(Array(40).fill(1));
 }, 300_000);
