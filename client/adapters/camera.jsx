@@ -4,7 +4,9 @@ import { Platform, StyleSheet } from "react-native";
 
 import { toPermissionStatus } from "./permissionStatus";
 
-const FRAME_JPEG_QUALITY = 0.95;
+// Without skipProcessing, Android decodes, rotates and encodes each frame before the next can be taken. Stamping applies
+// the EXIF orientation anyway. iOS ignores skipProcessing.
+const PICTURE_OPTIONS = { quality: 0.95, skipProcessing: true };
 // The library's zoom is linear on Android. On iOS it is an exponent of a maximum of over 100×, so 0.5 is about 10×.
 const MAX_ZOOM = Platform.OS === "ios" ? 0.5 : 1;
 
@@ -22,7 +24,7 @@ function CameraPreview({ ref, facing, lightMode, zoom, onReady, onError }) {
 
   useImperativeHandle(ref, () => ({
     async takePicture() {
-      const picture = await cameraViewRef.current.takePictureAsync({ quality: FRAME_JPEG_QUALITY });
+      const picture = await cameraViewRef.current.takePictureAsync(PICTURE_OPTIONS);
       return picture.uri;
     },
   }));

@@ -31,6 +31,7 @@ export function createDeviceStore() {
       // A request changes "undetermined" to "granted", and leaves any other status as it is.
       cameraPermission: "granted",
       locationPermission: "granted",
+      isCameraAvailable: true,
       isLocationServiceEnabled: true,
       position: POSITIONS["Alder Street"],
       headingDeg: 47,

@@ -1,6 +1,7 @@
 import { useRouter } from "expo-router";
 
 import { useAdapters } from "../../hooks/useAdapters";
+import { JoinWithCodeButton } from "../invitations/JoinWithCodeButton";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryFallback } from "../ui/QueryFallback";
 import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
@@ -23,7 +24,9 @@ export function CameraUnavailable({ projectsQuery, cameraPermission, locationAcc
         title="Photos need a project"
         message="Create one, or ask a project’s Admin to make you an Editor."
         action={{ label: "New project", icon: "add", onPress: () => router.replace("/new-project") }}
-      />
+      >
+        <JoinWithCodeButton />
+      </EmptyState>
     );
   }
   if (cameraPermission.isRefused) {

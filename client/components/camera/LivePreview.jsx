@@ -2,17 +2,11 @@ import { useEffect } from "react";
 
 import { useAdapters } from "../../hooks/useAdapters";
 
-/** The camera adapter's preview. `onStatusChange` receives "ready" or "failed", and "stopped" when it unmounts. */
-export function LivePreview({ onStatusChange, ...previewProps }) {
+/** The camera adapter's preview. `onReadyChange` receives true when it can take a picture, and false when it unmounts. */
+export function LivePreview({ onReadyChange, ...previewProps }) {
   const { camera } = useAdapters();
 
-  useEffect(() => () => onStatusChange("stopped"), [onStatusChange]);
+  useEffect(() => () => onReadyChange(false), [onReadyChange]);
 
-  return (
-    <camera.Preview
-      {...previewProps}
-      onReady={() => onStatusChange("ready")}
-      onError={() => onStatusChange("failed")}
-    />
-  );
+  return <camera.Preview {...previewProps} onReady={() => onReadyChange(true)} />;
 }

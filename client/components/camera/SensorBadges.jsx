@@ -1,5 +1,6 @@
 import { View } from "react-native";
 
+import { useIsOnline } from "../../hooks/useDeviceState";
 import { formatAccuracy, formatElevation, formatHeading } from "../../utils/capture/stampText";
 import { Badge } from "../ui/Badge";
 
@@ -10,6 +11,7 @@ function getPositionLabel({ lat, accuracyM }) {
 
 export function SensorBadges({ readings }) {
   const { lat, headingDeg, altitudeM, isLocationMocked } = readings;
+  const isOnline = useIsOnline();
   return (
     <View className="flex-row flex-wrap gap-1.5">
       <Badge
@@ -21,6 +23,14 @@ export function SensorBadges({ readings }) {
       {headingDeg !== null && <Badge tone="overlay" icon="compass-outline" label={formatHeading(headingDeg)} />}
       {altitudeM !== null && <Badge tone="overlay" icon="trending-up" label={formatElevation(altitudeM)} />}
       {isLocationMocked && <Badge tone="warning" icon="warning" label="Mock location" />}
+      {!isOnline && (
+        <Badge
+          tone="overlay"
+          icon="cloud-offline-outline"
+          label="Offline"
+          accessibilityLabel="Offline. Photos are saved on this phone."
+        />
+      )}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import { useRouter } from "expo-router";
 import { View } from "react-native";
 
-import { useLastCaptureRecord, usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
+import { useLastCapture, usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { CountBadge } from "../ui/CountBadge";
 import { IconButton } from "../ui/IconButton";
@@ -9,7 +9,7 @@ import { Touchable } from "../ui/Touchable";
 
 function LastPhotoButton({ projectId }) {
   const router = useRouter();
-  const record = useLastCaptureRecord(projectId);
+  const record = useLastCapture(projectId);
   const pendingCount = usePendingUploadCount(projectId);
   if (!record) return null;
   return (

@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
 
+import { OVERLAY_MAX_FONT_SCALE } from "./overlayText";
 import { useSetSiteCenter } from "../../hooks/projects/useProjects";
 import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
@@ -28,12 +29,12 @@ export function SiteCenterPrompt({ project, lastPhoto }) {
 
   if (!canSetCenter || !hasPosition || answeredProjectIds.includes(project.id)) return null;
   return (
-    <View role="alert" className="rounded-xl bg-background px-3.5 pb-1.5 pt-3">
-      <Text variant="cardTitle" maxFontSizeMultiplier={1.3}>
+    <View role="alert" className="rounded-lg bg-background px-3 pb-1 pt-2.5">
+      <Text variant="cardTitle" maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}>
         Is this the site?
       </Text>
-      <Text variant="secondary" color="text-secondary" maxFontSizeMultiplier={1.3}>
-        The camera will pick this project whenever your crew is here.
+      <Text variant="secondary" color="text-secondary" maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}>
+        Your crew’s photos here will go to this project.
       </Text>
       <View className="mt-1 flex-row flex-wrap gap-x-2">
         <Button label="Yes, it is" isCompact onPress={handleConfirm} />

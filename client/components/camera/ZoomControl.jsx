@@ -1,9 +1,11 @@
 import { View } from "react-native";
 
+import { OVERLAY_MAX_FONT_SCALE } from "./overlayText";
 import { IconButton } from "../ui/IconButton";
 import { Text } from "../ui/Text";
 
-const ZOOM_STEP = 0.125;
+// Android multiplies the zoom by its maximum magnification, often 8×, so a first step of 1/8 would change nothing.
+const ZOOM_STEP = 3 / 16;
 
 /** Zooms with one gloved hand, which cannot pinch. The camera does not report its magnification, so none is shown. */
 export function ZoomControl({ zoom, onZoomChange }) {
@@ -17,7 +19,12 @@ export function ZoomControl({ zoom, onZoomChange }) {
         isDisabled={zoom === 0}
         onPress={() => onZoomChange(-ZOOM_STEP)}
       />
-      <Text variant="label" weight="semibold" color={zoom > 0 ? "accent-text" : "on-media"} maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="label"
+        weight="semibold"
+        color={zoom > 0 ? "accent-text" : "on-media"}
+        maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}
+      >
         Zoom
       </Text>
       <IconButton

@@ -22,10 +22,17 @@ export const useUploadRecords = (projectId) =>
 export const useVersionRecords = ({ photoId, projectId }) =>
   useFilteredRecords((record) => !isOriginal(record) && (record.photoId === photoId || record.projectId === projectId));
 
-/** The most recent capture in a project, stamped or not. */
-export const useLastCaptureRecord = (projectId) =>
-  useUploadQueueState(({ records }) =>
-    Object.values(records).findLast((record) => isOriginal(record) && record.projectId === projectId),
+const findLastCapture = (records, projectId) =>
+  records.findLast((record) => isOriginal(record) && record.projectId === projectId);
+
+/** The record of the most recent capture in a project, stamped or not. */
+export const useLastCapture = (projectId) =>
+  useUploadQueueState(({ records }) => findLastCapture(Object.values(records), projectId));
+
+/** Like useLastCapture, among the captures that are not uploaded. */
+export const useLastPendingCapture = (projectId) =>
+  useUploadQueueState(({ pendingPhotoCounts, pendingRecords }) =>
+    pendingPhotoCounts[projectId] > 0 ? findLastCapture([...pendingRecords.values()], projectId) : undefined,
   );
 
 /** The number of a project's photos that exist only on this phone. Without `projectId`, that of all such images. */

@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
+import { setPlan } from "../../../dev/testing/plans.mjs";
+import { addMember } from "../../../dev/testing/teamData.mjs";
 import { waitUntil } from "../support/captures";
 import { fillFields, findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
@@ -65,6 +67,35 @@ test("the picker defaults to the site that contains the position", async () => {
   expect(await findButton("Project: Alder Street Residence")).toBeOnTheScreen();
 });
 
+test("away from every site, the picker defaults to the project of the previous photo", async () => {
+  await createProject(user, { name: "Newer Project" });
+  const { deviceStore } = await renderApp({ user });
+  await screen.findByText("You’re on this site");
+  // An upload would move the project to the top of the list.
+  deviceStore.setState({ isOnline: false });
+  await pressTab("Camera");
+  await findButton("Project: Alder Street Residence");
+  await pressButton("Take photo");
+  await findButton(/^Last photo/);
+  await findButton("Take photo");
+  await pressButton("Close camera");
+  deviceStore.setState({ position: null });
+
+  await pressTab("Camera");
+
+  expect(await findButton(/^Project:/)).toHaveAccessibleName("Project: Alder Street Residence");
+});
+
+test("the picker leaves out a project in which the user is a Viewer", async () => {
+  const viewer = await addMember(user, project, "viewer");
+  await createProject(viewer, { name: "Cedar Court" });
+  await renderApp({ user: viewer, url: "/camera" });
+
+  await pressButton(/^Project:/);
+
+  expect(await screen.findAllByRole("radio")).toHaveLength(1);
+});
+
 test("choosing a distant project warns that the user is outside its site", async () => {
   await createProject(user, { name: "Harbor Point", centerLat: 45.6, centerLng: -122.7 });
   await renderApp({ user, url: "/camera" });
@@ -73,6 +104,27 @@ test("choosing a distant project warns that the user is outside its site", async
   fireEvent.press(await screen.findByRole("radio", { name: "Harbor Point" }));
 
   expect(await screen.findByText("You’re outside this project’s site.")).toBeOnTheScreen();
+});
+
+test("a long list of projects can be searched", async () => {
+  await setPlan(user, "pro");
+  for (let lotNumber = 1; lotNumber <= 6; lotNumber++) await createProject(user, { name: `Lot ${lotNumber}` });
+  await renderApp({ user, url: "/camera" });
+  await pressButton(/^Project:/);
+
+  await fillFields({ "Find by name or address": "lot 3" });
+
+  expect(screen.getByRole("radio")).toHaveTextContent(/^Lot 3/);
+});
+
+test("Retry starts a camera that another app has released", async () => {
+  const phone = await renderApp({ user, url: "/camera", deviceState: { isCameraAvailable: false } });
+  await screen.findByText("The camera didn’t start");
+  phone.deviceStore.setState({ isCameraAvailable: true });
+
+  await pressButton("Retry");
+
+  expect(await findButton("Take photo")).toBeOnTheScreen();
 });
 
 test("a blocked camera permission offers the system settings", async () => {

@@ -20,15 +20,15 @@ function formatPosition({ lat, lng, accuracyM }) {
   return accuracyM == null ? coordinates : `${coordinates} (${formatAccuracy(accuracyM)})`;
 }
 
-/** A missing heading or elevation is omitted together with its separator. */
-export function formatStampText({ capturedAt, lat, lng, accuracyM, headingDeg, altitudeM, projectName }) {
+/** A missing heading, elevation or project name is omitted. */
+export function listStampFields({ capturedAt, lat, lng, accuracyM, headingDeg, altitudeM, projectName }) {
   return [
     `${getLocalDate(capturedAt)} ${getLocalTime(capturedAt)} ${getUtcOffset(capturedAt)}`,
     formatPosition({ lat, lng, accuracyM }),
     headingDeg != null && formatHeading(headingDeg),
     altitudeM != null && formatElevation(altitudeM),
     projectName,
-  ]
-    .filter(Boolean)
-    .join(STAMP_SEPARATOR);
+  ].filter(Boolean);
 }
+
+export const formatStampText = (photo) => listStampFields(photo).join(STAMP_SEPARATOR);

@@ -1,3 +1,6 @@
+/** A shorter list of projects has no search field. */
+export const MIN_SEARCHABLE_PROJECT_COUNT = 7;
+
 // Combining accents, apostrophes and periods.
 const IGNORED_CHARACTERS = /[\u0300-\u036f'‘’.]/g;
 

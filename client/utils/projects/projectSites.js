@@ -19,9 +19,11 @@ export function getSiteStatus(project, position) {
   return distanceM - (position.accuracyM ?? 0) > project.radiusM ? "outside" : "unknown";
 }
 
+export const isOnSite = (project, position) => getSiteStatus(project, position) === "inside";
+
 /** Among the projects whose site contains `position`, the one with the nearest center. */
 export function findSiteProject(projects, position) {
   return projects
-    .filter((project) => getSiteStatus(project, position) === "inside")
+    .filter((project) => isOnSite(project, position))
     .sort((a, b) => getSiteDistanceM(a, position) - getSiteDistanceM(b, position))[0];
 }

@@ -10,9 +10,9 @@ export function createFakeCamera(deviceStore, apiUrl) {
   let frameIndex = 0;
   const getFrameUri = () => `${apiUrl}/dev/camera-frames/${frameIndex}`;
 
-  function FakeCameraPreview({ ref, facing, zoom, onReady }) {
+  function FakeCameraPreview({ ref, facing, zoom, onReady, onError }) {
     const [previewUri, setPreviewUri] = useState(getFrameUri);
-    const handleMount = useEffectEvent(onReady);
+    const handleMount = useEffectEvent(() => (deviceStore.getState().isCameraAvailable ? onReady() : onError()));
 
     useEffect(() => void handleMount(), []);
 

@@ -1,3 +1,4 @@
+import { CameraNotice } from "./CameraNotice";
 import { LOW_SPACE_BYTES } from "../../config/constants";
 import { useFilteredRecords } from "../../hooks/uploads/useUploadRecords";
 import { useAdapters } from "../../hooks/useAdapters";
@@ -7,7 +8,6 @@ import { useToast } from "../../hooks/useToast";
 import { formatBytes } from "../../utils/byteSizes";
 import { formatCount } from "../../utils/text";
 import { isPending } from "../../utils/uploads/uploadRecords";
-import { Banner } from "../ui/Banner";
 
 function LowSpaceWarning({ freeBytes }) {
   const { uploadQueue } = useUserServices();
@@ -20,8 +20,7 @@ function LowSpaceWarning({ freeBytes }) {
   }
 
   return (
-    <Banner
-      tone="warning"
+    <CameraNotice
       icon="warning"
       message={`Only ${formatBytes(freeBytes)} left on this phone.`}
       action={copyCount > 0 ? { label: "Free up", onPress: handleFreeSpace } : undefined}
@@ -29,7 +28,7 @@ function LowSpaceWarning({ freeBytes }) {
   );
 }
 
-export function LowSpaceBanner() {
+export function LowSpaceNotice() {
   const freeBytes = usePolledValue(useAdapters().files.getFreeBytes, { intervalMs: 5_000, initialValue: Infinity });
   return freeBytes < LOW_SPACE_BYTES && <LowSpaceWarning freeBytes={freeBytes} />;
 }

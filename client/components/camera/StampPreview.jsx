@@ -1,0 +1,25 @@
+import { View } from "react-native";
+
+import { OVERLAY_MAX_FONT_SCALE } from "./overlayText";
+import { listStampFields, STAMP_SEPARATOR } from "../../utils/capture/stampText";
+import { Text } from "../ui/Text";
+
+const preventLineBreaks = (text) => text.replaceAll(" ", "\u00a0");
+
+/** The stamp that a photo would get now. A line can end inside the project's name, but not inside a reading. */
+export function StampPreview({ capturedAt, readings, projectName }) {
+  const readingFields = listStampFields({ capturedAt, ...readings }).map(preventLineBreaks);
+  return (
+    <View className="bg-scrim px-3 py-1.5">
+      <Text
+        variant="badge"
+        weight="medium"
+        color="on-media"
+        numberOfLines={3}
+        maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}
+      >
+        {[...readingFields, projectName].join(STAMP_SEPARATOR)}
+      </Text>
+    </View>
+  );
+}
