@@ -11,6 +11,7 @@ import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { FormBottomBar } from "../../components/ui/FormBottomBar";
 import { ScrollContent } from "../../components/ui/ScrollContent";
+import { Text } from "../../components/ui/Text";
 import { useCreateProject } from "../../hooks/projects/useProjects";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { canUpgradeResolve } from "../../utils/plans/planLimits";
@@ -41,6 +42,11 @@ export default function NewProjectScreen() {
       </ScrollContent>
       <FormBottomBar>
         {error && !canUpgradeResolve(error.code) && <Banner message={getErrorMessage(error)} />}
+        {form.submitCount > 0 && !form.isValid && (
+          <Text variant="secondary" color="danger-text" className="text-center">
+            Check the fields above.
+          </Text>
+        )}
         <Button label="Create project" isLoading={isPending} onPress={form.submitForm} />
       </FormBottomBar>
       <UnsavedChangesGuard isEnabled={form.dirty && !project} subject="this project" />

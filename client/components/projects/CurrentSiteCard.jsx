@@ -2,12 +2,11 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { PendingCountBadge } from "./PendingCountBadge";
-import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
+import { ProjectCover } from "./ProjectCover";
+import { useProjectSummary } from "../../hooks/projects/useProjectSummary";
 import { formatRelativeTime } from "../../utils/dates";
 import { hasPermission } from "../../utils/permissions";
 import { formatCount, joinDetails } from "../../utils/text";
-import { PhotoImage } from "../photo/PhotoImage";
-import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { IconButton } from "../ui/IconButton";
@@ -16,7 +15,7 @@ import { Text } from "../ui/Text";
 /** The project whose site the user is on, with a shortcut to the camera. */
 export function CurrentSiteCard({ project }) {
   const router = useRouter();
-  const pendingCount = usePendingUploadCount(project.id);
+  const { coverPhoto, photoCount, pendingCount, lastActivityAt } = useProjectSummary(project);
   const canCapture = hasPermission(project, "capture");
 
   return (
@@ -28,15 +27,11 @@ export function CurrentSiteCard({ project }) {
             {project.name}
           </Text>
           <Text variant="secondary" color="muted">
-            {joinDetails(
-              formatCount(project.photoCount + pendingCount, "photo"),
-              formatRelativeTime(project.lastActivityAt),
-            )}
+            {joinDetails(formatCount(photoCount, "photo"), formatRelativeTime(lastActivityAt))}
           </Text>
         </View>
-        <View className={project.coverPhoto ? "aspect-[2/1]" : "h-28"}>
-          <PhotoThumbnail photo={project.coverPhoto} icon="business-outline" className="flex-1" />
-          {project.coverPhoto && <PhotoImage photo={project.coverPhoto} rendition="preview" />}
+        <View>
+          <ProjectCover photo={coverPhoto} isLarge className={coverPhoto ? "aspect-[2/1] w-full" : "h-32 pt-4"} />
           <View className="absolute inset-x-3 top-3 flex-row justify-between gap-2">
             <Badge tone="success" icon="location" label="You’re on this site" />
             <PendingCountBadge count={pendingCount} />

@@ -2,10 +2,11 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { PendingCountBadge } from "./PendingCountBadge";
-import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
+import { ProjectCover } from "./ProjectCover";
+import { useProjectSummary } from "../../hooks/projects/useProjectSummary";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { formatRelativeTime } from "../../utils/dates";
 import { formatCount, formatNumber, joinDetails } from "../../utils/text";
-import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
 import { Icon } from "../ui/Icon";
@@ -13,15 +14,22 @@ import { Text } from "../ui/Text";
 
 export function ProjectCard({ project }) {
   const router = useRouter();
-  const pendingCount = usePendingUploadCount(project.id);
-  const photoCount = project.photoCount + pendingCount;
-  const lastActivity = formatRelativeTime(project.lastActivityAt);
+  const isLargeText = useIsLargeText();
+  const { coverPhoto, photoCount, pendingCount, lastActivityAt } = useProjectSummary(project);
+  const lastActivity = formatRelativeTime(lastActivityAt);
+  const isViewer = project.role === "viewer";
+  const badges = (pendingCount > 0 || isViewer) && (
+    <View className={`gap-1 ${isLargeText ? "mt-1 flex-row" : "items-end"}`}>
+      <PendingCountBadge count={pendingCount} />
+      {isViewer && <Badge label="Viewer" />}
+    </View>
+  );
 
   return (
     <Card className="flex-row items-center gap-3 p-2.5" onPress={() => router.navigate(`/projects/${project.id}`)}>
-      <PhotoThumbnail photo={project.coverPhoto} icon="business-outline" className="h-[76px] w-[76px] rounded-lg" />
+      <ProjectCover photo={coverPhoto} className="h-[76px] w-[76px] rounded-lg" />
       <View className="flex-1 gap-0.5">
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" numberOfLines={3}>
           {project.name}
         </Text>
         {project.address && (
@@ -39,11 +47,9 @@ export function ProjectCard({ project }) {
             {joinDetails(formatNumber(photoCount), lastActivity)}
           </Text>
         </View>
+        {isLargeText && badges}
       </View>
-      <View className="items-end gap-1">
-        <PendingCountBadge count={pendingCount} />
-        {project.role === "viewer" && <Badge label="Viewer" />}
-      </View>
+      {!isLargeText && badges}
     </Card>
   );
 }

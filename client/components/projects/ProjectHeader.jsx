@@ -1,13 +1,13 @@
-import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
+import { useProjectSummary } from "../../hooks/projects/useProjectSummary";
 import { formatCount, joinDetails } from "../../utils/text";
 import { ScreenHeader } from "../app/ScreenHeader";
 import { ProjectSettingsButton } from "../projectSettings/ProjectSettingsButton";
 import { ProjectSearchButton } from "../search/ProjectSearchButton";
 
 export function ProjectHeader({ project }) {
-  const photoCount = project.photoCount + usePendingUploadCount(project.id);
+  const { photoCount } = useProjectSummary(project);
   return (
-    <ScreenHeader title={project.name} subtitle={joinDetails(project.address, formatCount(photoCount, "photo"))}>
+    <ScreenHeader title={project.name} subtitle={joinDetails(formatCount(photoCount, "photo"), project.address)}>
       <ProjectSearchButton project={project} />
       <ProjectSettingsButton project={project} />
     </ScreenHeader>

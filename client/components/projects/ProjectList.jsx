@@ -4,15 +4,15 @@ import { FlatList, View } from "react-native";
 import { CurrentSiteCard } from "./CurrentSiteCard";
 import { ProjectCard } from "./ProjectCard";
 import { useSiteProject } from "../../hooks/projects/useSiteProject";
-import { findMatchingProjects } from "../../utils/projects/projectSearch";
+import { findMatchingProjects, MIN_SEARCHABLE_PROJECT_COUNT } from "../../utils/projects/projectSearch";
 import { JoinWithCodeButton } from "../invitations/JoinWithCodeButton";
 import { OwnInvitations } from "../invitations/OwnInvitations";
+import { TrialNotice } from "../plans/TrialNotice";
 import { SearchBox } from "../search/SearchBox";
 import { EmptyState } from "../ui/EmptyState";
 import { SectionTitle } from "../ui/SectionTitle";
 import { UnconfirmedProjects } from "../unconfirmedProjects/UnconfirmedProjects";
 
-const MIN_SEARCHABLE_PROJECT_COUNT = 7;
 const ITEM_CLASS_NAME = "w-full max-w-content gap-4 self-center px-4 pb-3";
 
 const renderProject = ({ item }) => (
@@ -33,6 +33,7 @@ export function ProjectList({ projects, ...listProps }) {
   const otherProjects = projects.filter((project) => project !== siteProject);
   const header = (
     <>
+      <TrialNotice className={ITEM_CLASS_NAME} />
       <UnconfirmedProjects />
       <OwnInvitations />
       {siteProject && (
@@ -52,7 +53,7 @@ export function ProjectList({ projects, ...listProps }) {
       {(isSearching || projects.length >= MIN_SEARCHABLE_PROJECT_COUNT) && (
         <SearchBox
           label="Find a project"
-          placeholder="Find by name or address"
+          placeholder="Name or address"
           value={searchText}
           onChangeText={setSearchText}
           onClear={() => setSearchText("")}

@@ -8,10 +8,17 @@ import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { FormField } from "../ui/FormField";
 
+const MESSAGES_BY_FAILURE = {
+  permissionDenied: "Snapline isn’t allowed to use your location. Allow it, or type the coordinates.",
+  serviceDisabled: "Your phone’s location is off. Turn it on, or type the coordinates.",
+  inaccurate: "We couldn’t get an accurate position. Try outside, or type the coordinates.",
+};
+
 export function SiteCenterField() {
   const { systemSettings } = useAdapters();
   const [, , { setValue }] = useField("center");
   const { mutate: requestPosition, data: result, isPending } = useCurrentPosition();
+  const settingsAction = { label: "Settings", onPress: systemSettings.openAppSettings };
 
   function handleLocatePress() {
     requestPosition(undefined, { onSuccess: ({ position }) => position && setValue(formatCoordinates(position)) });
@@ -37,15 +44,13 @@ export function SiteCenterField() {
         className="self-start"
         onPress={handleLocatePress}
       />
-      {result && !result.isPermitted && (
+      {result?.failure && (
         <Banner
           tone="warning"
-          message="Snapline isn’t allowed to use your location. Turn it on, or type the coordinates."
-          action={{ label: "Settings", onPress: systemSettings.openAppSettings }}
+          isAnnounced
+          message={MESSAGES_BY_FAILURE[result.failure]}
+          action={result.failure === "permissionDenied" ? settingsAction : undefined}
         />
-      )}
-      {result?.isPermitted && !result.position && (
-        <Banner tone="warning" message="We couldn’t get an accurate position. Try outside, or type the coordinates." />
       )}
     </View>
   );

@@ -20,13 +20,19 @@ function waitForAccuratePosition(location) {
   });
 }
 
-/** A mutation that resolves to `{ isPermitted, position }`. `position` is null unless it can be a site center. */
+/**
+ * A mutation that resolves to `{ position }` when the position can be a site center, and otherwise to `{ failure }`,
+ * which is "permissionDenied", "serviceDisabled" or "inaccurate".
+ */
 export function useCurrentPosition() {
   const { location } = useAdapters();
   return useMutation({
     async mutationFn() {
-      const isPermitted = (await location.requestPermission()) === "granted";
-      return { isPermitted, position: isPermitted ? await waitForAccuratePosition(location) : null };
+      if ((await location.requestPermission()) !== "granted") return { failure: "permissionDenied" };
+      if (!(await location.isServiceEnabled())) await location.requestService();
+      if (!(await location.isServiceEnabled())) return { failure: "serviceDisabled" };
+      const position = await waitForAccuratePosition(location);
+      return position ? { position } : { failure: "inaccurate" };
     },
   });
 }

@@ -8,11 +8,13 @@ import { OwnInvitations } from "../../../../components/invitations/OwnInvitation
 import { ProjectList } from "../../../../components/projects/ProjectList";
 import { Button } from "../../../../components/ui/Button";
 import { EmptyState } from "../../../../components/ui/EmptyState";
+import { IconButton } from "../../../../components/ui/IconButton";
 import { ListSkeleton } from "../../../../components/ui/ListSkeleton";
 import { PageHeader } from "../../../../components/ui/PageHeader";
 import { QueryFallback } from "../../../../components/ui/QueryFallback";
 import { UnconfirmedProjects } from "../../../../components/unconfirmedProjects/UnconfirmedProjects";
 import { useProjects } from "../../../../hooks/projects/useProjects";
+import { useIsLargeText } from "../../../../hooks/useIsLargeText";
 import { usePullToRefresh } from "../../../../hooks/usePullToRefresh";
 
 export default function ProjectsScreen() {
@@ -22,11 +24,16 @@ export default function ProjectsScreen() {
   const projects = query.data;
   const isEmpty = projects?.length === 0;
   const newProjectAction = { label: "New project", icon: "add", onPress: () => router.navigate("/new-project") };
+  const newProjectButton = useIsLargeText() ? (
+    <IconButton color="on-accent" size={28} className="bg-accent" {...newProjectAction} />
+  ) : (
+    <Button isCompact {...newProjectAction} />
+  );
 
   return (
     <Screen hasTabBar>
       <OfflineBanner />
-      <PageHeader title="Projects">{!isEmpty && <Button isCompact {...newProjectAction} />}</PageHeader>
+      <PageHeader title="Projects">{!isEmpty && newProjectButton}</PageHeader>
       {!projects && (
         <QueryFallback query={query} subject="your projects" skeleton={<ListSkeleton label="Loading projects" />} />
       )}
@@ -39,8 +46,9 @@ export default function ProjectsScreen() {
             title="Create your first project"
             message="A project holds the photos of one job, for the whole crew."
             action={newProjectAction}
-          />
-          <JoinWithCodeButton />
+          >
+            <JoinWithCodeButton />
+          </EmptyState>
         </ScrollView>
       )}
       {projects?.length > 0 && <ProjectList projects={projects} {...refreshProps} />}
