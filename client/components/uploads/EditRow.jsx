@@ -11,7 +11,7 @@ export function EditRow({ item, onPress }) {
     <QueueRow
       item={item}
       picture={<IconCircle icon={icon} size={52} />}
-      name={name}
+      title={name}
       state="queued"
       onPress={onPress}
       onRetry={editQueue.retryAllEdits}

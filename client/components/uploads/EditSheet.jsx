@@ -1,5 +1,7 @@
 import { FailureReason } from "./FailureReason";
+import { usePendingEdits } from "../../hooks/uploads/usePendingEdits";
 import { useUserServices } from "../../hooks/useSession";
+import { useToast } from "../../hooks/useToast";
 import { describeEdit } from "../../utils/uploads/uploadListItems";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
@@ -9,16 +11,19 @@ import { Text } from "../ui/Text";
 /** An edit that the server does not have yet, with the text that the user entered. */
 export function EditSheet({ edit, isOpen, onClose }) {
   const { editQueue } = useUserServices();
+  const showToast = useToast();
+  const isPending = usePendingEdits().some(({ id }) => id === edit.id);
   const { name, text } = describeEdit(edit);
   const isProject = edit.type === "createProject";
 
-  function handleDiscard() {
+  async function handleDiscard() {
     onClose();
-    editQueue.discardEdit(edit);
+    await editQueue.discardEdit(edit);
+    showToast({ message: isProject ? "Project discarded" : "Change discarded" });
   }
 
   return (
-    <Sheet isOpen={isOpen} title={name} onClose={onClose}>
+    <Sheet isOpen={isOpen && isPending} title={name} onClose={onClose}>
       <Card className="p-3">
         <Text selectable>{text}</Text>
       </Card>

@@ -22,7 +22,13 @@ export function UploadFailureBanner({ photoId }) {
           action={{ label: "Options", onPress: () => setSheetProps({ record, errorCode, isOpen: true }) }}
         />
       )}
-      {sheetProps && <UploadSheet {...sheetProps} onClose={() => setSheetProps({ ...sheetProps, isOpen: false })} />}
+      {sheetProps && (
+        <UploadSheet
+          key={sheetProps.record.id}
+          {...sheetProps}
+          onClose={() => setSheetProps({ ...sheetProps, isOpen: false })}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { FlatList, View } from "react-native";
 
 import { EditRow } from "./EditRow";
+import { QueueRowDetail } from "./QueueRow";
 import { UploadRow } from "./UploadRow";
 import { UploadSummary } from "./UploadSummary";
 import { useProjects } from "../../hooks/projects/useProjects";
@@ -11,11 +12,12 @@ import { SectionTitle } from "../ui/SectionTitle";
 
 const CenteredItem = ({ children }) => <View className="w-full max-w-content self-center px-4">{children}</View>;
 
-function SectionHeader({ item: { title, canRetryAll } }) {
+function SectionHeader({ item: { title, note, canRetryAll } }) {
   const retryUploads = useRetryUploads();
   return (
-    <View className="min-h-11 flex-row items-center justify-between pt-1.5">
-      <SectionTitle className="shrink">{title}</SectionTitle>
+    <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 pb-1 pt-2.5">
+      <SectionTitle>{title}</SectionTitle>
+      {note && <QueueRowDetail>{note}</QueueRowDetail>}
       {canRetryAll && <Button label="Retry all" variant="link" isCompact onPress={() => retryUploads()} />}
     </View>
   );

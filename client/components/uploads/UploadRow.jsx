@@ -5,23 +5,17 @@ import { QueueRow, QueueRowDetail } from "./QueueRow";
 import { useRetryUploads } from "../../hooks/uploads/useUploadActions";
 import { useUploadProgress } from "../../hooks/uploads/useUploadRecords";
 import { formatBytes } from "../../utils/byteSizes";
-import { formatShortDate } from "../../utils/dates";
+import { joinDetails } from "../../utils/text";
 import { describeFailure } from "../../utils/uploads/uploadFailures";
 import { formatUploadTime, getUploadName } from "../../utils/uploads/uploadListItems";
-import { isStamped, LOCAL_RETENTION_MS } from "../../utils/uploads/uploadRecords";
+import { isStamped } from "../../utils/uploads/uploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { ProgressBar } from "../ui/ProgressBar";
 
-function formatDetail({ record, errorCode }, progress) {
-  if (errorCode) return describeFailure(errorCode).summary;
-  if (!isStamped(record)) return "Stamping…";
-  if (record.state === "uploaded") {
-    return `On this phone until ${formatShortDate(new Date(record.uploadedAtMs + LOCAL_RETENTION_MS).toISOString())}`;
-  }
-  if (record.state === "uploading") return `${Math.round(progress * 100)}% of ${formatBytes(record.sizeBytes)}`;
-  return record.errorCode
-    ? `${describeFailure(record.errorCode).summary}. We’ll try again.`
-    : formatBytes(record.sizeBytes);
+function formatSize(record, progress) {
+  if (!isStamped(record)) return record.state === "captured" && "Stamping…";
+  const size = formatBytes(record.sizeBytes);
+  return record.state === "uploading" ? `${Math.round(progress * 100)}% of ${size}` : size;
 }
 
 /** A press opens the photo, or calls `onResolve` when the row needs attention. */
@@ -30,18 +24,20 @@ export function UploadRow({ item, projects, onResolve }) {
   const router = useRouter();
   const retryUploads = useRetryUploads();
   const progress = useUploadProgress(record.id);
+  const isInBackoff = record.state === "queued" && record.attemptCount > 0;
 
   return (
     <QueueRow
       item={item}
       picture={<PhotoThumbnail photo={record} versionId={record.id} className="h-[52px] w-[52px] rounded-lg" />}
-      name={getUploadName(record, projects)}
-      time={formatUploadTime(record)}
+      title={getUploadName(record, projects)}
       state={record.state}
       onPress={errorCode ? onResolve : () => router.navigate(`/photos/${record.photoId}`)}
       onRetry={() => retryUploads(record)}
     >
-      <QueueRowDetail isError={Boolean(errorCode)}>{formatDetail(item, progress)}</QueueRowDetail>
+      <QueueRowDetail>{joinDetails(formatUploadTime(record), formatSize(record, progress))}</QueueRowDetail>
+      {errorCode && <QueueRowDetail isError>{describeFailure(errorCode).summary}</QueueRowDetail>}
+      {isInBackoff && <QueueRowDetail>{describeFailure(record.errorCode).summary}</QueueRowDetail>}
       {record.state === "uploading" && (
         <View className="mt-0.5">
           <ProgressBar label="Upload progress" progress={progress} />

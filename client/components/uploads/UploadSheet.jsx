@@ -2,7 +2,7 @@ import { useState } from "react";
 
 import { FailureReason } from "./FailureReason";
 import { useDiscardUpload, useRetryUploads, useShareUpload } from "../../hooks/uploads/useUploadActions";
-import { useFilteredRecords } from "../../hooks/uploads/useUploadRecords";
+import { useFilteredRecords, useUploadRecord } from "../../hooks/uploads/useUploadRecords";
 import { useToast } from "../../hooks/useToast";
 import { formatCount } from "../../utils/text";
 import { isOriginal, isPending } from "../../utils/uploads/uploadRecords";
@@ -14,7 +14,7 @@ import { RowGroup } from "../ui/RowGroup";
 import { SettingsRow } from "../ui/SettingsRow";
 import { Sheet } from "../ui/Sheet";
 
-/** Why a record did not upload, and every way out. */
+/** Why a record did not upload, and the actions that resolve it. */
 export function UploadSheet({ record, errorCode, isOpen, onClose }) {
   const showToast = useToast();
   const retryUploads = useRetryUploads();
@@ -25,6 +25,8 @@ export function UploadSheet({ record, errorCode, isOpen, onClose }) {
   const projectRecords = useFilteredRecords(
     (item) => item.projectId === record.projectId && isOriginal(item) && isPending(item),
   );
+  // An automatic retry can succeed while a sheet is open. Delete would then remove the photo from the project.
+  const isUploaded = useUploadRecord(record.id)?.state === "uploaded";
   const closeNextSheet = () => setNextSheetName(null);
   const noun = isOriginal(record) ? "photo" : "version";
 
@@ -50,7 +52,7 @@ export function UploadSheet({ record, errorCode, isOpen, onClose }) {
 
   return (
     <>
-      <Sheet isOpen={isOpen} title={`This ${noun} didn’t upload`} onClose={onClose}>
+      <Sheet isOpen={isOpen && !isUploaded} title={`This ${noun} didn’t upload`} onClose={onClose}>
         <PhotoThumbnail photo={record} versionId={record.id} className="h-36 rounded-lg" />
         <FailureReason errorCode={errorCode} onCloseSheet={onClose} />
         {shareUpload.isError && shareUpload.variables.id === record.id && (
@@ -88,7 +90,7 @@ export function UploadSheet({ record, errorCode, isOpen, onClose }) {
         onClose={closeNextSheet}
       />
       <ConfirmSheet
-        isOpen={nextSheetName === "delete"}
+        isOpen={nextSheetName === "delete" && !isUploaded}
         title={`Delete this ${noun}?`}
         message="This phone has the only copy, so it can’t be brought back."
         errorMessage={discardUpload.isError ? "It couldn’t be deleted. Try again." : null}

@@ -21,7 +21,11 @@ function getSummary({ failedRows, uploadingRows, waitingRows }, isOnline) {
     return { icon: "cloud-done-outline", label: "All photos are uploaded", description };
   }
   if (activeRecords.length === 0) {
-    return { icon: "alert-circle-outline", label, description: "Tap a photo below to see what you can do." };
+    return {
+      icon: "alert-circle-outline",
+      label: `${formatCount(photoCount, "photo")} didn’t upload`,
+      description: "Still saved on this phone. Tap for options.",
+    };
   }
   if (!isOnline) {
     const description = `${photoCount === 1 ? "It’ll" : "They’ll"} upload when you have signal.`;

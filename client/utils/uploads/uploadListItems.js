@@ -1,9 +1,9 @@
-import { isToday, parseISO } from "date-fns";
+import { isToday, parseISO, startOfDay } from "date-fns";
 
 import { formatShortDate, getLocalDate, getLocalTime } from "../dates";
 import { isVisibleEdit } from "./pendingEdits";
 import { getBlockingErrorCode } from "./uploadFailures";
-import { isOriginal, isPending } from "./uploadRecords";
+import { isOriginal, isPending, LOCAL_RETENTION_MS } from "./uploadRecords";
 
 const VERSION_LABELS_BY_KIND = { markup: "Markup", edit: "Edit" };
 
@@ -29,10 +29,11 @@ export function describeEdit({ type, fields }) {
 }
 
 /** Sorts records and edits into rows, newest first. A row has a `record` or an `edit`, and its `errorCode`. */
-export function groupUploadRows(records, edits) {
+export function groupUploadRows(records, edits, nowMs) {
   const refusedEdits = edits.filter((edit) => edit.errorCode);
   const toRecordRow = (record) => ({ key: record.id, record, errorCode: getBlockingErrorCode(record, refusedEdits) });
   const toEditRow = (edit) => ({ key: `edit/${edit.id}`, edit, errorCode: edit.errorCode });
+  const dayStartMs = startOfDay(nowMs).getTime();
   const isUploading = (row) => row.record?.state === "uploading";
 
   const pendingRows = [
@@ -44,10 +45,14 @@ export function groupUploadRows(records, edits) {
     uploadingRows: pendingRows.filter(isUploading),
     waitingRows: pendingRows.filter((row) => !row.errorCode && !isUploading(row)),
     uploadedRows: records
-      .filter((record) => !isPending(record) && isToday(record.uploadedAtMs))
+      .filter((record) => !isPending(record) && record.uploadedAtMs >= dayStartMs)
       .map(toRecordRow)
       .reverse(),
   };
+}
+
+function formatRetentionNote({ uploadedAtMs }) {
+  return `On this phone until ${formatShortDate(new Date(uploadedAtMs + LOCAL_RETENTION_MS).toISOString())}`;
 }
 
 /** Flattens the result of groupUploadRows to list items: a header for each group that has rows, then its rows. */
@@ -56,12 +61,16 @@ export function buildUploadListItems({ failedRows, uploadingRows, waitingRows, u
     { title: "Needs attention", rows: failedRows, canRetryAll: failedRows.length > 1 },
     { title: "Uploading", rows: uploadingRows },
     { title: "Waiting", rows: waitingRows },
-    { title: "Uploaded today", rows: uploadedRows },
+    {
+      title: "Uploaded today",
+      rows: uploadedRows,
+      note: uploadedRows[0] && formatRetentionNote(uploadedRows[0].record),
+    },
   ];
   return sections
     .filter(({ rows }) => rows.length > 0)
-    .flatMap(({ title, rows, canRetryAll }) => [
-      { type: "header", key: title, title, canRetryAll },
+    .flatMap(({ rows, ...header }) => [
+      { type: "header", key: header.title, ...header },
       ...rows.map((row, index) => ({
         ...row,
         type: row.record ? "record" : "edit",

@@ -9,13 +9,15 @@ import { UploadList } from "../../../components/uploads/UploadList";
 import { UploadSheet } from "../../../components/uploads/UploadSheet";
 import { usePendingEdits } from "../../../hooks/uploads/usePendingEdits";
 import { useFilteredRecords } from "../../../hooks/uploads/useUploadRecords";
+import { usePolledValue } from "../../../hooks/usePolledValue";
 import { groupUploadRows } from "../../../utils/uploads/uploadListItems";
 
 export default function UploadsScreen() {
   const router = useRouter();
   const records = useFilteredRecords(() => true);
   const edits = usePendingEdits();
-  const rowGroups = useMemo(() => groupUploadRows(records, edits), [records, edits]);
+  const nowMs = usePolledValue(Date.now, { intervalMs: 60_000, initialValue: Date.now });
+  const rowGroups = useMemo(() => groupUploadRows(records, edits, nowMs), [records, edits, nowMs]);
   // The row stays selected while its sheet animates out.
   const [{ row, isOpen }, setSelection] = useState({ row: null, isOpen: false });
   const sheetProps = { isOpen, onClose: () => setSelection({ row, isOpen: false }) };
@@ -36,7 +38,7 @@ export default function UploadsScreen() {
           action={{ label: "Take a photo", icon: "camera", onPress: () => router.navigate("/camera") }}
         />
       )}
-      {row?.record && <UploadSheet record={row.record} errorCode={row.errorCode} {...sheetProps} />}
+      {row?.record && <UploadSheet key={row.key} record={row.record} errorCode={row.errorCode} {...sheetProps} />}
       {row?.edit && <EditSheet edit={row.edit} {...sheetProps} />}
     </Screen>
   );
