@@ -1,51 +1,72 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
-import { getButton, getField, getTab, setDeviceState, signIn } from "../support/app.mjs";
+import { getButton, getField, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
+import { createUserWithManyProjects, holdProjectList, LONGEST_PROJECT } from "../support/projects.mjs";
 import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
-async function reopenCamera(page, deviceState) {
-  await getButton(page, "Close camera").click();
+async function openCamera(page, user, deviceState = {}) {
+  await signIn(page, user);
   await setDeviceState(page, deviceState);
   await getTab(page, "Camera").click();
 }
 
 test("camera", async ({ page }) => {
-  await signIn(page, DEMO_OWNER);
-  await getTab(page, "Camera").click();
-  await expect(getButton(page, "Take photo")).toBeEnabled();
+  await openCamera(page, DEMO_OWNER);
   await getButton(page, "Tag the next photos").click();
+  await expect(getText(page, "Used in this project")).toBeVisible();
   await getField(page, "Add a tag").fill("Level 1, framing");
   await getButton(page, "Save tags").click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  // Offline, the photo does not reach the demo project.
   await setDeviceState(page, { isOnline: false });
   await getButton(page, "Take photo").click();
   await expect(getButton(page, /^Last photo/)).toBeVisible();
   await saveScreenshots(page, "camera");
-  await getButton(page, /^Project:/).click();
-  await saveScreenshots(page, "camera-project-picker");
-  await page.getByRole("radio", { name: "Harbor Point Tower" }).click();
-  await saveScreenshots(page, "camera-off-site");
-  await reopenCamera(page, { locationPermission: "blocked" });
-  await saveScreenshots(page, "camera-location-denied");
-  await reopenCamera(page, { locationPermission: "undetermined" });
-  await saveScreenshots(page, "camera-location-request");
-  await reopenCamera(page, { cameraPermission: "blocked" });
-  await saveScreenshots(page, "camera-denied");
 });
 
-test("camera without a project", async ({ page }) => {
-  await signIn(page, await createTestUser());
-  await getTab(page, "Camera").click();
+test("camera with many projects, outside the site of the longest name", async ({ page }) => {
+  await openCamera(page, await createUserWithManyProjects());
+  await getButton(page, "Project: Alder Street Residence").click();
+  await expect(page.getByRole("radio", { checked: true })).toBeVisible();
+  await saveScreenshots(page, "camera-project-picker");
+  await page.getByRole("radio", { name: LONGEST_PROJECT.name }).click();
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  await expect(getText(page, "You’re outside this project’s site.")).toBeVisible();
+  await saveScreenshots(page, "camera-off-site");
+});
+
+test("camera without access to a sensor", async ({ page }) => {
+  await signIn(page, DEMO_OWNER);
+  for (const [name, deviceState, expectedText] of [
+    ["camera-location-request", { locationPermission: "undetermined" }, "Stamp where you are"],
+    ["camera-location-denied", { locationPermission: "blocked" }, "Location is off"],
+    ["camera-error", { isCameraAvailable: false }, "The camera didn’t start"],
+    ["camera-denied", { cameraPermission: "blocked" }, "Snapline needs the camera"],
+  ]) {
+    await setDeviceState(page, deviceState);
+    await getTab(page, "Camera").click();
+    await expect(getText(page, expectedText)).toBeVisible();
+    await saveScreenshots(page, name);
+    await getButton(page, "Close camera").click();
+  }
+});
+
+test("camera while loading, and without a project", async ({ page }) => {
+  const releaseRequests = await holdProjectList(page);
+  await openCamera(page, await createTestUser());
+  await expect(page.getByRole("progressbar", { name: "Starting the camera" })).toBeVisible();
+  await saveScreenshots(page, "camera-loading");
+  releaseRequests("continue");
+  await expect(getText(page, "Photos need a project")).toBeVisible();
   await saveScreenshots(page, "camera-no-project");
 });
 
 test("camera prompts", async ({ page }) => {
   const user = await createTestUser();
   await createProject(user);
-  await signIn(page, user);
-  await setDeviceState(page, { freeBytes: 120e6 });
-  await getTab(page, "Camera").click();
+  await openCamera(page, user, { freeBytes: 120e6 });
   await getButton(page, "Flash off").click();
   await getButton(page, "Zoom in").click();
   await getButton(page, "Take photo").click();

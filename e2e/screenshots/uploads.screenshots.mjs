@@ -1,86 +1,93 @@
-import { createProject, createTestUser, uploadPhoto } from "../../dev/testing/apiData.mjs";
-import {
-  capturePhotos,
-  getButton,
-  getField,
-  getTab,
-  getText,
-  openApp,
-  setDeviceState,
-  signIn,
-} from "../support/app.mjs";
+import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
+import { capturePhotos, getButton, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
+import { CURRENT_SITE_CENTER, LONGEST_PROJECT, submitNewProject } from "../support/projects.mjs";
 import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 
-const SITE_CENTER = { centerLat: 45.52306, centerLng: -122.67648 };
+let user;
+let project;
+
+async function captureOffline(page, photoCount) {
+  await setDeviceState(page, { isOnline: false });
+  await capturePhotos(page, photoCount);
+  await getTab(page, "Uploads").click();
+  await expect(getText(page, "upload when you have signal")).toBeVisible();
+  await expect(getText(page, "Stamping…")).toHaveCount(0);
+}
 
 test.beforeEach(emulatePhone);
-
-test("uploads", async ({ page }) => {
-  const user = await createTestUser();
-  const project = await createProject(user, SITE_CENTER);
+test.beforeEach(async ({ page }) => {
+  user = await createTestUser();
+  project = await createProject(user, CURRENT_SITE_CENTER);
   await createProject(user, { name: "Harbor Point Tower", address: "90 Front Ave" });
   await signIn(page, user);
+  await expect(getText(page, "You’re on this site")).toBeVisible();
+});
+
+test("uploads that wait and run", async ({ page }) => {
   await getTab(page, "Uploads").click();
+  await expect(getText(page, "Nothing waiting")).toBeVisible();
   await saveScreenshots(page, "uploads-empty");
   await capturePhotos(page);
   await expect(getText(page, "All photos are uploaded")).toBeVisible();
+  await saveScreenshots(page, "uploads-done");
 
-  await setDeviceState(page, { isOnline: false });
-  await capturePhotos(page, 3);
-  await expect(getText(page, "Stamping…")).toHaveCount(0);
+  await captureOffline(page, 3);
   await saveScreenshots(page, "uploads-offline");
-  await getTab(page, "Projects").click();
-  await saveScreenshots(page, "projects-on-site");
-  await getTab(page, "Uploads").click();
 
   await page.route("**/photos", () => {});
   await setDeviceState(page, { isOnline: true });
+  await expect(getText(page, "Uploading 3 photos")).toBeVisible();
   await saveScreenshots(page, "uploads-uploading");
-  await setDeviceState(page, { isOnline: false });
-  await page.unrouteAll({ behavior: "ignoreErrors" });
-
-  await user.http.delete(`/projects/${project.id}`);
-  await setDeviceState(page, { isOnline: true });
-  await expect(getText(page, "The project is gone")).toHaveCount(3);
-  await saveScreenshots(page, "uploads-failed");
-  await getText(page, "The project is gone").first().click();
-  await saveScreenshots(page, "uploads-options");
-  await getButton(page, /^Move all 3 photos/).click();
-  await page.getByRole("radio", { name: "Harbor Point Tower" }).click();
-  await saveScreenshots(page, "uploads-move");
-  await getButton(page, "Move 3 photos").click();
-  await expect(getText(page, "All photos are uploaded")).toBeVisible();
-  await saveScreenshots(page, "uploads-done");
 });
 
-test("a refused project, doubtful readings and a crash", async ({ page }) => {
-  const user = await createTestUser();
-  const [project] = [await createProject(user), await createProject(user, { name: "Harbor Point Tower" })];
-  await signIn(page, user);
-  await expect(getText(page, project.name)).toBeVisible();
-  await setDeviceState(page, { isOnline: false });
-  await getButton(page, "New project").click();
-  await getField(page, "Project name").fill("Cedar Court");
-  await getButton(page, "Create project").click();
-  await capturePhotos(page);
-  await getTab(page, "Uploads").click();
+test("uploads that the server does not answer", async ({ page }) => {
+  await captureOffline(page, 1);
+  await page.clock.install();
+  await page.route("**/photos", (route) => route.abort());
   await setDeviceState(page, { isOnline: true });
-  await saveScreenshots(page, "uploads-refused-project");
-  await getButton(page, /^New project Cedar Court/).click();
-  await saveScreenshots(page, "uploads-refused-project-options");
+  await expect(async () => {
+    await page.clock.fastForward("10:00");
+    await expect(getButton(page, "Retry")).toBeVisible({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await capturePhotos(page);
+  await expect(getText(page, "The server didn’t answer")).toHaveCount(2);
+  await saveScreenshots(page, "uploads-failed");
+});
 
-  const sentAt = new Date(Date.now() - 2 * 86_400_000).toISOString();
-  const photo = await uploadPhoto(user, project, {
-    capturedAt: sentAt,
-    sentAt,
-    lat: 1,
-    lng: 2,
-    isLocationMocked: true,
-  });
-  await openApp(page, `/photos/${photo.id}`);
-  await expect(getText(page, "mock location app")).toBeVisible();
-  await saveScreenshots(page, "photo-detail-warnings");
+test("uploads to a deleted project", async ({ page }) => {
+  await captureOffline(page, 2);
+  await getTab(page, "Projects").click();
+  await expect(page.getByRole("img", { name: "2 photos not uploaded yet" })).toBeVisible();
+  await saveScreenshots(page, "projects-pending");
+
+  await getTab(page, "Uploads").click();
+  await user.http.delete(`/projects/${project.id}`);
+  await setDeviceState(page, { isOnline: true });
+  await expect(getText(page, "No access to this project")).toHaveCount(2);
+  await saveScreenshots(page, "uploads-refused");
+  await getText(page, "No access to this project").first().click();
+  await expect(getButton(page, "Retry now")).toBeVisible();
+  await saveScreenshots(page, "uploads-options");
+  await getButton(page, "Delete from this phone").click();
+  await expect(getButton(page, "Retry now")).toBeHidden();
+  await saveScreenshots(page, "uploads-delete");
+});
+
+test("a project with the longest name that the plan refuses", async ({ page }) => {
+  await setDeviceState(page, { isOnline: false, position: null });
+  await submitNewProject(page, LONGEST_PROJECT.name);
+  await captureOffline(page, 1);
+  await setDeviceState(page, { isOnline: true });
+  await expect(getText(page, "No room for this project")).toHaveCount(2);
+  await saveScreenshots(page, "uploads-refused-project");
+  await getButton(page, /^New project Providence/).click();
+  await expect(getButton(page, "Upgrade")).toBeVisible();
+  await saveScreenshots(page, "uploads-refused-project-options");
+});
+
+test("crash recovery", async ({ page }) => {
   await setDeviceState(page, { fatalErrorCount: 1 });
+  await expect(getText(page, "Snapline hit a problem")).toBeVisible();
   await saveScreenshots(page, "crash-recovery");
 });
