@@ -10,6 +10,8 @@ import { MAX_CONTENT_WIDTH } from "../../config/theme";
 import { useThemeColors, useThemeScheme } from "../../hooks/useTheme";
 
 const CLOSED_INDEX = -1;
+// Not part of topInset: after a window resize, BottomSheet does not move a sheet whose new position is 0.
+const TOP_MARGIN = 12;
 // BottomSheet does not call onClose when it closes before it has opened, or when the keyboard interrupts its animation.
 const CLOSE_TIMEOUT_MS = 600;
 
@@ -25,7 +27,7 @@ export function PresentedSheet({ isOpen, onClose, title, hasUnsavedInput, childr
   const scheme = useThemeScheme();
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -56,7 +58,8 @@ export function PresentedSheet({ isOpen, onClose, title, hasUnsavedInput, childr
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        topInset={insets.top + 12}
+        topInset={insets.top}
+        maxDynamicContentSize={height - insets.top - TOP_MARGIN}
         style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
         backgroundStyle={{ backgroundColor: colors.background }}
         backgroundComponent={SheetBackground}
