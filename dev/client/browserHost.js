@@ -10,6 +10,12 @@ import { createFakeAdapters } from "./fakes";
 const DEVICE_STATE_KEY = "deviceState";
 // Noto Sans JP stands in for the system fonts of a phone.
 const IMAGE_FONTS = [Inter_500Medium, NotoSansJP_500Medium];
+// Unlike a phone, a browser scrolls a view with hidden overflow to show a focused field, and does not shrink a text
+// below the width of its longest word.
+const PHONE_LAYOUT_CSS = `
+  [style*="overflow: hidden;"] { overflow: clip !important; }
+  :where(.flex-1, .shrink) { min-width: 0; }
+`;
 
 // Skia's LoadSkiaWeb imports Node modules, which breaks the bundle that the same server builds for phones.
 async function loadCanvasKit() {
@@ -62,18 +68,12 @@ function connectDeviceStore(deviceStore) {
   globalThis.deviceStore = deviceStore;
 }
 
-// A browser scrolls an "overflow: hidden" element to show a focused field, which displaces a sheet that is sliding in.
-function disableHiddenOverflowScrolling() {
-  const textContent = '[style*="overflow: hidden;"] { overflow: clip !important; }';
-  document.head.append(Object.assign(document.createElement("style"), { textContent }));
-}
-
 export async function prepareBrowserHost(deviceStore) {
   // End-to-end tests set apiPort, so that one build works with any server.
   const apiUrl = `http://${window.location.hostname}:${globalThis.apiPort ?? process.env.EXPO_PUBLIC_API_PORT}`;
   connectDeviceStore(deviceStore);
   simulateFontScale(deviceStore);
-  disableHiddenOverflowScrolling();
+  document.head.append(Object.assign(document.createElement("style"), { textContent: PHONE_LAYOUT_CSS }));
   // The bottom sheet library calls this React Native function, which react-native-web has under its former name.
   TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
