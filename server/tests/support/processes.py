@@ -62,6 +62,9 @@ class ServerProcess:
     def stop(self, signal_number=signal.SIGTERM):
         """Signals only the group's leader, and waits for it to exit."""
         self._process.send_signal(signal_number)
+        self.wait_for_exit()
+
+    def wait_for_exit(self):
         self._process.wait(TIMEOUT_SECONDS)
 
     def kill(self):

@@ -3,14 +3,11 @@
 from contextlib import contextmanager
 from uuid import uuid4
 
-from click.testing import CliRunner
-from pydantic import SecretStr
-
-from snapline import cli
 from snapline.services.storage.references import iter_references
 from snapline_dev.app import create_dev_app
 from snapline_dev.databases import drop_database, prepare_database
 from snapline_dev.settings import load_settings
+from tests.support.commands import run_command
 from tests.support.companies import put_logo
 from tests.support.drives import connect_drive
 from tests.support.exports import generate_export
@@ -55,15 +52,7 @@ class Installation:
             path.write_bytes(content)
 
     def run_command(self, *arguments, **setting_overrides):
-        values = self.runtime.settings.model_dump(exclude_none=True) | setting_overrides
-        return CliRunner().invoke(cli.main, arguments, env=build_environment(values), catch_exceptions=False)
-
-
-def build_environment(setting_values):
-    return {
-        name.upper(): value.get_secret_value() if isinstance(value, SecretStr) else str(value)
-        for name, value in setting_values.items()
-    }
+        return run_command(self.runtime.settings, *arguments, **setting_overrides)
 
 
 def flip_last_bit(path):

@@ -13,7 +13,7 @@ from tests.system.support.deployment import create_deployment, run_program
 SERVER_DIRECTORY = Path(__file__).parents[2]
 OVERDUE_JOB_STATEMENT = """
     INSERT INTO jobs (id, name, queue_name, subject_id, available_at, dispatched_at, attempt_count, created_at)
-    VALUES (gen_random_uuid(), 'delete_media', 'celery', gen_random_uuid(), 'epoch', 'epoch', 0, 'epoch')
+    VALUES (gen_random_uuid(), %s, %s, gen_random_uuid(), 'epoch', 'epoch', 0, 'epoch')
     RETURNING id
 """
 
@@ -38,6 +38,7 @@ def deployment(request, environment_directory):
         deployment.run_command("migrate")
         deployment.start_celery("beat")
         deployment.start_worker()
+        deployment.start_drive_worker()
         yield deployment
     run_program(*pip_command, "uninstall", "--yes", "snapline")
 
@@ -70,7 +71,8 @@ def test_worker_sends_an_invitation(deployment, owner, project):
     assert project["name"] in message["Subject"]
 
 
-def test_scheduler_dispatches_an_overdue_job(deployment):
-    [job_row] = deployment.query_rows(OVERDUE_JOB_STATEMENT)
+@pytest.mark.parametrize(("job_name", "queue_name"), [("delete_media", "celery"), ("sync_drive", "drives")])
+def test_worker_runs_an_overdue_job_that_the_scheduler_dispatches(deployment, job_name, queue_name):
+    [job_row] = deployment.query_rows(OVERDUE_JOB_STATEMENT, [job_name, queue_name])
 
     assert wait_until(lambda: job_row not in deployment.query_rows("SELECT id FROM jobs"), TIMEOUT_SECONDS)

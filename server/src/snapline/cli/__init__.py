@@ -5,30 +5,22 @@ import sys
 from datetime import UTC, datetime, time
 
 import click
-import uvicorn
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
 
-from snapline.adapters import create_adapters
 from snapline.adapters.media_storage import generate_keyset
 from snapline.adapters.object_store import StorageUnavailableError
 from snapline.app import build_api
 from snapline.cli.key_rotation import rotate_key
+from snapline.cli.runtime import create_runtime
+from snapline.cli.serve import serve_api
 from snapline.cli.storage import verify_storage
-from snapline.config.limits import MAX_SOCKET_MESSAGE_BYTES
-from snapline.config.logs import configure_logging
-from snapline.config.settings import DatabaseSettings, Settings
+from snapline.config.settings import DatabaseSettings
 from snapline.config.tiers import MAX_SEAT_COUNT, Tier
 from snapline.models.database import list_pending_revisions, lock_migrations, migrate_database
-from snapline.services.context import Runtime
 from snapline.services.plans.account_plans import get_account_plan
 from snapline.services.plans.subscriptions import save_subscription
 from snapline.services.users import find_user_by_email
-
-# Longer than the idle timeout of common proxies, which answer 502 when the server closes a connection that they reuse.
-KEEP_ALIVE_TIMEOUT_SECONDS = 125
-# A new process answers Uvicorn's health check only after its imports, which under load exceed the default of 5 seconds.
-HEALTH_CHECK_TIMEOUT_SECONDS = 120
 
 
 class OperatorGroup(click.Group):
@@ -54,32 +46,8 @@ def main() -> None:
 
 
 main.add_command(rotate_key)
+main.add_command(serve_api)
 main.add_command(verify_storage)
-
-
-@main.command("serve")
-def serve_api() -> None:
-    """Serve the API on API_HOST and API_PORT."""
-    run_uvicorn("snapline.main:app", Settings())
-
-
-def run_uvicorn(app_path: str, settings: Settings) -> None:
-    configure_logging(settings.log_level)
-    uvicorn.run(
-        app_path,
-        host=settings.api_host,
-        port=settings.api_port,
-        workers=settings.api_process_count,
-        forwarded_allow_ips=settings.trusted_proxies,
-        timeout_graceful_shutdown=settings.shutdown_timeout_seconds,
-        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
-        timeout_worker_healthcheck=HEALTH_CHECK_TIMEOUT_SECONDS,
-        ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
-        server_header=False,
-        log_config=None,
-        # It would record share tokens and invitation codes. RequestLogMiddleware replaces it.
-        access_log=False,
-    )
 
 
 @main.command("migrate")
@@ -107,9 +75,8 @@ def print_keyset() -> None:
 @click.option("--until", "last_day", type=click.DateTime(["%Y-%m-%d"]), help="The last day (UTC). Default: no end.")
 def set_plan(email: str, tier: Tier, seat_count: int, last_day: datetime | None) -> None:
     """Replace the subscription of the account with EMAIL."""
-    settings = Settings()
     expires_at = datetime.combine(last_day, time.max, UTC) if last_day else None
-    with Runtime(settings, create_adapters(settings)).begin_transaction() as context:
+    with create_runtime().begin_transaction() as context:
         user = find_user_by_email(context, email.strip())
         if user is None:
             raise click.ClickException(f"no account has this email: email={email}")

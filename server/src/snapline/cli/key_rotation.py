@@ -5,8 +5,9 @@ from collections.abc import Iterator
 
 import click
 
-from snapline.adapters import create_adapters, keysets
+from snapline.adapters import keysets
 from snapline.cli.progress import map_with_progress
+from snapline.cli.runtime import create_runtime
 from snapline.config.settings import Settings
 from snapline.services.context import Runtime
 from snapline.services.storage.key_rotation import KeyRotation, RotationResult
@@ -37,10 +38,9 @@ def promote_key() -> None:
 @rotate_key.command("reencrypt")
 def reencrypt_data() -> None:
     """Step 3: re-encrypt files and drive tokens, and print MEDIA_KEYSET without the old keys."""
-    settings = Settings()
-    if not keysets.is_newest_key_primary(settings.media_keyset.get_secret_value()):
+    runtime = create_runtime()
+    if not keysets.is_newest_key_primary(runtime.settings.media_keyset.get_secret_value()):
         raise click.ClickException("the newest key of MEDIA_KEYSET is not primary: run `snapline rotate-key promote`")
-    runtime = Runtime(settings, create_adapters(settings))
     runtime.adapters.media_storage.object_store.check_access()
     rotation = KeyRotation(runtime)
     result_counts: Counter[RotationResult] = Counter()

@@ -5,9 +5,8 @@ from datetime import timedelta
 
 import click
 
-from snapline.adapters import create_adapters
 from snapline.cli.progress import map_with_progress
-from snapline.config.settings import Settings
+from snapline.cli.runtime import create_runtime
 from snapline.services.context import Runtime
 from snapline.services.storage.orphans import MIN_ORPHAN_AGE, list_orphaned_keys
 from snapline.services.storage.references import MEDIA_KINDS, count_references, iter_references
@@ -28,8 +27,7 @@ def verify_storage(min_orphan_age_seconds: int) -> None:
 
     Prints one line for each missing, altered or orphaned file, and then exits with status 1. Changes nothing.
     """
-    settings = Settings()
-    runtime = Runtime(settings, create_adapters(settings))
+    runtime = create_runtime()
     runtime.adapters.media_storage.object_store.check_access()
     problems = _verify_objects(runtime)
     with runtime.begin_transaction() as context:

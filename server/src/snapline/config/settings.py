@@ -18,7 +18,7 @@ class DatabaseSettings(BaseSettings):
 
     model_config = SETTINGS_CONFIG
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://")
 
 
 class Settings(DatabaseSettings, DriveSettings, MailSettings, SignInSettings, StorageSettings):
@@ -26,7 +26,7 @@ class Settings(DatabaseSettings, DriveSettings, MailSettings, SignInSettings, St
 
     # Of each process.
     database_max_connections: int = Field(20, ge=4)
-    redis_url: str
+    redis_url: str = Field(pattern="^rediss?://")
     # Separates deployments that share one Redis database.
     redis_key_prefix: str = "snapline:"
     token_secret: SecretStr = Field(min_length=32)

@@ -100,24 +100,20 @@ class Deployment:
         return self._start_process(api)
 
     def start_celery(self, *arguments):
-        arguments = [
-            self._python_path,
-            "-m",
-            "celery",
-            "--quiet",
-            "--app",
-            "snapline.worker",
-            *arguments,
-        ]
+        command = [self._python_path, "-m", "celery", "--quiet", "--app", "snapline.worker", *arguments]
         log_path = self.directory / f"celery-{secrets.token_hex(4)}.log"
-        return self._start_process(ServerProcess(arguments, log_path, env=self.environment))
+        return self._start_process(ServerProcess(command, log_path, env=self.environment))
 
     def start_worker(self):
         return self.start_celery("worker", "--concurrency=2", "--without-mingle", "--without-gossip")
 
-    def query_rows(self, statement):
+    def start_drive_worker(self):
+        options = ["--queues=drives", "--pool=threads", "--concurrency=16", "--hostname=drives@%h"]
+        return self.start_celery("worker", *options, "--without-mingle", "--without-gossip")
+
+    def query_rows(self, statement, parameters=None):
         with psycopg.connect(self.database_url) as connection:
-            return connection.execute(statement).fetchall()
+            return connection.execute(statement, parameters).fetchall()
 
     def _create_directory(self):
         return Path(self._exit_stack.enter_context(TemporaryDirectory(prefix="snapline-")))
