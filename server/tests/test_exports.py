@@ -6,10 +6,11 @@ import pytest
 
 from tests.support.companies import put_logo
 from tests.support.exports import download_archive, generate_export, get_export_file, list_exports, start_export
-from tests.support.jobs import run_jobs
+from tests.support.jobs import retry_jobs, run_jobs
 from tests.support.mail import read_mail
 from tests.support.maintenance import run_maintenance
 from tests.support.members import find_membership, get_membership_url, remove_member
+from tests.support.outages import STORAGE_OUTAGES
 from tests.support.photos import create_jpeg, list_media_files, upload_photo
 from tests.support.plans import set_plan
 from tests.support.projects import add_member, create_project
@@ -206,6 +207,16 @@ def test_unreadable_photo_fails_the_export_and_stores_nothing(settings, owner, p
     export = generate_export(owner)
 
     assert (export["status"], list_media_files(settings, f"{export['id']}*")) == ("failed", [])
+
+
+@pytest.mark.parametrize("simulate_outage", STORAGE_OUTAGES)
+def test_job_finishes_after_a_storage_outage(runtime, settings, owner, photo, simulate_outage):
+    with simulate_outage(settings):
+        export = generate_export(owner)
+
+    retry_jobs(runtime, export["id"])
+
+    assert (export["status"], list_exports(owner)[0]["status"]) == ("pending", "ready")
 
 
 @pytest.mark.parametrize(("days_later", "expected_status", "expected_file_count"), [(6, 200, 1), (7, 404, 0)])

@@ -30,6 +30,8 @@ def load_settings(database_name: str | None = None) -> Settings:
     database_url = get_database_url(database_name)
     data_directory = get_data_directory(database_url)
     data_directory.mkdir(mode=0o700, parents=True, exist_ok=True)
+    media_directory = data_directory / "media"
+    media_directory.mkdir(exist_ok=True)
     defaults: dict[str, Any] = {
         "public_url": f"http://localhost:{os.environ.get('API_PORT', 8000)}",
         "app_link_prefix": f"http://localhost:{os.environ.get('APP_PORT', 8081)}/",
@@ -40,7 +42,7 @@ def load_settings(database_name: str | None = None) -> Settings:
         "signup_rate_limit": "1000/second",
         "redis_url": DEFAULT_REDIS_URL,
         "redis_key_prefix": f"{data_directory.name}:",
-        "media_directory": data_directory / "media",
+        "media_directory": media_directory,
         "media_keyset": _load_secret(data_directory / "media-keyset.json", generate_keyset),
         "token_secret": _load_secret(data_directory / "token-secret", secrets.token_urlsafe),
     }

@@ -25,6 +25,8 @@ from tests.support.reports import download_pdf, extract_text, generate_report
 from tests.support.responses import get_error
 from tests.support.s3_server import run_s3_server
 
+CIPHER_SEGMENT_BYTES = 1024 * 1024
+
 
 @pytest.fixture(scope="module", params=["directory", "s3"])
 def store_settings(request, settings, tmp_path_factory):
@@ -47,10 +49,9 @@ def app(store_settings):
 
 @pytest.fixture(scope="module")
 def unavailable_settings(store_settings, tmp_path_factory):
-    """The media directory is below a regular file, or the S3 server rejects the access key."""
-    file_path = tmp_path_factory.mktemp("unavailable") / "file"
-    file_path.touch()
-    update = {"s3_access_key_id": "unknown"} if store_settings.s3_bucket else {"media_directory": file_path / "media"}
+    """The media directory is absent, or the S3 server rejects the access key."""
+    absent_directory = tmp_path_factory.mktemp("unavailable") / "absent"
+    update = {"s3_access_key_id": "unknown"} if store_settings.s3_bucket else {"media_directory": absent_directory}
     return store_settings.model_copy(update=update)
 
 
@@ -99,6 +100,15 @@ def test_object_copied_to_another_key_fails_to_decrypt(storage, key):
         storage.read_bytes(f"{key}.copy")
 
 
+def test_object_truncated_at_a_segment_boundary_fails_to_decrypt(storage, key):
+    storage.write_bytes(key, bytes(2 * CIPHER_SEGMENT_BYTES))
+    with storage.object_store.open_reader(key) as source, storage.object_store.open_writer(key) as target:
+        target.write(source.read()[:CIPHER_SEGMENT_BYTES])
+
+    with pytest.raises(DecryptionError):
+        storage.read_bytes(key)
+
+
 def test_failed_write_keeps_the_previous_object(storage, key):
     storage.write_bytes(key, b"previous")
 
@@ -145,6 +155,11 @@ def test_listing_has_the_modification_time(storage, key):
 def test_unavailable_store_is_not_reported_as_a_missing_object(unavailable_settings, key):
     with pytest.raises(StorageUnavailableError):
         create_adapters(unavailable_settings).media_storage.read_bytes(key)
+
+
+def test_delete_in_an_unavailable_store_does_not_succeed(unavailable_settings, key):
+    with pytest.raises(StorageUnavailableError):
+        create_adapters(unavailable_settings).media_storage.delete(key)
 
 
 def test_uploaded_photo_downloads_unchanged(owner, project):

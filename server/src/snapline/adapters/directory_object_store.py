@@ -9,31 +9,40 @@ from typing import BinaryIO
 from uuid import uuid4
 
 from snapline.adapters.object_store import ObjectStore, StorageUnavailableError, StoredObject, convert_errors
+from snapline.adapters.syncing_file import SyncingFile
 
 
 class DirectoryObjectStore(ObjectStore):
-    """Stores each object as a file whose path below `root_directory` is its key."""
+    """Stores each object as a file whose path below `root_directory` is its key.
+
+    An absent `root_directory`, as on a volume that is not mounted, is an outage and not an empty store.
+    """
 
     def __init__(self, root_directory: Path) -> None:
         self._root_directory = root_directory
 
     @contextmanager
     def open_reader(self, key: str) -> Iterator[BinaryIO]:
-        with convert_errors(), (self._root_directory / key).open("rb") as stream:
-            yield stream
+        with convert_errors():
+            try:
+                stream = (self._root_directory / key).open("rb", buffering=0)
+            except FileNotFoundError:
+                self.check_access()
+                raise
+            with stream:
+                yield stream
 
     @contextmanager
     def open_writer(self, key: str) -> Iterator[BinaryIO]:
         path = self._root_directory / key
         temporary_path = path.with_name(f"{path.name}.{uuid4()}.tmp")
         with convert_errors():
-            _create_directory(path.parent)
+            self._create_directory(path.parent)
             descriptor = os.open(temporary_path, os.O_WRONLY | os.O_CREAT | os.O_EXCL, 0o600)
             try:
-                with os.fdopen(descriptor, "wb") as stream:
+                with SyncingFile(descriptor) as stream:
                     yield stream
-                    stream.flush()
-                    os.fsync(descriptor)
+                    stream.sync_to_disk()
                 temporary_path.replace(path)
                 _sync_directory(path.parent)
             finally:
@@ -41,6 +50,7 @@ class DirectoryObjectStore(ObjectStore):
 
     def delete(self, key: str) -> None:
         """Also deletes what a killed writer of `key` left."""
+        self.check_access()
         path = self._root_directory / key
         with convert_errors():
             for file_path in [path, *path.parent.glob(f"{path.name}.*.tmp")]:
@@ -59,13 +69,13 @@ class DirectoryObjectStore(ObjectStore):
         if not os.access(self._root_directory, os.R_OK | os.W_OK | os.X_OK):
             raise StorageUnavailableError(f"directory is missing or not writable: path={self._root_directory}")
 
-
-def _create_directory(directory: Path) -> None:
-    """Like mkdir(parents=True), and syncs the entry of each directory that it creates."""
-    if not directory.is_dir():
-        _create_directory(directory.parent)
-        directory.mkdir(exist_ok=True)
-        _sync_directory(directory.parent)
+    def _create_directory(self, directory: Path) -> None:
+        """Like mkdir(parents=True) below the root, and syncs the entry of each directory that it creates."""
+        if not directory.is_dir():
+            self.check_access()
+            self._create_directory(directory.parent)
+            directory.mkdir(exist_ok=True)
+            _sync_directory(directory.parent)
 
 
 def _sync_directory(directory: Path) -> None:

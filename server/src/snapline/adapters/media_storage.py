@@ -10,7 +10,7 @@ from tink import secret_key_access, streaming_aead
 from snapline.adapters.object_store import ObjectStore
 from snapline.adapters.stream_errors import preserve_errors
 
-CHUNK_SIZE_BYTES = 1024 * 1024
+CHUNK_SIZE_BYTES = 256 * 1024
 
 # Raised by a read when the ciphertext was altered, or when the keyset lacks its key.
 DecryptionError = tink.TinkError
@@ -60,12 +60,12 @@ class MediaStorage:
             stream.write(content)
 
     def read_bytes(self, key: str) -> bytes:
-        with self.open_reader(key) as stream:
-            return stream.read()
+        return b"".join(self.iter_chunks(key))
 
     def iter_chunks(self, key: str) -> Iterator[bytes]:
         with self.open_reader(key) as stream:
-            while chunk := stream.read(CHUNK_SIZE_BYTES):
+            # read1 calls Tink once. read() would call it for each 8 KB.
+            while chunk := stream.read1(CHUNK_SIZE_BYTES):
                 yield chunk
 
     def delete(self, key: str) -> None:

@@ -41,7 +41,7 @@ def write_account(runtime: Runtime, archive: Archive, user_id: UUID) -> None:
 
 
 def write_project(runtime: Runtime, archive: Archive, scope: ProjectScope) -> Iterator[int]:
-    """Yields the photo count of each batch after writing it."""
+    """Yields after each batch of photos and after each report, with the number of photos that it has added."""
     directory = archive.reserve_path(f"Projects/{sanitize_file_name(scope.project.name, 'Project')}")
     record = {**ExportedProject.model_validate(scope.project).model_dump(by_alias=True), "role": scope.role}
     with runtime.begin_transaction() as context:
@@ -63,6 +63,7 @@ def write_project(runtime: Runtime, archive: Archive, scope: ProjectScope) -> It
     if scope.is_complete:
         for report_id in report_ids:
             _write_report(runtime, archive, directory, report_id)
+            yield 0
 
 
 def _list_members(context: Context, project_id: UUID) -> list[ExportedMember]:

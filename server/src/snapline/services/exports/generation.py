@@ -15,6 +15,7 @@ from snapline.services.exports.contents import write_account, write_project
 from snapline.services.exports.scope import ProjectScope, list_project_scopes
 from snapline.services.job_outbox import JobType, renew_job_lease
 from snapline.services.mail import MailContent, queue_mail
+from snapline.services.outages import OUTAGE_ERRORS
 
 logger = logging.getLogger(__name__)
 
@@ -24,7 +25,7 @@ class ExportDeletedError(Exception):
 
 
 def generate_export(runtime: Runtime, export_id: UUID) -> None:
-    """Any unreadable file fails the whole export, so that an incomplete archive is never taken for a backup."""
+    """An outage repeats the job. An unreadable file fails the export, so that no archive is ever incomplete."""
     with runtime.begin_transaction() as context:
         export = context.session.get(DataExport, export_id, with_for_update=True)
         if export is None or export.status != DataExportStatus.PENDING:
@@ -39,6 +40,8 @@ def generate_export(runtime: Runtime, export_id: UUID) -> None:
         _mark_ready(runtime, export_id, size_bytes)
     except ExportDeletedError:
         runtime.adapters.media_storage.delete(export.file_key)
+    except OUTAGE_ERRORS:
+        raise
     except Exception:
         logger.exception("export failed: id=%s", export_id)
         with runtime.begin_transaction() as context:
