@@ -6,7 +6,8 @@ from sqlalchemy import select
 from snapline.models.media_deletion import MediaDeletion
 from tests.support.companies import put_logo, set_company
 from tests.support.concurrency import run_concurrently
-from tests.support.jobs import list_jobs, run_jobs
+from tests.support.jobs import list_jobs, retry_jobs, run_jobs
+from tests.support.outages import STORAGE_OUTAGES
 from tests.support.photos import compute_sha256, create_jpeg, decode_image, list_media_files, upload_photo
 from tests.support.projects import add_member, create_project
 from tests.support.reports import (
@@ -170,6 +171,16 @@ def test_failure_costs_no_quota(owner, project, failed_report):
 
 def test_failed_report_can_be_retried(owner, failed_report):
     assert generate_pdf(owner, failed_report)["status"] == "ready"
+
+
+@pytest.mark.parametrize("simulate_outage", STORAGE_OUTAGES)
+def test_job_finishes_after_a_storage_outage(runtime, settings, owner, report, simulate_outage):
+    with simulate_outage(settings):
+        status_during_outage = generate_pdf(owner, report)["status"]
+
+    retry_jobs(runtime, report["id"])
+
+    assert (status_during_outage, get_report(owner, report)["status"]) == ("generating", "ready")
 
 
 def test_regenerating_costs_no_quota(owner, project, report):

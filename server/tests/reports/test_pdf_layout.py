@@ -3,14 +3,13 @@ from io import BytesIO
 from itertools import combinations
 
 import pytest
+from pikepdf import Pdf
 from PIL import Image
 from pypdfium2 import PdfDocument, PdfImage
 
 from snapline.models.report import PageSize
-from snapline.services.reports.images import limit_total_size
 from snapline.services.reports.pdf.content import ItemContent, Letterhead, ReportContent
-from snapline.services.reports.pdf.document import render_report_pdf
-from snapline.services.reports.pdf.output import write_pdf
+from snapline.services.reports.pdf.document import write_report_pdf
 from tests.support.photos import create_jpeg, encode_image
 from tests.support.reports import extract_text, parse_pdf
 
@@ -33,7 +32,7 @@ def build_item(title="Footing forms", description="Checked for level.", size=LAN
     return ItemContent(title, description, size[0] / size[1], metadata, {"SHA-256": "0" * 64})
 
 
-def render_items(items, **fields):
+def render_items(items, jpegs=None, **fields):
     content = ReportContent(
         title="Foundation inspection",
         date_range="23 November 2026",
@@ -43,10 +42,9 @@ def render_items(items, **fields):
         verify_url="https://snapline.example/verify",
         items=items,
     )
-    jpegs = [create_jpeg((round(120 * item.aspect_ratio), 120)) for item in items]
+    jpegs = jpegs or [create_jpeg((round(120 * item.aspect_ratio), 120)) for item in items]
     output = BytesIO()
-    with render_report_pdf(replace(content, **fields), jpegs) as document:
-        write_pdf(document, output)
+    write_report_pdf(replace(content, **fields), jpegs, output.write)
     return output.getvalue()
 
 
@@ -86,6 +84,28 @@ def test_each_page_has_two_photos():
     pages = parse_pdf(render_items([build_item() for _ in range(5)])).pages
 
     assert [len(page.images) for page in pages] == [2, 2, 1]
+
+
+def test_photos_are_embedded_unchanged_and_in_order():
+    jpegs = [create_jpeg() for _ in range(3)]
+
+    pages = PdfDocument(render_items([build_item()] * 3, jpegs))
+
+    photos = [item for page in pages for item in page.get_objects(max_depth=1) if isinstance(item, PdfImage)]
+    assert [bytes(photo.get_data()) for photo in photos] == jpegs
+
+
+def test_file_structure_needs_no_repair():
+    content = render_longest_texts(LONGEST_DESCRIPTIONS["cjk"], LANDSCAPE, PageSize.A4)
+
+    with Pdf.open(BytesIO(content), attempt_recovery=False) as document:
+        assert document.check_pdf_syntax() == []
+
+
+def test_document_properties_have_the_title_and_the_author():
+    metadata = parse_pdf(render_items([build_item()], title="Фундамент (1)")).metadata
+
+    assert (metadata.title, metadata.author) == ("Фундамент (1)", "Maria Reyes")
 
 
 def test_each_page_has_the_letterhead_and_its_number():
@@ -133,6 +153,10 @@ def test_character_without_a_glyph_is_printed_as_missing():
     assert "Done \ufffd today" in extract_text(render_items([build_item(description="Done 🧱 today")]))
 
 
+def test_format_character_is_invisible():
+    assert "waterproof" in extract_text(render_items([build_item(description="water\u00adproof\u200d")]))
+
+
 def test_line_breaks_are_kept():
     page = parse_pdf(render_items([build_item(description="North wall\nSouth wall")])).pages[0]
 
@@ -167,20 +191,3 @@ class TestLongestTexts:
         width, height = PdfDocument(content).get_page_size(0)
         margins = [min(left, bottom, width - right, height - top) for left, bottom, right, top in list_bounds(content)]
         assert min(margins) >= PRINTABLE_MARGIN_PT
-
-
-def test_images_within_the_size_limit_are_unchanged():
-    original_images = [create_jpeg(LANDSCAPE), create_jpeg(PORTRAIT)]
-    images = list(original_images)
-
-    limit_total_size(images, sum(map(len, images)))
-
-    assert images == original_images
-
-
-def test_images_of_pure_noise_are_recompressed_to_their_share_of_the_size_limit():
-    images = [create_jpeg((1280, 1280))] * 2
-
-    limit_total_size(images, max_total_bytes=420_000)
-
-    assert sum(map(len, images)) <= 420_000

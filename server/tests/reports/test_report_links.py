@@ -35,12 +35,13 @@ def test_link_is_neither_cached_nor_indexed(anonymous_client, share_url):
     assert (headers["Cache-Control"], headers["X-Robots-Tag"]) == ("no-store", "noindex")
 
 
-def test_file_name_is_the_encoded_title(anonymous_client, owner, project, photo):
+def test_file_name_is_the_encoded_title_and_project_name(anonymous_client, owner, project, photo):
     report = generate_report(owner, project, [photo], title='Lot 4/5: "Łódź"; x=1')
 
     disposition = anonymous_client.get(share_report(owner, report)["shareUrl"]).headers["Content-Disposition"]
 
-    assert disposition == "inline; filename*=UTF-8''Lot%204-5-%20-%C5%81%C3%B3d%C5%BA-%3B%20x%3D1.pdf"
+    expected_name = "Lot%204-5-%20-%C5%81%C3%B3d%C5%BA-%3B%20x%3D1%20-%20Alder%20Street%20Residence.pdf"
+    assert disposition == f"inline; filename*=UTF-8''{expected_name}"
 
 
 def test_sharing_twice_keeps_the_link(owner, report, share_url):

@@ -9,6 +9,8 @@ from redis import Redis
 
 from snapline.config.limits import MEGABYTE
 from tests.support.concurrency import wait_until
+from tests.support.exports import list_exports, start_export
+from tests.support.reports import create_report, list_reports, post_pdf
 from tests.system.support.deployment import create_deployment
 from tests.system.support.upload_load import ACKNOWLEDGED, CLIENT_COUNT, UploadLoad
 from tests.system.support.volume import fill_volume, mount_volume
@@ -18,6 +20,11 @@ UPLOADS_PER_PHASE = 130
 VOLUME_BYTES = 640 * MEGABYTE
 # Covers the lease of a killed worker's job and several retry delays.
 TIMEOUT_SECONDS = 300
+# A retry delay is shorter than the lease that these jobs have while they run.
+FAILED_FILE_JOBS_STATEMENT = """
+    SELECT id FROM jobs
+    WHERE name IN ('render_report', 'generate_export') AND attempt_count > 0 AND available_at < now() + '1 minute'
+"""
 
 
 @pytest.fixture(scope="module")
@@ -44,7 +51,7 @@ def load(deployment, volume_path):
         wait_for_uploads(load, "no fault")
         inject_redis_faults(load, deployment)
         inject_database_crash(load, deployment)
-        inject_full_volume(load, volume_path)
+        inject_full_volume(load, deployment, volume_path)
         inject_process_kills(load, [apis[0], workers[0]])
         wait_until(lambda: len(load.acknowledged_uploads) == UPLOAD_COUNT, TIMEOUT_SECONDS)
     print_summary(load)
@@ -83,10 +90,19 @@ def inject_database_crash(load, deployment):
     wait_for_uploads(load, "PostgreSQL restarted")
 
 
-def inject_full_volume(load, volume_path):
+def inject_full_volume(load, deployment, volume_path):
     with fill_volume(volume_path):
         wait_for_outcomes(load, "volume full", "storage_unavailable", 2 * CLIENT_COUNT)
+        request_pdf_and_export(load.acknowledged_uploads[0])
+        wait_until(lambda: len(deployment.query_rows(FAILED_FILE_JOBS_STATEMENT)) == 2, TIMEOUT_SECONDS)
     wait_for_uploads(load, "volume freed")
+
+
+def request_pdf_and_export(upload):
+    user, project = upload.account.clients[0], upload.account.project
+    user.post("/billing/trial").raise_for_status()
+    post_pdf(user, create_report(user, project, [{"id": upload.photo_id}])).raise_for_status()
+    start_export(user)
 
 
 def inject_process_kills(load, processes):
@@ -127,6 +143,15 @@ def test_jobs_created_each_rendition(volume_path, load, rendition):
     photo_ids = {path.stem for path in volume_path.rglob(f"*.{rendition}")}
 
     assert photo_ids == {upload.photo_id for upload in load.acknowledged_uploads}
+
+
+def test_pdf_and_export_requested_on_the_full_volume_are_ready(load):
+    account = load.acknowledged_uploads[0].account
+
+    [report] = list_reports(account.clients[1], account.project)["items"]
+    [export] = list_exports(account.clients[1])
+
+    assert (report["status"], export["status"]) == ("ready", "ready")
 
 
 def test_project_totals_equal_the_acknowledged_uploads(deployment, load):

@@ -4,6 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from uuid import UUID
 
+from snapline.models.project import Project
 from snapline.models.report import Report
 from snapline.schemas.permissions import Permission
 from snapline.services.context import Context, UserContext
@@ -26,5 +27,6 @@ def get_pdf_file(context: UserContext, report_id: UUID) -> PdfFile:
 
 def open_pdf_file(context: Context, report: Report) -> PdfFile:
     pdf = require_pdf(report)
-    file_name = f"{sanitize_file_name(report.title, 'Report')}.pdf"
+    project = context.session.get_one(Project, report.project_id)
+    file_name = sanitize_file_name(f"{report.title} - {project.name}", "Report") + ".pdf"
     return PdfFile(file_name, pdf.size_bytes, context.adapters.media_storage.iter_chunks(pdf.remote_key))

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from snapline.models.company import Company
 from snapline.models.photo import Photo
@@ -34,7 +34,11 @@ class ReportSnapshot:
 def load_snapshot(context: Context, report: Report) -> ReportSnapshot:
     items = context.session.scalars(
         select(ReportItem)
-        .options(joinedload(ReportItem.version), joinedload(ReportItem.photo).joinedload(Photo.uploader))
+        .options(
+            load_only(ReportItem.title, ReportItem.description),
+            joinedload(ReportItem.version, innerjoin=True),
+            joinedload(ReportItem.photo, innerjoin=True).selectinload(Photo.uploader),
+        )
         .where(ReportItem.report_id == report.id)
         .order_by(ReportItem.order)
     )

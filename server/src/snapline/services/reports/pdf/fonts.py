@@ -37,7 +37,6 @@ class FontWeight(StrEnum):
 class Glyph(NamedTuple):
     font_name: str
     text: str
-    width_em: float
 
 
 @cache
@@ -53,25 +52,30 @@ def find_glyph(character: str, weight: FontWeight) -> Glyph:
     """A format character, such as a joiner, is invisible. Any other character that no font has prints as U+FFFD."""
     code_point = ord(character)
     if unicodedata.category(character) == "Cf" or code_point in VARIATION_SELECTORS:
-        return find_glyph(" ", weight)._replace(text="", width_em=0)
+        return Glyph(weight.value, "")
     if code_point <= MAX_CODE_POINT and unicodedata.category(character) not in {"Cc", "Co"}:
         for font_name in [weight.value, *FALLBACK_FONT_NAMES]:
-            font = load_font(font_name)
-            if font.face.charToGlyph.get(code_point):
-                return Glyph(font_name, character, font.stringWidth(character, 1))
+            if load_font(font_name).face.charToGlyph.get(code_point):
+                return Glyph(font_name, character)
     return find_glyph(REPLACEMENT_CHARACTER, weight)
 
 
 def measure_width_em(text: str, weight: FontWeight) -> float:
-    return sum([find_glyph(character, weight).width_em for character in text])
+    return sum([load_font(font_name).stringWidth(run, 1) for font_name, run in split_font_runs(text, weight)])
 
 
 def split_font_runs(text: str, weight: FontWeight) -> list[tuple[str, str]]:
     """Returns the font name and the text of each run of characters that one font prints."""
-    if text.isascii() and text.isprintable():
-        return [(load_font(weight.value).fontName, text)]
+    if _list_primary_characters(weight).issuperset(text):
+        return [(weight.value, text)]
     glyphs = [find_glyph(character, weight) for character in text]
     return [
         (font_name, "".join([glyph.text for glyph in run]))
         for font_name, run in groupby(glyphs, key=lambda glyph: glyph.font_name)
     ]
+
+
+@cache
+def _list_primary_characters(weight: FontWeight) -> frozenset[str]:
+    glyphs = [find_glyph(chr(code_point), weight) for code_point in load_font(weight.value).face.charToGlyph]
+    return frozenset(glyph.text for glyph in glyphs if glyph.font_name == weight)

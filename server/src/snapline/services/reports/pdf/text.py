@@ -5,7 +5,6 @@ from dataclasses import dataclass, replace
 from functools import lru_cache
 from typing import NamedTuple, Self
 
-from reportlab.lib.colors import Color
 from reportlab.pdfgen.canvas import Canvas
 
 from snapline.services.reports.pdf.fonts import FontWeight, measure_width_em, split_font_runs
@@ -27,7 +26,7 @@ BREAKING_WHITESPACE_PATTERN = re.compile(r"[^\S \xa0]")
 @dataclass(frozen=True)
 class TextStyle:
     size: float
-    color: Color
+    color: tuple[float, float, float]
     weight: FontWeight = FontWeight.REGULAR
 
     @property

@@ -8,12 +8,13 @@ from reportlab.pdfgen.canvas import Canvas
 from snapline.services.reports.pdf.fonts import FontWeight
 from snapline.services.reports.pdf.text import TextStyle
 
-HEADING_COLOR = HexColor("#0f172a")
-BODY_COLOR = HexColor("#334155")
-MUTED_COLOR = HexColor("#64748b")
-BORDER_COLOR = HexColor("#dbe2ea")
-ACCENT_COLOR = HexColor("#f97316")
-ACCENT_TEXT_COLOR = HexColor("#c2410c")
+# A Color object would also set the opacity for each block of text.
+HEADING_COLOR = HexColor("#0f172a").rgb()
+BODY_COLOR = HexColor("#334155").rgb()
+MUTED_COLOR = HexColor("#64748b").rgb()
+BORDER_COLOR = HexColor("#dbe2ea").rgb()
+ACCENT_COLOR = HexColor("#f97316").rgb()
+ACCENT_TEXT_COLOR = HexColor("#c2410c").rgb()
 
 REPORT_TITLE_STYLE = TextStyle(21, HEADING_COLOR, FontWeight.SEMIBOLD)
 REPORT_SUBTITLE_STYLE = TextStyle(9.5, MUTED_COLOR)
