@@ -3,7 +3,10 @@ import subprocess
 import tracemalloc
 
 import pytest
+from sqlalchemy import delete
 
+from snapline.models.data_export import DataExport
+from snapline.services.exports import generation
 from tests.support.companies import put_logo
 from tests.support.exports import download_archive, generate_export, get_export_file, list_exports, start_export
 from tests.support.jobs import retry_jobs, run_jobs
@@ -207,6 +210,20 @@ def test_unreadable_photo_fails_the_export_and_stores_nothing(settings, owner, p
     export = generate_export(owner)
 
     assert (export["status"], list_media_files(settings, f"{export['id']}*")) == ("failed", [])
+
+
+def test_export_that_is_deleted_during_its_job_leaves_no_file(runtime, settings, owner, monkeypatch):
+    export_id = start_export(owner)["id"]
+
+    def delete_export(*_arguments):
+        with runtime.begin_transaction() as context:
+            context.session.execute(delete(DataExport).filter_by(id=export_id))
+
+    monkeypatch.setattr(generation, "write_account", delete_export)
+
+    run_jobs(runtime, export_id)
+
+    assert list_media_files(settings, export_id) == []
 
 
 @pytest.mark.parametrize("simulate_outage", STORAGE_OUTAGES)

@@ -4,10 +4,11 @@ import pytest
 from sqlalchemy import select
 
 from snapline.models.media_deletion import MediaDeletion
+from snapline.services.reports import generation, snapshot
 from tests.support.companies import put_logo, set_company
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import list_jobs, retry_jobs, run_jobs
-from tests.support.outages import STORAGE_OUTAGES
+from tests.support.outages import STORAGE_OUTAGES, simulate_unmounted_volume
 from tests.support.photos import compute_sha256, create_jpeg, decode_image, list_media_files, upload_photo
 from tests.support.projects import add_member, create_project
 from tests.support.reports import (
@@ -51,6 +52,16 @@ def hide_photo_file(settings, photo):
     hidden_path.rename(path)
 
 
+def call_during_rendering(monkeypatch, callback):
+    """Calls `callback` after the job has read the photos and before it stores the PDF."""
+
+    def build_content(*arguments):
+        callback()
+        return snapshot.build_content(*arguments)
+
+    monkeypatch.setattr(generation, "build_content", build_content)
+
+
 @pytest.fixture
 def failed_report(settings, owner, project, photo):
     with hide_photo_file(settings, photo):
@@ -74,6 +85,11 @@ def test_pdf_of_a_draft_returns_409(owner, project, photo):
     report = create_report(owner, project, [photo])
 
     assert get_error(owner.get(f"/reports/{report['id']}/pdf")) == (409, "pdf_not_ready")
+
+
+def test_download_during_a_storage_outage_returns_503(settings, owner, report):
+    with simulate_unmounted_volume(settings):
+        assert get_error(owner.get(f"/reports/{report['id']}/pdf")) == (503, "storage_unavailable")
 
 
 def test_pdf_is_encrypted_at_rest(settings, report):
@@ -162,6 +178,26 @@ def test_edit_cancels_a_requested_generation(runtime, owner, project, photo):
 
     assert get_report(owner, report)["pdf"] is None
     assert get_remaining_report_count(owner, project) == ESSENTIAL_REPORT_COUNT
+
+
+def test_edit_during_rendering_discards_the_pdf(owner, project, photo, monkeypatch):
+    report = create_report(owner, project, [photo])
+    call_during_rendering(monkeypatch, lambda: put_report(owner, report, [photo], title="Revised"))
+
+    edited_report = generate_pdf(owner, report)
+
+    assert (edited_report["status"], edited_report["pdf"]) == ("draft", None)
+
+
+def test_generating_report_has_its_progress(owner, project, photo, monkeypatch):
+    report = create_report(owner, project, [photo])
+    item_counts = []
+    monkeypatch.setattr(generation, "PROGRESS_INTERVAL_SECONDS", 0)
+    call_during_rendering(monkeypatch, lambda: item_counts.append(get_report(owner, report)["renderedItemCount"]))
+
+    generate_pdf(owner, report)
+
+    assert item_counts == [1]
 
 
 def test_failure_costs_no_quota(owner, project, failed_report):

@@ -2,6 +2,8 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from io import BufferedReader
+from itertools import chain
 from typing import BinaryIO
 
 import tink
@@ -46,7 +48,7 @@ class MediaStorage:
             yield plaintext
 
     @contextmanager
-    def open_reader(self, key: str) -> Iterator[BinaryIO]:
+    def open_reader(self, key: str) -> Iterator[BufferedReader]:
         """Raises FileNotFoundError when no object has `key`."""
         with (
             self.object_store.open_reader(key) as stream,
@@ -60,13 +62,18 @@ class MediaStorage:
             stream.write(content)
 
     def read_bytes(self, key: str) -> bytes:
-        return b"".join(self.iter_chunks(key))
+        return b"".join(self._read_chunks(key))
 
     def iter_chunks(self, key: str) -> Iterator[bytes]:
+        """Reads the first chunk now, so that a download of an unreadable object fails before its status is sent."""
+        chunks = self._read_chunks(key)
+        return chain([next(chunks, b"")], chunks)
+
+    def delete(self, key: str) -> None:
+        self.object_store.delete(key)
+
+    def _read_chunks(self, key: str) -> Iterator[bytes]:
         with self.open_reader(key) as stream:
             # read1 calls Tink once. read() would call it for each 8 KB.
             while chunk := stream.read1(CHUNK_SIZE_BYTES):
                 yield chunk
-
-    def delete(self, key: str) -> None:
-        self.object_store.delete(key)

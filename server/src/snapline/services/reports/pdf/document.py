@@ -32,6 +32,7 @@ def write_report_pdf(content: ReportContent, jpegs: Sequence[bytes], write_chunk
 
 def _copy_document(source: Pdf, target: Pdf) -> None:
     target.pages.extend(source.pages)
-    target.Root.Outlines = target.copy_foreign(source.Root.Outlines)
-    target.Root.ViewerPreferences = target.copy_foreign(source.make_indirect(source.Root.ViewerPreferences))
-    target.docinfo = target.copy_foreign(source.docinfo)
+    for name in ["/Outlines", "/ViewerPreferences"]:
+        target.Root[name] = target.copy_foreign(source.make_indirect(source.Root[name]))
+    for name in ["/ID", "/Info"]:
+        target.trailer[name] = target.copy_foreign(source.make_indirect(source.trailer[name]))

@@ -1,5 +1,6 @@
 """The embedded fonts, with a fallback for each character."""
 
+import re
 import unicodedata
 from enum import StrEnum
 from functools import cache, lru_cache
@@ -14,6 +15,8 @@ REPLACEMENT_CHARACTER = "\ufffd"
 # ReportLab writes an invalid ToUnicode entry for a character beyond the Basic Multilingual Plane.
 MAX_CODE_POINT = 0xFFFF
 VARIATION_SELECTORS = range(0xFE00, 0xFE10)
+# The primary fonts have all of these characters.
+PRINTABLE_LATIN_1_PATTERN = re.compile("[ -~¡-¬®-ÿ]*")
 
 # The package and the resource path of each font. ReportLab embeds only TrueType outlines, and of a variable font only
 # the default instance.
@@ -66,16 +69,10 @@ def measure_width_em(text: str, weight: FontWeight) -> float:
 
 def split_font_runs(text: str, weight: FontWeight) -> list[tuple[str, str]]:
     """Returns the font name and the text of each run of characters that one font prints."""
-    if _list_primary_characters(weight).issuperset(text):
-        return [(weight.value, text)]
+    if PRINTABLE_LATIN_1_PATTERN.fullmatch(text):
+        return [(load_font(weight.value).fontName, text)]
     glyphs = [find_glyph(character, weight) for character in text]
     return [
         (font_name, "".join([glyph.text for glyph in run]))
         for font_name, run in groupby(glyphs, key=lambda glyph: glyph.font_name)
     ]
-
-
-@cache
-def _list_primary_characters(weight: FontWeight) -> frozenset[str]:
-    glyphs = [find_glyph(chr(code_point), weight) for code_point in load_font(weight.value).face.charToGlyph]
-    return frozenset(glyph.text for glyph in glyphs if glyph.font_name == weight)

@@ -4,8 +4,9 @@ ReportLab and pikepdf save only a complete document, for which they copy every p
 """
 
 from collections.abc import Callable
+from copy import copy
 
-from pikepdf import Dictionary, Object, Pdf, Stream
+from pikepdf import Object, Pdf, Stream
 
 # The comment's bytes mark the file as binary.
 HEADER = b"%PDF-1.7\n%\xe2\xe3\xcf\xd3\n"
@@ -38,7 +39,7 @@ class ObjectWriter:
         self._flush_parts()
 
     def _append_stream(self, stream: Stream, content: bytes) -> None:
-        dictionary = Dictionary(stream.stream_dict)
+        dictionary = copy(stream.stream_dict)
         dictionary.Length = len(content)
         self._append_object(stream, dictionary.unparse(), b"\nstream\n", content, b"\nendstream")
 

@@ -9,6 +9,16 @@ from snapline.adapters.object_store import StorageUnavailableError
 from snapline.adapters.syncing_file import SYNC_INTERVAL_BYTES
 
 
+def test_write_syncs_the_file_and_then_its_directory(tmp_path, monkeypatch):
+    synced_inodes = []
+    monkeypatch.setattr(os, "fsync", lambda descriptor: synced_inodes.append(os.fstat(descriptor).st_ino))
+
+    with DirectoryObjectStore(tmp_path).open_writer("key") as stream:
+        stream.write(b"content")
+
+    assert synced_inodes == [(tmp_path / "key").stat().st_ino, tmp_path.stat().st_ino]
+
+
 def test_failed_background_sync_stores_nothing(tmp_path, monkeypatch):
     test_thread = current_thread()
 
