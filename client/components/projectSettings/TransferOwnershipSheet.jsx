@@ -1,3 +1,4 @@
+import { useRouter } from "expo-router";
 import { useState } from "react";
 
 import { useMembers } from "../../hooks/members/useMembers";
@@ -6,7 +7,7 @@ import { useToast } from "../../hooks/useToast";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { MEMBER_ERROR_MESSAGES } from "../../utils/members/members";
 import { ROLES } from "../../utils/members/roles";
-import { joinDetails } from "../../utils/text";
+import { Badge } from "../ui/Badge";
 import { Banner } from "../ui/Banner";
 import { Button } from "../ui/Button";
 import { InlineQueryFallback } from "../ui/InlineQueryFallback";
@@ -17,8 +18,27 @@ import { Text } from "../ui/Text";
 const toOption = ({ id, displayName, role, email }) => ({
   value: id,
   label: displayName,
-  description: joinDetails(ROLES[role].label, email),
+  description: email,
+  accessory: <Badge label={ROLES[role].label} />,
 });
+
+function NoCandidates({ project, onClose }) {
+  const router = useRouter();
+
+  function handlePress() {
+    onClose();
+    router.dismissTo(`/projects/${project.id}?tab=members`, { withAnchor: true });
+  }
+
+  return (
+    <>
+      <Text color="text-secondary">
+        Only a member can become the Owner. Invite them, and come back once they’ve joined.
+      </Text>
+      <Button label="Go to Members" icon="people-outline" onPress={handlePress} />
+    </>
+  );
+}
 
 function TransferForm({ project, onClose }) {
   const query = useMembers(project.id);
@@ -30,14 +50,7 @@ function TransferForm({ project, onClose }) {
 
   const candidates = query.data.filter((member) => member.status === "active" && member.role !== "owner");
   const successor = candidates.find((member) => member.id === membershipId);
-  if (candidates.length === 0)
-    return (
-      <Banner
-        tone="info"
-        icon="information-circle"
-        message="Only a member can become the Owner. Invite them under Members, and come back once they’ve joined."
-      />
-    );
+  if (candidates.length === 0) return <NoCandidates project={project} onClose={onClose} />;
 
   function handleTransferred() {
     onClose();

@@ -160,6 +160,16 @@ test("after a transfer the previous Owner is an Admin who can leave", async () =
   expect(await findButton("Leave project")).toBeOnTheScreen();
 });
 
+test("a transfer without members leads to the Members tab", async () => {
+  await renderApp({ user: owner, url: `/projects/${project.id}` });
+  await pressButton("Project settings");
+
+  await pressButton("Transfer ownership");
+  await pressButton("Go to Members");
+
+  expect(await findButton("Invite people")).toBeOnTheScreen();
+});
+
 test("deleting a project returns to Projects without it", async () => {
   await openSettings(owner);
 
