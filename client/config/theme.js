@@ -81,6 +81,8 @@ export const FONT_FAMILIES = {
 
 // The limit of the system's text size. Titles have a lower one, so that a long word still fits on a line.
 export const MAX_FONT_SCALE = 2;
+// The text of a button or an input should stay on one line.
+export const MAX_CONTROL_FONT_SCALE = 1.6;
 
 export const TEXT_VARIANTS = {
   pageTitle: { weight: "bold", fontSize: 28, lineHeight: 34, letterSpacing: -0.5, maxFontScale: 1.4 },

@@ -12,6 +12,7 @@ import { Banner } from "../../components/ui/Banner";
 import { Button } from "../../components/ui/Button";
 import { useSignIn } from "../../hooks/auth/useAuthentication";
 import { useNextField } from "../../hooks/useNextField";
+import { useSessionState } from "../../hooks/useSession";
 import { signInSchema } from "../../utils/auth/authSchemas";
 import { getErrorMessage } from "../../utils/errorMessages";
 
@@ -21,8 +22,11 @@ export default function SignInScreen() {
   const router = useRouter();
   const signIn = useSignIn();
   const [passwordRef, focusPasswordProps] = useNextField();
+  const expiredSessionEmail = useSessionState((state) =>
+    state.signOutReason === "expired" ? state.userServices.user.email : "",
+  );
   const form = useFormik({
-    initialValues: { email: useLocalSearchParams().email ?? "", password: "" },
+    initialValues: { email: useLocalSearchParams().email ?? expiredSessionEmail, password: "" },
     enableReinitialize: true,
     validationSchema: signInSchema,
     onSubmit: (values) => signIn.mutate(values),

@@ -38,10 +38,10 @@ function MemberActions({ member, onRemovePress, onClose }) {
   return (
     <>
       <View>
-        <Text variant="label" color="text-secondary">
+        <Text variant="label" color="text-secondary" maxFontSizeMultiplier={1.6}>
           {member.email}
         </Text>
-        <Text variant="secondary" color="muted">
+        <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.6}>
           {describeMember(member)}
         </Text>
       </View>

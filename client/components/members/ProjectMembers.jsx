@@ -4,7 +4,6 @@ import { RefreshControl, ScrollView, View } from "react-native";
 import { InviteSheet } from "./InviteSheet";
 import { MemberRow } from "./MemberRow";
 import { MemberSheet } from "./MemberSheet";
-import { MembersSkeleton } from "./MembersSkeleton";
 import { useMembers } from "../../hooks/members/useMembers";
 import { useLastPresentValue } from "../../hooks/useLastPresentValue";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
@@ -13,7 +12,10 @@ import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryFallback } from "../ui/QueryFallback";
 import { RowGroup } from "../ui/RowGroup";
+import { RowsSkeleton } from "../ui/RowsSkeleton";
 import { Text } from "../ui/Text";
+
+const SKELETON = <RowsSkeleton label="Loading members" hasAvatars />;
 
 function MemberList({ project }) {
   const query = useMembers(project.id);
@@ -23,7 +25,7 @@ function MemberList({ project }) {
   const selectedMember = query.data?.find((member) => member.id === selectedId);
   const sheetMember = useLastPresentValue(selectedMember);
 
-  if (!query.data) return <QueryFallback query={query} subject="the members" skeleton={<MembersSkeleton />} />;
+  if (!query.data) return <QueryFallback query={query} subject="the members" skeleton={SKELETON} />;
 
   const members = query.data.filter((member) => member.status === "active");
   const invitations = query.data.filter((member) => member.status === "invited");

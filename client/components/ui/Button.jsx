@@ -4,6 +4,7 @@ import { Icon } from "./Icon";
 import { Spinner } from "./Spinner";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+import { MAX_CONTROL_FONT_SCALE } from "../../config/theme";
 
 const VARIANTS = {
   primary: { className: "bg-accent", color: "on-accent" },
@@ -14,8 +15,7 @@ const VARIANTS = {
 };
 
 // A translucent accent is brown on the dark background, so a disabled primary button is gray.
-const getVariantStyle = ({ variant, isDisabled }) =>
-  VARIANTS[isDisabled && variant === "primary" ? "secondary" : variant];
+const DISABLED_PRIMARY = { className: "bg-border", color: "text" };
 
 function getShapeClassName({ variant, isCompact }) {
   if (variant === "link") return "";
@@ -33,7 +33,8 @@ export function Button({
   className = "",
   ...touchableProps
 }) {
-  const { className: variantClassName, color } = getVariantStyle({ variant, isDisabled });
+  const { className: variantClassName, color } =
+    isDisabled && variant === "primary" ? DISABLED_PRIMARY : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}
@@ -50,7 +51,7 @@ export function Button({
           variant={isCompact ? "label" : "cardTitle"}
           weight="semibold"
           color={color}
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           className="shrink text-center"
         >
           {label}

@@ -8,7 +8,7 @@ import { Text } from "./Text";
 export function EmptyState({ icon, title, message, action, children }) {
   return (
     <ScrollView contentContainerClassName="grow items-center justify-center p-6" keyboardShouldPersistTaps="handled">
-      <View className="w-full max-w-sm items-center">
+      <View className="w-full max-w-xs items-center">
         <IconCircle icon={icon} size={80} />
         <Text role="heading" variant="title" className="mt-5 text-center">
           {title}

@@ -4,7 +4,7 @@ import { TextInput, View } from "react-native";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
-import { FONT_FAMILIES, MAX_FONT_SCALE } from "../../config/theme";
+import { FONT_FAMILIES, MAX_CONTROL_FONT_SCALE } from "../../config/theme";
 import { useAnnouncement } from "../../hooks/useAnnouncement";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useThemeColors } from "../../hooks/useTheme";
@@ -63,7 +63,7 @@ export function TextField({ label, icon, hint, error, characterLimit, isPassword
           style={[INPUT_STYLE, inputProps.multiline && MULTILINE_STYLE, { color: colors.text }]}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           {...(isPassword && { secureTextEntry: !isPasswordVisible, autoCapitalize: "none", autoCorrect: false })}
           {...inputProps}
           onFocus={handleFocus}

@@ -84,13 +84,14 @@ test("signing out returns to Sign in and deletes the stored token", async () => 
   expect(phone.host.secureMap.size).toBe(0);
 });
 
-test("a revoked session returns to Sign in with an explanation", async () => {
+test("a revoked session returns to Sign in with an explanation and the account's email", async () => {
   const user = await createTestUser();
   await user.http.post("/auth/logout", { refreshToken: user.authResponse.refreshToken });
 
   await renderApp({ user });
 
   expect(await screen.findByText(/You’ve been signed out/)).toBeOnTheScreen();
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue(user.email);
 });
 
 test("a forgotten password is replaced with the mailed code", async () => {
