@@ -1,5 +1,5 @@
 import { getWorldSize, toPosition } from "./projection";
-import { clamp } from "../../utils/planeGeometry";
+import { clampNumber } from "../../utils/planeGeometry";
 
 export const MIN_ZOOM = 0;
 export const MAX_ZOOM = 22;
@@ -9,7 +9,7 @@ const FIT_HEIGHT_FRACTION = 0.68;
 
 function clampCamera({ x, y, zoom }) {
   "worklet";
-  return { x: clamp(x, 0, 1), y: clamp(y, 0, 1), zoom: clamp(zoom, MIN_ZOOM, MAX_ZOOM) };
+  return { x: clampNumber(x, 0, 1), y: clampNumber(y, 0, 1), zoom: clampNumber(zoom, MIN_ZOOM, MAX_ZOOM) };
 }
 
 /** Moves the map by a distance in pixels. */

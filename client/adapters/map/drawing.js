@@ -6,7 +6,7 @@ import { getMetersPerPixel, getWorldSize, toViewPoint } from "./projection";
 import { getScale } from "./scale";
 import { TILE_EXTENT, TILE_FADE_END_ZOOM, TILE_FADE_START_ZOOM } from "./worldTiles";
 import { drawWithPaint } from "../../services/images/skiaPaint";
-import { clamp } from "../../utils/planeGeometry";
+import { clampNumber } from "../../utils/planeGeometry";
 
 // In drawing order. A layer without a width is filled.
 const LAYER_STYLES = [
@@ -99,7 +99,7 @@ function drawCones(canvas, { camera, size, cones, colors }) {
 export function drawMap(canvas, scene) {
   "worklet";
   const fadeProgress = (scene.camera.zoom - TILE_FADE_START_ZOOM) / (TILE_FADE_END_ZOOM - TILE_FADE_START_ZOOM);
-  const gridOpacity = scene.tiles.length > 0 ? clamp(fadeProgress, 0, 1) : 1;
+  const gridOpacity = scene.tiles.length > 0 ? clampNumber(fadeProgress, 0, 1) : 1;
   if (gridOpacity < 1) {
     fillView(canvas, scene.colors.water, 1);
     for (const tile of scene.tiles) drawTile(canvas, tile, scene);

@@ -1,6 +1,6 @@
 // Web Mercator. A position is { x, y }, each from 0 to 1 across the world. A camera is the position at the center of
 // the view, with a zoom. Worklets are not hoisted, so each function is defined before those that call it.
-import { clamp } from "../../utils/planeGeometry";
+import { clampNumber } from "../../utils/planeGeometry";
 
 const WORLD_SIZE_AT_ZOOM_0 = 256;
 const EQUATOR_LENGTH_M = 40_075_016.686;
@@ -13,7 +13,7 @@ export function getWorldSize(zoom) {
 }
 
 export function toPosition({ lat, lng }) {
-  const latRadians = clamp(lat, -MAX_LAT, MAX_LAT) * RADIANS_PER_DEGREE;
+  const latRadians = clampNumber(lat, -MAX_LAT, MAX_LAT) * RADIANS_PER_DEGREE;
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI) };
 }
 

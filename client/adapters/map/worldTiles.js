@@ -4,7 +4,7 @@ import GeoJSONVT from "geojson-vt";
 import { feature, mesh } from "topojson-client";
 
 import { toPosition } from "./projection";
-import { clamp } from "../../utils/planeGeometry";
+import { clampNumber } from "../../utils/planeGeometry";
 
 export const TILE_EXTENT = 4096;
 // The data has a resolution of about 3 km, so the tiles fade out between these zooms.
@@ -97,8 +97,8 @@ function getTile(level, column, row) {
 /** The tiles that cover `bounds` at an integer `zoom`. */
 export function listTiles({ south, north, west, east }, zoom) {
   if (zoom >= TILE_FADE_END_ZOOM) return [];
-  const level = clamp(zoom - 1, 0, MAX_TILE_LEVEL);
-  const toTileIndex = (fraction) => clamp(Math.floor(fraction * 2 ** level), 0, 2 ** level - 1);
+  const level = clampNumber(zoom - 1, 0, MAX_TILE_LEVEL);
+  const toTileIndex = (fraction) => clampNumber(Math.floor(fraction * 2 ** level), 0, 2 ** level - 1);
   const topLeft = toPosition({ lat: north, lng: west });
   const bottomRight = toPosition({ lat: south, lng: east });
 
