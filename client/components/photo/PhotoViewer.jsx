@@ -65,7 +65,7 @@ export function PhotoViewer({ photo, onPhotoChange }) {
           index={index}
           viewedPhoto={viewedPhoto}
           size={{ width, height: isExpanded ? bodyHeight : collapsedHeight }}
-          onIndexChange={(nextIndex) => onPhotoChange(photos[nextIndex].id)}
+          onPhotoChange={onPhotoChange}
           onTap={toggleExpanded}
         />
         {!isExpanded && <PhotoDetails key={photo.id} photo={photo} versionView={versionView} />}
