@@ -9,7 +9,7 @@ const MAX_AVATAR_COUNT = 3;
 export function ContributorAvatars({ names }) {
   const hiddenCount = names.length - MAX_AVATAR_COUNT;
   return (
-    <View aria-hidden className="flex-row items-center">
+    <View aria-hidden className="flex-row items-center pl-1">
       {names.slice(0, MAX_AVATAR_COUNT).map((name, index) => (
         <View key={index} className="-ml-1.5 rounded-full border-2 border-surface">
           <Avatar name={name} size={28} />

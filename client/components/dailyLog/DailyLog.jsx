@@ -1,12 +1,11 @@
-import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { DailyLogSkeleton } from "./DailyLogSkeleton";
 import { DayCard } from "./DayCard";
+import { useCaptureAction } from "../../hooks/gallery/useCaptureAction";
 import { useDailyLog } from "../../hooks/gallery/useDailyLog";
 import { usePendingUploadCount } from "../../hooks/uploads/useUploadRecords";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
-import { hasPermission } from "../../utils/permissions";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";
 import { EmptyState } from "../ui/EmptyState";
@@ -17,18 +16,13 @@ import { VirtualList } from "../ui/VirtualList";
 const ROW_CLASS_NAME = "w-full max-w-content self-center px-4 pt-3";
 
 function EmptyDailyLog({ project }) {
-  const router = useRouter();
-  const captureAction = {
-    label: "Take a photo",
-    icon: "camera",
-    onPress: () => router.navigate({ pathname: "/camera", params: { selectedProjectId: project.id } }),
-  };
+  const captureAction = useCaptureAction(project);
   return (
     <EmptyState
       icon="calendar-outline"
       title="No days logged yet"
       message="The log writes itself from the crew’s photos, one entry for each day."
-      action={hasPermission(project, "capture") && captureAction}
+      action={captureAction}
     />
   );
 }

@@ -2,11 +2,12 @@ import { useRouter } from "expo-router";
 import { View } from "react-native";
 
 import { ContributorAvatars } from "./ContributorAvatars";
-import { TagBadges } from "./TagBadges";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { formatDayTitle, formatTimeSpan } from "../../utils/gallery/dayTimeline";
 import { formatCount, formatNumber, joinDetails } from "../../utils/text";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { DayReportButton } from "../reports/DayReportButton";
+import { TagBadges } from "../tags/TagBadges";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
@@ -36,6 +37,7 @@ function DayThumbnails({ day: { thumbnails, photoCount } }) {
 
 export function DayCard({ project, day }) {
   const router = useRouter();
+  const isLargeText = useIsLargeText();
   const title = formatDayTitle(day.date);
   const details = [formatCount(day.photoCount, "photo"), formatTimeSpan(day.firstAt, day.lastAt)];
   const names = day.contributors.map((contributor) => contributor.displayName);
@@ -47,8 +49,8 @@ export function DayCard({ project, day }) {
         className="gap-2.5 px-3 pt-3"
         onPress={() => router.navigate(`/projects/${project.id}/days/${day.date}`)}
       >
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1">
+        <View className={isLargeText ? "gap-1.5" : "flex-row items-center gap-3"}>
+          <View className={isLargeText ? "" : "flex-1"}>
             <Text variant="cardTitle">{title}</Text>
             <Text variant="secondary" color="muted">
               {joinDetails(...details)}
@@ -58,10 +60,10 @@ export function DayCard({ project, day }) {
         </View>
         <DayThumbnails day={day} />
       </Touchable>
-      <View className="min-h-3 flex-row items-center justify-end gap-3 px-3">
+      <View className={`min-h-3 px-3 ${isLargeText ? "items-end" : "flex-row items-center justify-end gap-3"}`}>
         {day.mainTags.length > 0 && (
-          <View className="flex-1 py-3">
-            <TagBadges tags={day.mainTags} />
+          <View className={`py-3 ${isLargeText ? "w-full" : "flex-1"}`}>
+            <TagBadges tags={day.mainTags} isSingleLine />
           </View>
         )}
         {/* The key keeps a recycled card from showing the progress of another day. */}

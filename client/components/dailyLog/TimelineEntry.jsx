@@ -1,16 +1,19 @@
 import { useWindowDimensions, View } from "react-native";
 
-import { TagBadges } from "./TagBadges";
 import { MAX_CONTENT_WIDTH } from "../../config/theme";
 import { GRID_CELL_GAP, GRID_GUTTER } from "../../hooks/gallery/useGridLayout";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { formatTimeSpan } from "../../utils/gallery/dayTimeline";
 import { PhotoCell } from "../gallery/PhotoCell";
+import { TagBadges } from "../tags/TagBadges";
 import { Avatar } from "../ui/Avatar";
 import { Text } from "../ui/Text";
 
 const AVATAR_SIZE = 32;
 const AVATAR_GAP = 12;
 const COLUMN_COUNT = 3;
+// A longer caption needs the full width.
+const MAX_SIDE_CAPTION_LENGTH = 80;
 
 function useCellSize() {
   const contentWidth = Math.min(useWindowDimensions().width, MAX_CONTENT_WIDTH) - 2 * GRID_GUTTER;
@@ -21,8 +24,8 @@ function useCellSize() {
 export function TimelineEntry({ photos, isLast, selection, onPhotoPress }) {
   const cellSize = useCellSize();
   const [{ uploaderName, capturedAt, caption, tags }] = photos;
-  // A single photo goes beside the text, and several go under it.
-  const isSinglePhoto = photos.length === 1;
+  const isLargeText = useIsLargeText();
+  const isPhotoBesideText = photos.length === 1 && !isLargeText && (caption ?? "").length <= MAX_SIDE_CAPTION_LENGTH;
 
   return (
     <View className="w-full max-w-content flex-row self-center px-4" style={{ gap: AVATAR_GAP }}>
@@ -30,7 +33,7 @@ export function TimelineEntry({ photos, isLast, selection, onPhotoPress }) {
         <Avatar name={uploaderName} size={AVATAR_SIZE} />
         {!isLast && <View className="my-1 w-0.5 flex-1 rounded-full bg-border" />}
       </View>
-      <View className={`flex-1 gap-2.5 pb-6 pt-1 ${isSinglePhoto ? "flex-row" : "flex-col"}`}>
+      <View className={`flex-1 gap-2.5 pb-6 pt-1 ${isPhotoBesideText ? "flex-row" : "flex-col"}`}>
         <View className="shrink grow gap-1.5">
           <View className="flex-row flex-wrap items-baseline gap-x-2">
             <Text role="heading" variant="cardTitle">
@@ -40,7 +43,7 @@ export function TimelineEntry({ photos, isLast, selection, onPhotoPress }) {
               {uploaderName}
             </Text>
           </View>
-          {Boolean(caption) && <Text>{caption}</Text>}
+          {Boolean(caption) && <Text numberOfLines={6}>{caption}</Text>}
           {tags.length > 0 && <TagBadges tags={tags} />}
         </View>
         <View className="flex-row flex-wrap" style={{ gap: GRID_CELL_GAP }}>

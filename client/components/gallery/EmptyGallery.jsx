@@ -1,12 +1,10 @@
-import { useRouter } from "expo-router";
-
+import { useCaptureAction } from "../../hooks/gallery/useCaptureAction";
 import { useGalleryView } from "../../hooks/gallery/useGalleryView";
 import { isFilterEmpty } from "../../utils/gallery/photoFilter";
-import { hasPermission } from "../../utils/permissions";
 import { EmptyState } from "../ui/EmptyState";
 
 export function EmptyGallery({ project }) {
-  const router = useRouter();
+  const captureAction = useCaptureAction(project);
   const { filter, clearFilter } = useGalleryView();
 
   if (!isFilterEmpty(filter)) {
@@ -19,7 +17,7 @@ export function EmptyGallery({ project }) {
       />
     );
   }
-  if (!hasPermission(project, "capture")) {
+  if (!captureAction) {
     return <EmptyState icon="images-outline" title="No photos yet" message="The crew’s photos will show up here." />;
   }
   return (
@@ -27,11 +25,7 @@ export function EmptyGallery({ project }) {
       icon="camera-outline"
       title="No photos yet"
       message="Every photo you take is stamped with the time and place, and filed here by day."
-      action={{
-        label: "Take a photo",
-        icon: "camera",
-        onPress: () => router.navigate({ pathname: "/camera", params: { selectedProjectId: project.id } }),
-      }}
+      action={captureAction}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from "react";
-import { View } from "react-native";
 
+import { TagBadges } from "./TagBadges";
 import { TagEditorSheet } from "./TagEditorSheet";
 import { useUpdatePhoto } from "../../hooks/photos/usePhoto";
 import { Badge } from "../ui/Badge";
@@ -11,14 +11,9 @@ export function PhotoTags({ photo }) {
   const updatePhoto = useUpdatePhoto(photo.id);
   const hasTags = photo.tags.length > 0;
   const badges = (
-    <View className="flex-row flex-wrap gap-1.5">
-      {photo.tags.map((tag) => (
-        <View key={tag} className="max-w-full">
-          <Badge label={tag} tone="accent" />
-        </View>
-      ))}
+    <TagBadges tags={photo.tags} tone="accent">
       {photo.canEdit && <Badge label="Tag" icon="add" />}
-    </View>
+    </TagBadges>
   );
 
   if (!photo.canEdit) return hasTags && badges;
