@@ -1,4 +1,4 @@
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { DateFilter } from "./DateFilter";
 import { LayoutSwitch } from "./LayoutSwitch";
@@ -6,11 +6,12 @@ import { TagFilter } from "./TagFilter";
 import { UploaderFilter } from "./UploaderFilter";
 import { useGalleryView } from "../../hooks/gallery/useGalleryView";
 
+/** The chips wrap, so that an active filter is never out of view. */
 export function FilterBar({ project }) {
   const { filter, changeFilter, layout, setLayout } = useGalleryView();
   return (
-    <View className="flex-row items-center gap-2 pr-4 pt-2">
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-1.5 pl-4">
+    <View className="flex-row items-start gap-2 px-4 pt-2">
+      <View className="flex-1 flex-row flex-wrap gap-x-1.5">
         <DateFilter range={{ startDate: filter.startDate, endDate: filter.endDate }} onChange={changeFilter} />
         <UploaderFilter
           projectId={project.id}
@@ -18,7 +19,7 @@ export function FilterBar({ project }) {
           onChange={(uploaderIds) => changeFilter({ uploaderIds })}
         />
         <TagFilter projectId={project.id} tags={filter.tags} onChange={(tags) => changeFilter({ tags })} />
-      </ScrollView>
+      </View>
       <LayoutSwitch layout={layout} onChange={setLayout} />
     </View>
   );

@@ -1,6 +1,5 @@
-import { View } from "react-native";
-
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 
 /** The last row of a filter's sheet. Either button closes the sheet. */
 export function FilterButtons({ clearLabel, onClear, onApply, onClose }) {
@@ -10,9 +9,9 @@ export function FilterButtons({ clearLabel, onClear, onApply, onClose }) {
   }
 
   return (
-    <View className="flex-row gap-2">
-      <Button label={clearLabel} variant="secondary" className="shrink" onPress={() => closeAfter(onClear)} />
-      <Button label="Show photos" className="shrink grow" onPress={() => closeAfter(onApply)} />
-    </View>
+    <ButtonRow>
+      <Button label={clearLabel} variant="secondary" onPress={() => closeAfter(onClear)} />
+      <Button label="Show photos" onPress={() => closeAfter(onApply)} />
+    </ButtonRow>
   );
 }

@@ -3,8 +3,6 @@ import { useState } from "react";
 import { Chip } from "../ui/Chip";
 import { Sheet } from "../ui/Sheet";
 
-const MAX_CHIP_WIDTH = 220;
-
 /** A chip that names the chosen `valueLabels`, and opens a sheet with `children(closeSheet)`. */
 export function FilterChip({ title, emptyLabel, valueLabels, children }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -18,7 +16,6 @@ export function FilterChip({ title, emptyLabel, valueLabels, children }) {
         label={label}
         aria-label={`${title}: ${[firstLabel, ...otherLabels].join(", ")}`}
         isSelected={valueLabels.length > 0}
-        style={{ maxWidth: MAX_CHIP_WIDTH }}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={title} onClose={closeSheet}>

@@ -1,20 +1,20 @@
-import { View } from "react-native";
-
+import { SummaryBar, SummaryText } from "./SummaryBar";
 import { formatCount } from "../../utils/text";
-import { Button } from "../ui/Button";
-import { Icon } from "../ui/Icon";
-import { Text } from "../ui/Text";
+import { Touchable } from "../ui/Touchable";
 
 /** How many photos the filters match. `photoCount` is undefined while it loads. */
 export function FilterSummary({ photoCount, isOfflineResult, onClear }) {
   const suffix = isOfflineResult ? "on this phone" : "found";
   return (
-    <View className="mx-4 mt-1 min-h-12 flex-row items-center gap-2 rounded-lg bg-accent-tint px-3">
-      <Icon name="funnel-outline" size={16} color="accent-text" />
-      <Text role="status" variant="label" weight="semibold" className="flex-1">
+    <SummaryBar className="mx-4 mt-1">
+      <SummaryText role="status" color="text" className="flex-1 py-3.5">
         {photoCount === undefined ? "Counting photos…" : `${formatCount(photoCount, "photo")} ${suffix}`}
-      </Text>
-      {onClear && <Button label="Clear filters" variant="link" isCompact onPress={onClear} />}
-    </View>
+      </SummaryText>
+      {onClear && (
+        <Touchable aria-label="Clear filters" className="-mr-3 min-h-12 justify-center px-3" onPress={onClear}>
+          <SummaryText>Clear</SummaryText>
+        </Touchable>
+      )}
+    </SummaryBar>
   );
 }

@@ -6,6 +6,7 @@ import { FilterChip } from "./FilterChip";
 import { NoOptions } from "./NoOptions";
 import { useProjectTags } from "../../hooks/gallery/useProjectTags";
 import { excludeTags, findMatchingTags, hasTag, MAX_TAG_COUNT } from "../../utils/photos/tags";
+import { formatCount } from "../../utils/text";
 import { Chip } from "../ui/Chip";
 import { Text } from "../ui/Text";
 import { TextField } from "../ui/TextField";
@@ -43,7 +44,7 @@ function TagOptions({ query, projectTags, tags, onChange }) {
         <TextField
           label="Find a tag"
           icon="search"
-          placeholder={`Search all ${projectTags.length} tags`}
+          placeholder={`Search ${formatCount(projectTags.length, "tag")}`}
           hint={matchingTags.length === 0 && "No tag in this project has those letters."}
           value={searchText}
           autoCapitalize="none"
