@@ -26,14 +26,12 @@ export function RecentlyDeleted({ project }) {
   const selection = usePhotoSelection({ photos, query, isAlwaysActive: true });
   const restoration = useRestorePhotos();
   const refreshProps = usePullToRefresh(query.refetch);
-  const [preview, setPreview] = useState({ isOpen: false, photo: null });
+  const [previewedPhoto, setPreviewedPhoto] = useState(null);
   const selectedCount = selection.photos.length;
-  const isAllSelected = selectedCount === photos.length;
-  const closePreview = () => setPreview({ ...preview, isOpen: false });
 
-  function handlePreviewRestore() {
-    closePreview();
-    restoration.mutate([preview.photo]);
+  function handlePreviewRestore(photo) {
+    setPreviewedPhoto(null);
+    restoration.mutate([photo]);
   }
 
   const renderRow = ({ item: photo }) => (
@@ -41,7 +39,7 @@ export function RecentlyDeleted({ project }) {
       photo={photo}
       isSelected={selection.isSelected(photo)}
       onToggle={() => selection.togglePhoto(photo)}
-      onPreview={() => setPreview({ isOpen: true, photo })}
+      onPreview={() => setPreviewedPhoto(photo)}
     />
   );
 
@@ -83,18 +81,18 @@ export function RecentlyDeleted({ project }) {
       <ScreenHeader title="Recently Deleted" subtitle={project.name}>
         {photos.length > 0 && (
           <Button
-            label={isAllSelected ? "Select none" : "Select all"}
+            label={selection.isAllSelected ? "Select none" : "Select all"}
             variant="link"
             isCompact
-            isLoading={selection.isLoading}
+            isLoading={selection.isSelectingAll}
             className="px-3"
-            onPress={isAllSelected ? selection.clear : selection.selectAll}
+            onPress={selection.isAllSelected ? selection.clear : selection.selectAll}
           />
         )}
       </ScreenHeader>
       <OfflineBanner message="You’re offline. Restoring needs a connection." />
       {renderBody()}
-      <DeletedPhotoSheet {...preview} onRestore={handlePreviewRestore} onClose={closePreview} />
+      <DeletedPhotoSheet photo={previewedPhoto} onRestore={handlePreviewRestore} onClose={() => setPreviewedPhoto(null)} />
     </>
   );
 }

@@ -16,10 +16,10 @@ function formatCellLabel({ uploaderName, capturedAt, state, caption }) {
     .join(", ");
 }
 
-/** With a `selection`, a long press selects the photo. In selection mode the cell is a checkbox. */
+/** A long press toggles the photo in `selection`. In selection mode the cell is a checkbox. */
 export function PhotoCell({ photo, size, selection, onPress }) {
   const state = useUploadState(photo);
-  const isSelected = selection?.isSelected(photo);
+  const isSelected = selection.isSelected(photo);
   const togglePhoto = () => selection.togglePhoto(photo);
 
   return (
@@ -27,12 +27,10 @@ export function PhotoCell({ photo, size, selection, onPress }) {
       aria-label={formatCellLabel({ ...photo, state })}
       style={{ width: size, height: size }}
       onPress={() => onPress(photo)}
-      {...(selection && {
-        onLongPress: togglePhoto,
-        accessibilityActions: SELECT_ACTIONS,
-        onAccessibilityAction: togglePhoto,
-      })}
-      {...(selection?.isActive && { role: "checkbox", "aria-checked": isSelected, onPress: togglePhoto })}
+      onLongPress={togglePhoto}
+      accessibilityActions={SELECT_ACTIONS}
+      onAccessibilityAction={togglePhoto}
+      {...(selection.isActive && { role: "checkbox", "aria-checked": isSelected, onPress: togglePhoto })}
     >
       <PhotoThumbnail photo={photo} className="flex-1 rounded-lg" />
       <View
@@ -44,7 +42,7 @@ export function PhotoCell({ photo, size, selection, onPress }) {
         </View>
         <View className="flex-row justify-between">
           <Avatar name={photo.uploaderName} size={24} />
-          {selection?.isActive && <SelectionMark isSelected={isSelected} className="border-on-media bg-scrim" />}
+          {selection.isActive && <SelectionMark isSelected={isSelected} className="border-on-media bg-scrim" />}
         </View>
       </View>
     </Touchable>

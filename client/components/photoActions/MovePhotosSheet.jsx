@@ -24,7 +24,7 @@ function MoveForm({ photos, onMoved, onClose }) {
   const services = useUserServices();
   const showToast = useToast();
   const destinations = listMoveDestinations(photos, useProjects().data ?? []);
-  const [destinationId, setDestinationId] = useState(null);
+  const [destinationId, setDestinationId] = useState(destinations.length === 1 ? destinations[0].id : null);
   const destination = destinations.find(({ id }) => id === destinationId);
   const move = useMutation({
     async mutationFn() {

@@ -1,4 +1,5 @@
-import { useMemo } from "react";
+import { useEffect, useMemo } from "react";
+import { Keyboard } from "react-native";
 
 import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
 import { useOpenPhoto } from "../../hooks/photos/useOpenPhoto";
@@ -13,11 +14,15 @@ import { PagedListFooter } from "../ui/PagedListFooter";
 /** `results` is a result of useSearchResults. With `hasProjectNames`, the header of a day names its project. */
 export function SearchResultGrid({ results: { query, photos, summary, loadNextPage }, hasProjectNames, onPhotoOpen }) {
   const projects = useProjects().data ?? [];
-  const selection = usePhotoSelection({ photos, query });
   const isTotalCapped = summary.isCapped && query.hasNextPage;
+  const selection = usePhotoSelection({ photos, query, totalCount: isTotalCapped ? undefined : summary.photoCount });
   const openPhoto = useOpenPhoto({ photos, totalCount: summary.photoCount, isTotalCapped, loadNextPage });
   const refreshProps = usePullToRefresh(query.refetch);
   const dayCounts = useMemo(() => Object.assign({}, ...query.data.pages.map((page) => page.dayCounts)), [query.data]);
+
+  useEffect(() => {
+    if (selection.isActive) Keyboard.dismiss();
+  }, [selection.isActive]);
 
   function formatProjectNames(day) {
     const dayProjects = projects.filter((project) => day.photos.some((photo) => photo.projectId === project.id));

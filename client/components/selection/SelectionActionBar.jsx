@@ -1,6 +1,7 @@
 import { useState } from "react";
 
 import { usePhotoPermissions } from "../../hooks/photos/usePhotoPermissions";
+import { useHiddenTabBar } from "../../hooks/useHiddenTabBar";
 import { DeletePhotosSheet } from "../photoActions/DeletePhotosSheet";
 import { MovePhotosSheet } from "../photoActions/MovePhotosSheet";
 import { SharePhotosSheet } from "../photoActions/SharePhotosSheet";
@@ -9,13 +10,15 @@ import { AddToReportAction } from "../reports/AddToReportAction";
 import { ActionBar, ActionBarItem } from "../ui/ActionBar";
 import { Text } from "../ui/Text";
 
-/** The actions that the user may apply to every selected photo. The photos can be from several projects. */
+/** Replaces the tab bar with the actions that the user may apply to every selected photo, from any projects. */
 export function SelectionActionBar({ selection: { photos, clear } }) {
   const permissions = usePhotoPermissions();
   // A sheet keeps its own list of photos, because its action can empty the selection while it is still visible.
   const [sheet, setSheet] = useState({ name: null, photos: [] });
   const canEdit = photos.every((photo) => photo.canEdit);
   const canDelete = photos.every(permissions.canDelete);
+
+  useHiddenTabBar(photos.length > 0);
 
   const openSheet = (name) => setSheet({ name, photos });
   const getSheetProps = (name) => ({
@@ -27,7 +30,7 @@ export function SelectionActionBar({ selection: { photos, clear } }) {
   return (
     <>
       {canEdit && !canDelete && (
-        <Text variant="secondary" color="muted" className="px-4 py-1.5 text-center">
+        <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} className="px-4 py-1.5 text-center">
           You can move or delete only your own photos.
         </Text>
       )}

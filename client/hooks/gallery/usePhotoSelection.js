@@ -3,8 +3,10 @@ import { useMemo, useState } from "react";
 
 import { useToast } from "../useToast";
 
-// In place of a localDate, stands for the whole list.
+// A localDate argument that matches every photo.
 const ALL_DATES = "all";
+// Selecting a whole list loads all of its pages.
+const MAX_SELECT_ALL_COUNT = 1000;
 
 const getDayPhotos = (photos, localDate) =>
   photos.filter((photo) => localDate === ALL_DATES || photo.localDate === localDate);
@@ -19,14 +21,16 @@ function hasUnloadedPhotos(query, localDate) {
 
 /**
  * The selection among `photos`. A photo that leaves the list leaves the selection. `query` is the infinite query of the
- * list, whose pages have `items` and `dayCounts`: selecting a day loads the rest of that day.
+ * list, whose pages have `items` and `dayCounts`: selecting a day loads the rest of that day. `totalCount` is the
+ * number of photos in all pages, when it is known.
  */
-export function usePhotoSelection({ photos, query, isAlwaysActive = false }) {
+export function usePhotoSelection({ photos, query, totalCount = Infinity, isAlwaysActive = false }) {
   const showToast = useToast();
   // Null outside selection mode.
   const [selectedIds, setSelectedIds] = useState(null);
   const [loadingDate, setLoadingDate] = useState(null);
   const selectedPhotos = useMemo(() => photos.filter(({ id }) => selectedIds?.has(id)), [photos, selectedIds]);
+  const isAllSelected = selectedPhotos.length === photos.length && !query?.hasNextPage;
 
   const isSelected = (photo) => Boolean(selectedIds?.has(photo.id));
   const isDaySelected = (localDate) => getDayPhotos(photos, localDate).every(isSelected);
@@ -58,7 +62,9 @@ export function usePhotoSelection({ photos, query, isAlwaysActive = false }) {
   return {
     isActive: isAlwaysActive || selectedIds !== null,
     photos: selectedPhotos,
-    isLoading: loadingDate !== null,
+    isAllSelected,
+    canSelectAll: !isAllSelected && (!query?.hasNextPage || totalCount <= MAX_SELECT_ALL_COUNT),
+    isSelectingAll: loadingDate === ALL_DATES,
     loadingDate,
     isSelected,
     isDaySelected,
