@@ -1,21 +1,20 @@
 import { View } from "react-native";
 
 import { DeletedPhotoImage } from "./DeletedPhotoImage";
-import { formatDayLabel, getLocalTime } from "../../utils/dates";
 import { formatTimeLeft } from "../../utils/photos/deletedPhotos";
-import { joinDetails } from "../../utils/text";
+import { formatCaptureLabel } from "../../utils/photos/photoTimes";
 import { SelectionMark } from "../selection/SelectionMark";
 import { Card } from "../ui/Card";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 export function DeletedPhotoRow({ photo, isSelected, onToggle, onPreview }) {
-  const takenText = `${formatDayLabel(photo.localDate)}, ${getLocalTime(photo.capturedAt)}`;
+  const captureLabel = formatCaptureLabel(photo);
   return (
     <View className="w-full max-w-content self-center px-4 pb-2">
       <Card className="flex-row">
         <Touchable
-          aria-label={`Preview the photo from ${takenText}`}
+          aria-label={`Preview the photo from ${captureLabel}`}
           className="justify-center p-2.5"
           onPress={onPreview}
         >
@@ -28,10 +27,9 @@ export function DeletedPhotoRow({ photo, isSelected, onToggle, onPreview }) {
           onPress={onToggle}
         >
           <View className="flex-1 gap-0.5">
-            <Text weight="semibold" numberOfLines={1}>
-              {joinDetails(takenText, photo.caption)}
-            </Text>
-            <Text variant="secondary" color="text-secondary">
+            <Text weight="semibold">{captureLabel}</Text>
+            {Boolean(photo.caption) && <Text variant="secondary" numberOfLines={1}>{photo.caption}</Text>}
+            <Text variant="secondary" color="text-secondary" numberOfLines={2}>
               Deleted by {photo.deletedByName}
             </Text>
             <Text variant="secondary" weight="medium" color="accent-text">

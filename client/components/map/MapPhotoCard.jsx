@@ -4,7 +4,7 @@ import { RAISED_SHADOW } from "../../config/theme";
 import { useOpenPhoto } from "../../hooks/photos/useOpenPhoto";
 import { usePhoto } from "../../hooks/photos/usePhoto";
 import { formatHeading } from "../../utils/capture/stampText";
-import { formatShortDate, getLocalTime } from "../../utils/dates";
+import { formatCaptureLabel } from "../../utils/photos/photoTimes";
 import { joinDetails } from "../../utils/text";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { Card } from "../ui/Card";
@@ -14,10 +14,8 @@ import { Text } from "../ui/Text";
 // A pin has no next or previous photo to swipe to.
 const NO_PHOTOS = [];
 
-function formatDetails({ localDate, capturedAt, headingDeg }) {
-  const time = `${formatShortDate(localDate)}, ${getLocalTime(capturedAt)}`;
-  return joinDetails(time, headingDeg !== null && `facing ${formatHeading(headingDeg)}`);
-}
+const formatDetails = (photo) =>
+  joinDetails(formatCaptureLabel(photo), photo.headingDeg !== null && `facing ${formatHeading(photo.headingDeg)}`);
 
 /** The photo of the selected pin. `pinPhoto` has only the fields that the map needs. */
 export function MapPhotoCard({ pinPhoto }) {
@@ -32,11 +30,11 @@ export function MapPhotoCard({ pinPhoto }) {
     >
       <PhotoThumbnail photo={pinPhoto} className="h-16 w-16 rounded-lg" />
       <View className="flex-1">
-        <Text variant="cardTitle" numberOfLines={1}>
+        <Text variant="cardTitle" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {photo ? (photo.caption ?? `Taken by ${photo.uploaderName}`) : "Open photo"}
         </Text>
         {photo && (
-          <Text variant="secondary" color="muted" numberOfLines={2}>
+          <Text variant="secondary" color="muted" numberOfLines={2} maxFontSizeMultiplier={1.3}>
             {formatDetails(photo)}
           </Text>
         )}

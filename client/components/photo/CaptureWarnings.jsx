@@ -1,12 +1,12 @@
 import { formatDistanceStrict } from "date-fns";
 
-import { formatCapturedAt, formatShortDate, getLocalTime, getUtcOffset } from "../../utils/dates";
+import { formatCapturedAt } from "../../utils/dates";
+import { formatOffsetTime } from "../../utils/photos/photoTimes";
 import { Banner } from "../ui/Banner";
 
 function formatClockWarning({ clockSkewSeconds, receivedAt }) {
   const difference = formatDistanceStrict(0, clockSkewSeconds * 1000);
-  const localReceivedAt = formatCapturedAt(new Date(receivedAt));
-  const receivedTime = `${formatShortDate(receivedAt)}, ${getLocalTime(localReceivedAt)} ${getUtcOffset(localReceivedAt)}`;
+  const receivedTime = formatOffsetTime(formatCapturedAt(new Date(receivedAt)));
   return `The phone’s clock was ${difference} ${clockSkewSeconds > 0 ? "ahead" : "behind"}, so the stamped time may be wrong. Snapline received this photo ${receivedTime}.`;
 }
 

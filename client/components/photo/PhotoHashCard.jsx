@@ -43,7 +43,7 @@ export function PhotoHashCard({ photo: { sha256, receivedAt } }) {
           </Text>
         </Card>
         <Text color="text-secondary">
-          A file with this fingerprint is the stamped original, unchanged since Snapline received it. It doesn’t prove
+          A file with this fingerprint is the stamped original, unchanged since {receivedAt ? "Snapline received it" : "this phone saved it"}. It doesn’t prove
           that the phone’s clock or GPS was right.
         </Text>
         <Button label="Copy fingerprint" icon="copy-outline" onPress={handleCopy} />

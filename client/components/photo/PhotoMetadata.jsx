@@ -1,7 +1,7 @@
 import { useWindowDimensions, View } from "react-native";
 
 import { formatAccuracy, formatCoordinates, formatElevation, formatHeading } from "../../utils/capture/stampText";
-import { formatShortDate, getLocalTime, getUtcOffset } from "../../utils/dates";
+import { formatOffsetTime } from "../../utils/photos/photoTimes";
 import { Card } from "../ui/Card";
 import { IconCircle } from "../ui/IconCircle";
 import { Text } from "../ui/Text";
@@ -27,9 +27,9 @@ function MetadataItem({ icon, label, value }) {
 
 export function PhotoMetadata({ photo }) {
   const { width, fontScale } = useWindowDimensions();
-  const { capturedAt, localDate, lat, accuracyM, headingDeg, altitudeM } = photo;
+  const { capturedAt, lat, accuracyM, headingDeg, altitudeM } = photo;
   return (
-    <Card className={`justify-between gap-y-3 p-3 ${width / fontScale >= TWO_COLUMN_MIN_WIDTH ? "flex-row" : ""}`}>
+    <Card className={`justify-between gap-x-2 gap-y-3 p-3 ${width / fontScale >= TWO_COLUMN_MIN_WIDTH ? "flex-row" : ""}`}>
       <View className="shrink grow gap-3">
         <MetadataItem
           icon="location-outline"
@@ -39,7 +39,7 @@ export function PhotoMetadata({ photo }) {
         <MetadataItem
           icon="time-outline"
           label="Taken"
-          value={`${formatShortDate(localDate)}, ${getLocalTime(capturedAt)} ${getUtcOffset(capturedAt)}`}
+          value={formatOffsetTime(capturedAt)}
         />
       </View>
       <View className="grow gap-3">

@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import { useState } from "react";
 import { useWindowDimensions, View } from "react-native";
 
@@ -8,7 +9,7 @@ import { useVersionView } from "../../hooks/editor/useVersions";
 import { usePhotoSequence } from "../../hooks/photos/usePhotoSequence";
 import { useBackButton } from "../../hooks/useBackButton";
 import { useGoBack } from "../../hooks/useGoBack";
-import { formatDayLabel, getLocalTime } from "../../utils/dates";
+import { formatCaptureLabel } from "../../utils/photos/photoTimes";
 import { formatNumber, joinDetails } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
@@ -33,7 +34,7 @@ export function PhotoViewer({ photo, onPhotoChange }) {
     windowHeight * MAX_IMAGE_HEIGHT_RATIO,
   );
 
-  useBackButton(isExpanded, toggleExpanded);
+  useBackButton(useIsFocused() && isExpanded, toggleExpanded);
 
   function handleDeleted() {
     const neighbor = photos[index + 1] ?? photos[index - 1];
@@ -44,7 +45,7 @@ export function PhotoViewer({ photo, onPhotoChange }) {
   return (
     <>
       <ScreenHeader
-        title={`${formatDayLabel(photo.localDate)}, ${getLocalTime(photo.capturedAt)}`}
+        title={formatCaptureLabel(photo)}
         subtitle={joinDetails(
           photo.uploaderName,
           isInGallery && `${formatNumber(index + 1)} of ${formatNumber(totalCount)}${isTotalCapped ? "+" : ""}`,
@@ -57,7 +58,7 @@ export function PhotoViewer({ photo, onPhotoChange }) {
         />
         <SharePhotoButton photo={viewedPhoto} />
       </ScreenHeader>
-      <OfflineBanner />
+      <OfflineBanner message={photo.canEdit ? "You’re offline. Changes upload later." : "You’re offline."} />
       <View className="flex-1" onLayout={({ nativeEvent }) => setBodyHeight(nativeEvent.layout.height)}>
         <PhotoPager
           key={isInGallery}
