@@ -17,7 +17,7 @@ export function toPosition({ lat, lng }) {
   return { x: lng / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRadians)) / (2 * Math.PI) };
 }
 
-export function toCoordinates({ x, y }) {
+function toCoordinates({ x, y }) {
   "worklet";
   return { lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE, lng: (x - 0.5) * 360 };
 }

@@ -12,7 +12,7 @@ export function MapPhotoList({ project, title, filter, onClose }) {
 
   const header = (
     <View className="min-h-14 flex-row items-center gap-3 px-4 pt-2">
-      <Text role="heading" variant="header" className="flex-1">
+      <Text role="heading" variant="header" maxFontSizeMultiplier={1.4} className="flex-1">
         {title}
       </Text>
       <Button

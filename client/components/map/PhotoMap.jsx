@@ -1,13 +1,13 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 
+import { MapNotice } from "./MapNotice";
 import { MapPhotoCard } from "./MapPhotoCard";
 import { PhotoPin } from "./PhotoPin";
 import { usePhotoMap } from "../../hooks/gallery/usePhotoMap";
 import { useAdapters } from "../../hooks/useAdapters";
 import { formatCount } from "../../utils/text";
 import { EmptyGallery } from "../gallery/EmptyGallery";
-import { Banner } from "../ui/Banner";
 import { QueryFallback } from "../ui/QueryFallback";
 import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
 
@@ -62,14 +62,13 @@ export function PhotoMap({ project, filter, onOpenList }) {
       >
         {selectedPoint && <MapPhotoCard pinPhoto={selectedPoint.photo} />}
         {!selectedPoint && isOfflineResult && (
-          <Banner tone="neutral" icon="phone-portrait-outline" message="Showing the photos saved on this phone" />
+          <MapNotice icon="phone-portrait-outline" message="Only the photos on this phone" />
         )}
         {!selectedPoint && unlocatedCount > 0 && (
-          <Banner
-            tone="neutral"
+          <MapNotice
             icon="location-outline"
             message={formatUnlocatedMessage(unlocatedCount)}
-            action={{ label: "View", onPress: () => openList("No location", { hasLocation: false }) }}
+            onPress={() => openList("No location", { hasLocation: false })}
           />
         )}
       </View>

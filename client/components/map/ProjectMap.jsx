@@ -9,7 +9,8 @@ export function ProjectMap({ project, filter, header }) {
   const [photoList, setPhotoList] = useState(null);
   return (
     <View className="flex-1">
-      <View aria-hidden={photoList !== null} className="flex-1 gap-2">
+      {/* A collapsable view would exist only while it is hidden, and each change would reparent the map. */}
+      <View collapsable={false} aria-hidden={photoList !== null} className="flex-1 gap-2">
         {header}
         <PhotoMap key={JSON.stringify(filter)} project={project} filter={filter} onOpenList={setPhotoList} />
       </View>

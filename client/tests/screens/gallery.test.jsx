@@ -154,9 +154,8 @@ describe("map", () => {
   test("photos without a location are counted and can be listed", async () => {
     await openGallery();
     await pressRole("radio", "Map");
-    await screen.findByText("1 photo has no location");
 
-    await pressButton("View");
+    await pressButton("1 photo has no location");
 
     expect(await findButton(/Footing/)).toBeOnTheScreen();
   });
