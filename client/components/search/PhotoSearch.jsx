@@ -1,4 +1,5 @@
 import { Keyboard } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 
 import { SearchBox } from "./SearchBox";
 import { SearchResults } from "./SearchResults";
@@ -66,7 +67,7 @@ export function PhotoSearch({ projectId, autoFocus }) {
         onSubmit={handleSearch}
         onClear={() => submitText("")}
       />
-      {renderContent()}
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>{renderContent()}</KeyboardAvoidingView>
     </>
   );
 }
