@@ -4,7 +4,7 @@ import { GestureDetector } from "react-native-gesture-handler";
 import { useDerivedValue } from "react-native-reanimated";
 import { scheduleOnUI } from "react-native-worklets";
 
-import { MAX_ZOOM, MIN_ZOOM, zoomCamera } from "./camera";
+import { MAX_ZOOM, MIN_ZOOM } from "./camera";
 import { createClusterIndex, listPins } from "./clusters";
 import { getExpansionCamera, getInitialCamera, getOverviewCamera } from "./framing";
 import { MapCanvas } from "./MapCanvas";
@@ -36,7 +36,7 @@ function SizedMapView({
 }) {
   const [initialCamera] = useState(() => getInitialCamera({ points: overviewPoints, site }, size));
   const cameraControls = useMapCamera(initialCamera);
-  const { camera, getTargetCamera, animateCamera } = cameraControls;
+  const { camera, animateCamera, animateZoom } = cameraControls;
   const { moveGesture, tapGesture, isDragRelease } = useMapGestures(cameraControls, size, onBackgroundPress);
   const scale = useDerivedValue(() => getScale(camera.get()));
   const coarseCamera = useCoarseCamera(camera, initialCamera);
@@ -91,7 +91,7 @@ function SizedMapView({
         bottomInset={bottomInset}
         canZoomIn={zoom < MAX_ZOOM}
         canZoomOut={zoom > MIN_ZOOM}
-        onZoom={(zoomDelta) => moveCamera(zoomCamera(getTargetCamera(), zoomDelta))}
+        onZoom={(zoomDelta) => scheduleOnUI(animateZoom, zoomDelta)}
         onShowAll={() => moveCamera(getOverviewCamera({ points: overviewPoints, site }, size))}
         onShowSite={site && (() => moveCamera(getOverviewCamera({ points: [], site }, size)))}
       />

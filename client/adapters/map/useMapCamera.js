@@ -1,7 +1,7 @@
 import { useMemo } from "react";
 import { Easing, useDerivedValue, useSharedValue, withTiming } from "react-native-reanimated";
 
-import { interpolateCamera } from "./camera";
+import { interpolateCamera, zoomCamera } from "./camera";
 
 const ANIMATION = { duration: 450, easing: Easing.out(Easing.cubic) };
 
@@ -30,6 +30,12 @@ export function useMapCamera(initialCamera) {
       progress.set(withTiming(1, ANIMATION));
     }
 
-    return { camera, getCamera, getTargetCamera: () => transition.get().to, setCamera, animateCamera };
+    // It continues from the target of a running animation, so that every press counts.
+    function animateZoom(zoomDelta) {
+      "worklet";
+      animateCamera(zoomCamera(transition.get().to, zoomDelta));
+    }
+
+    return { camera, getCamera, setCamera, animateCamera, animateZoom };
   }, [camera, progress, transition]);
 }
