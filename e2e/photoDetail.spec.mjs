@@ -20,6 +20,8 @@ test.beforeEach(async ({ page }) => {
   await openProject(page, project.name);
   await getPhotoCells(page).first().click();
   await expect(page.getByRole("slider").locator("img").first()).toBeVisible();
+  // The pager accepts gestures once it has measured itself, which moves the next photo out of view.
+  await expect(page.getByRole("slider").locator("img").last()).not.toBeInViewport();
 });
 
 test("a swipe moves to the next photo", async ({ page }) => {

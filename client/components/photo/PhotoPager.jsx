@@ -6,6 +6,8 @@ import { PhotoImage } from "./PhotoImage";
 import { Icon } from "../ui/Icon";
 
 const PAGE_GAP = 16;
+// Gallery's long press cannot be disabled, and it cancels a swipe or a pinch that starts from a resting finger.
+const LONG_PRESS_DURATION_MS = 60_000;
 const INDEX_DELTA_BY_ACTION = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_DELTA_BY_ACTION).map((name) => ({ name }));
 
@@ -82,6 +84,7 @@ export function PhotoPager({ photos, index, viewedPhoto, size, onPhotoChange, on
         windowSize={3}
         gap={PAGE_GAP}
         tapOnEdgeToItem={false}
+        longPressDuration={LONG_PRESS_DURATION_MS}
         onIndexChange={handleIndexChange}
         onZoomBegin={(zoomedIndex) => setZoomedPhotoId(latestValuesRef.current.photoIds[zoomedIndex])}
         onTap={onTap}
