@@ -1,9 +1,11 @@
 import { useState } from "react";
+import { View } from "react-native";
 
 import { DeletedPhotoRow } from "./DeletedPhotoRow";
 import { DeletedPhotoSheet } from "./DeletedPhotoSheet";
 import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
 import { useDeletedPhotos, useRestorePhotos } from "../../hooks/photos/useDeletedPhotos";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { formatCount } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
@@ -20,6 +22,24 @@ import { VirtualList } from "../ui/VirtualList";
 const RETENTION_TEXT = "Deleted photos stay here for 30 days. After that they’re gone for good.";
 
 export const DELETED_PHOTOS_SKELETON = <ListSkeleton label="Loading deleted photos" />;
+
+function ListHeader({ selection: { isAllSelected, isSelectingAll, selectAll, clear } }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View className={`w-full max-w-content self-center px-4 pb-2 ${isLargeText ? "items-start" : "flex-row items-center gap-4"}`}>
+      <Text variant="secondary" color="muted" className={isLargeText ? "" : "flex-1"}>
+        {RETENTION_TEXT}
+      </Text>
+      <Button
+        label={isAllSelected ? "Select none" : "Select all"}
+        variant="link"
+        isCompact
+        isLoading={isSelectingAll}
+        onPress={isAllSelected ? clear : selectAll}
+      />
+    </View>
+  );
+}
 
 export function RecentlyDeleted({ project }) {
   const { query, photos, loadNextPage } = useDeletedPhotos(project.id);
@@ -54,11 +74,7 @@ export function RecentlyDeleted({ project }) {
           data={photos}
           renderItem={renderRow}
           keyExtractor={(photo) => photo.id}
-          ListHeaderComponent={
-            <Text variant="secondary" color="muted" className="w-full max-w-content self-center px-4 pb-3 pt-1">
-              {RETENTION_TEXT}
-            </Text>
-          }
+          ListHeaderComponent={<ListHeader selection={selection} />}
           ListFooterComponent={<PagedListFooter query={query} errorMessage="Some photos couldn’t be loaded." />}
           onEndReached={loadNextPage}
           {...refreshProps}
@@ -78,18 +94,7 @@ export function RecentlyDeleted({ project }) {
 
   return (
     <>
-      <ScreenHeader title="Recently Deleted" subtitle={project.name}>
-        {photos.length > 0 && (
-          <Button
-            label={selection.isAllSelected ? "Select none" : "Select all"}
-            variant="link"
-            isCompact
-            isLoading={selection.isSelectingAll}
-            className="px-3"
-            onPress={selection.isAllSelected ? selection.clear : selection.selectAll}
-          />
-        )}
-      </ScreenHeader>
+      <ScreenHeader title="Recently Deleted" subtitle={project.name} />
       <OfflineBanner message="You’re offline. Restoring needs a connection." />
       {renderBody()}
       <DeletedPhotoSheet photo={previewedPhoto} onRestore={handlePreviewRestore} onClose={() => setPreviewedPhoto(null)} />

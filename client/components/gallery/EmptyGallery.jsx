@@ -24,7 +24,7 @@ export function EmptyGallery({ project }) {
     <EmptyState
       icon="camera-outline"
       title="No photos yet"
-      message="Every photo you take is stamped with the time and place, and filed here by day."
+      message="Each one is stamped and filed by day."
       action={captureAction}
     />
   );
