@@ -39,7 +39,7 @@ describe("filters", () => {
     await pressRole("checkbox", "Linh Nguyen");
 
     await screen.findByText("1 photo found");
-    expect(queryButton(/Joists/)).toBeOnTheScreen();
+    expect(await findButton(/Joists/)).toBeOnTheScreen();
   });
 
   test("without a connection, a filter applies to the cached photos", async () => {
@@ -52,7 +52,7 @@ describe("filters", () => {
     await pressRole("checkbox", "roof");
 
     await screen.findByText("1 photo on this phone");
-    expect(queryButton(/Ridge/)).toBeOnTheScreen();
+    expect(await findButton(/Ridge/)).toBeOnTheScreen();
   });
 
   test("a filter without results offers to be cleared", async () => {
@@ -75,6 +75,34 @@ describe("selection", () => {
     fireEvent(await screen.findByText("130 photos"), "longPress");
 
     expect(await screen.findByText("130 selected")).toBeOnTheScreen();
+  });
+
+  test("a day's checkbox starts a selection", async () => {
+    await openGallery();
+
+    await pressRole("checkbox", "All photos from Mon 1 Sep 2025");
+
+    expect(await screen.findByRole("checkbox", { name: /Footing/, checked: true })).toBeOnTheScreen();
+  });
+
+  test("Select all includes the photos on pages that were not loaded", async () => {
+    await createBulkPhotos(owner, project, { photoCount: 131 });
+    await openGallery();
+    await pressRole("checkbox", /^All photos from/);
+
+    await pressButton("Select all");
+
+    expect(await screen.findByText("133 selected")).toBeOnTheScreen();
+  });
+
+  test("the actions replace the tab bar until the selection is canceled", async () => {
+    await openGallery();
+    await selectPhoto(/Ridge/);
+    await waitFor(() => expect(screen.queryByRole("tab", { name: "Camera" })).toBeNull());
+
+    await pressButton("Cancel selection");
+
+    expect(await screen.findByRole("tab", { name: "Camera" })).toBeOnTheScreen();
   });
 
   test("a selected photo moves to another project", async () => {

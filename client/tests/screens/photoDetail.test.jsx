@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { millisecondsInDay } from "date-fns/constants";
 
 import { createProject, createTestUser, uploadPhoto } from "../../../dev/testing/apiData.mjs";
 import { fillFields, findButton, pressButton, renderApp } from "../support/renderApp";
@@ -27,6 +28,33 @@ test("the metadata has the values of the stamp in any time zone", async () => {
   for (const text of ["11 Sep 2025, 08:59 +09:00", "0.00000, 10.50000", "0° N", "0 m"]) {
     expect(await screen.findByText(text)).toBeOnTheScreen();
   }
+});
+
+test("a wrong clock is reported with the server's time", async () => {
+  const deviceTime = new Date(Date.now() - 2 * millisecondsInDay).toISOString();
+  photo = await uploadPhoto(user, project, { capturedAt: deviceTime, sentAt: deviceTime });
+
+  await openPhoto();
+
+  expect(await screen.findByText(/clock was 2 days behind.*Snapline received this photo \d/)).toBeOnTheScreen();
+});
+
+test("a mocked location is reported", async () => {
+  photo = await uploadPhoto(user, project, { lat: 1, lng: 2, isLocationMocked: true });
+
+  await openPhoto();
+
+  expect(await screen.findByText(/mock location app/)).toBeOnTheScreen();
+});
+
+test("Android's back button returns from the expanded photo to its details", async () => {
+  const { deviceStore } = await openPhoto();
+  await pressButton("Fill the screen");
+  await waitFor(() => expect(deviceStore.getState().backButtonListeners).toHaveLength(1));
+
+  deviceStore.getState().backButtonListeners[0]();
+
+  expect(await findButton("Add a caption")).toBeOnTheScreen();
 });
 
 test("the sha256 can be copied", async () => {
