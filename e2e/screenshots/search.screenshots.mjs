@@ -1,20 +1,18 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
-import {
-  capturePhotos,
-  getButton,
-  getField,
-  getPhotoCells,
-  getTab,
-  getText,
-  openProject,
-  setDeviceState,
-  signIn,
-} from "../support/app.mjs";
+import { getButton, getField, getPhotoCells, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
-import { holdRequests, showLayout } from "../support/gallery.mjs";
+import { pressAndHold } from "../support/gallery.mjs";
+import { createLongestTextPhoto } from "../support/galleryData.mjs";
+import { DEMO_EDITOR, openDemoGallery, saveRequestStates } from "../support/galleryScreenshots.mjs";
 import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
+
+async function openSearch(page, user) {
+  await signIn(page, user);
+  await getTab(page, "Search").click();
+}
 
 async function submitQuery(page, text, expectedLabel) {
   await getField(page, "Search photos").fill(text);
@@ -22,78 +20,57 @@ async function submitQuery(page, text, expectedLabel) {
   await page.getByRole("status").getByText(expectedLabel).waitFor();
 }
 
-test("search", async ({ page }) => {
-  await signIn(page, DEMO_OWNER);
-  await getTab(page, "Search").click();
+test("search with and without results", async ({ page }) => {
+  await openSearch(page, DEMO_OWNER);
   await submitQuery(page, "concrete in the last 6 weeks", /^Concrete/);
   await saveScreenshots(page, "search-results");
-  await getPhotoCells(page).first().click({ delay: 900 });
+  await pressAndHold(getPhotoCells(page).first());
   await saveScreenshots(page, "search-selection");
   await submitQuery(page, "foudnation today", /^Foundation/);
   await saveScreenshots(page, "search-suggestions");
   await submitQuery(page, "gazebo", /^Gazebo/);
   await saveScreenshots(page, "search-no-results");
   await getButton(page, "Clear search").click();
+  await getText(page, "Try asking for").waitFor();
   await saveScreenshots(page, "search-empty");
-  await getButton(page, "Search in: All projects").click();
-  await saveScreenshots(page, "search-scope");
-  await page.getByRole("radio", { name: "Alder Street Residence" }).click();
+  await saveSheetScreenshots(page, "Search in: All projects", "search-scope");
   await setDeviceState(page, { isOnline: false });
+  await getText(page, "Search needs a connection.").waitFor();
   await saveScreenshots(page, "search-offline");
 });
 
+test("search in one project", async ({ page }) => {
+  await openDemoGallery(page);
+  await getButton(page, "Search this project").click();
+  await submitQuery(page, "framing", /^Framing/);
+  await saveScreenshots(page, "search-project");
+});
+
 test("search for a Free member of paid projects", async ({ page }) => {
-  await signIn(page, { ...DEMO_OWNER, email: "linh@example.com" });
-  await getTab(page, "Search").click();
+  await openSearch(page, DEMO_EDITOR);
   await submitQuery(page, "by me", /^By you/);
   await saveScreenshots(page, "search-partial");
 });
 
-test("search and daily log for a new account", async ({ page }) => {
+test("search on the Free plan", async ({ page }) => {
   const user = await createTestUser();
-  const project = await createProject(user);
-  await signIn(page, user);
-  await openProject(page, project.name);
-  await getTab(page, "Daily Log").click();
-  await saveScreenshots(page, "daily-log-empty");
-  await getTab(page, "Search").click();
+  await createProject(user);
+  await openSearch(page, user);
   await getText(page, "See plans").waitFor();
   await saveScreenshots(page, "search-locked");
 });
 
-test("daily log and project search", async ({ page }) => {
-  await signIn(page, DEMO_OWNER);
-  await openProject(page, "Alder Street Residence");
-  await getButton(page, "Search this project").click();
-  await submitQuery(page, "framing", /^Framing/);
-  await saveScreenshots(page, "search-project");
-  await getButton(page, "Back").click();
-  await getTab(page, "Daily Log").click();
-  await saveScreenshots(page, "daily-log");
-  await getButton(page, /\d photos, .* by /)
-    .first()
-    .click();
-  await saveScreenshots(page, "daily-log-timeline");
-  await getButton(page, "Back").click();
-  await setDeviceState(page, { isOnline: false });
-  await capturePhotos(page, 2);
-  await saveScreenshots(page, "daily-log-offline");
+test("search with the longest texts", async ({ page }) => {
+  const { user, project, photo } = await createLongestTextPhoto();
+  await createProject(user);
+  await openSearch(page, user);
+  await getButton(page, "Search in: All projects").click();
+  await page.getByRole("radio", { name: project.name }).click();
+  await submitQuery(page, `${photo.tags[0]} ${photo.caption}`.slice(0, 200), /^Level/);
+  await saveScreenshots(page, "search-longest");
 });
 
-test("loading and error states", async ({ page }) => {
-  async function saveRequestStates(name, openScreen) {
-    const failRequests = await holdRequests(page, `/${name}`);
-    await openScreen();
-    await saveScreenshots(page, `${name}-loading`);
-    failRequests();
-    await getButton(page, "Retry").waitFor();
-    await saveScreenshots(page, `${name}-error`);
-  }
-
-  await signIn(page, DEMO_OWNER);
-  await openProject(page, "Alder Street Residence");
-  await saveRequestStates("map", () => showLayout(page, "Map"));
-  await saveRequestStates("daily-log", () => getTab(page, "Daily Log").click());
-  await getTab(page, "Search").click();
-  await saveRequestStates("search", () => getField(page, "Search photos").fill("unit 12 before drywall"));
+test("search, loading and failing", async ({ page }) => {
+  await openSearch(page, DEMO_OWNER);
+  await saveRequestStates(page, "search", "/search", () => getField(page, "Search photos").fill("unit 12 before drywall"));
 });

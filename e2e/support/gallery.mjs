@@ -1,6 +1,3 @@
-const LONG_PRESS_MS = 900;
-
-export const pressAndHold = (locator) => locator.click({ delay: LONG_PRESS_MS });
 export const getCheckbox = (page, name) => page.getByRole("checkbox", { name });
 export const showLayout = (page, name) =>
   page
@@ -10,6 +7,15 @@ export const showLayout = (page, name) =>
 export const getMap = (page) => page.getByRole("img", { name: "Map", exact: true });
 export const getScaleBar = (page) => page.getByRole("img", { name: /^Scale/ });
 export const getPins = (page, name = /^Zoom in to|at one spot$|^Photo pin/) => page.getByRole("button", { name });
+
+/** Holds the pointer on the photo `cell` until selection mode starts. */
+export async function pressAndHold(cell) {
+  const page = cell.page();
+  await cell.hover();
+  await page.mouse.down();
+  await page.getByRole("button", { name: "Cancel selection" }).waitFor();
+  await page.mouse.up();
+}
 
 /** Presses the map's zoom button `name` once for each level. */
 export async function zoomMap(page, name, levelCount) {
