@@ -5,6 +5,7 @@ import { PhotoCaption } from "./PhotoCaption";
 import { PhotoHashCard } from "./PhotoHashCard";
 import { PhotoHistoryCard } from "./PhotoHistoryCard";
 import { PhotoMetadata } from "./PhotoMetadata";
+import { PhotoProjectCard } from "./PhotoProjectCard";
 import { PhotoTags } from "../tags/PhotoTags";
 import { ScrollContent } from "../ui/ScrollContent";
 import { UploadFailureBanner } from "../uploads/UploadFailureBanner";
@@ -23,6 +24,7 @@ export function PhotoDetails({ photo, versionView }) {
         <PhotoTags photo={photo} />
         <PhotoMetadata photo={photo} />
         <PhotoHashCard photo={photo} />
+        <PhotoProjectCard photo={photo} />
         <PhotoHistoryCard photo={photo} />
         <VersionList versionView={versionView} />
       </View>

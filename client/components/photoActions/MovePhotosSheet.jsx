@@ -30,7 +30,7 @@ function MoveForm({ photos, onMoved, onClose }) {
     async mutationFn() {
       await movePhotos(services, photos, destination.id);
       onClose();
-      onMoved();
+      onMoved?.();
       showToast({ message: `${formatCount(photos.length, "photo")} moved to ${destination.name}` });
     },
   });

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { millisecondsInDay } from "date-fns/constants";
 
-import { createProject, createTestUser, uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { createProject, createTestUser, listPhotos, uploadPhoto } from "../../../dev/testing/apiData.mjs";
 import { fillFields, findButton, pressButton, renderApp } from "../support/renderApp";
 
 let user;
@@ -77,6 +77,17 @@ test("a saved caption shows in the gallery", async () => {
   await pressButton("Back");
 
   expect(await findButton(/^Photo by .*Footing <grid B>/)).toBeOnTheScreen();
+});
+
+test("Move files the photo under another project", async () => {
+  const destination = await createProject(user, { name: "Harbor Point" });
+  await openPhoto();
+
+  await pressButton("Move");
+  await pressButton("Move 1 photo");
+
+  await screen.findByText("1 photo moved to Harbor Point");
+  expect(await listPhotos(user, destination)).toMatchObject([{ id: photo.id }]);
 });
 
 test("closing an edited caption asks first", async () => {

@@ -12,11 +12,13 @@ export function canDeletePhoto(photo, project, user) {
 export function listMoveDestinations(photos, projects) {
   const sourceIds = new Set(photos.filter((photo) => photo.state === "uploaded").map((photo) => photo.projectId));
   const restrictedSources = projects.filter(({ id, role }) => sourceIds.has(id) && role !== "owner");
-  return projects.filter(
+  const destinations = projects.filter(
     (project) =>
       hasPermission(project, "capture") &&
       !(project.isPending && sourceIds.size > 0) &&
       photos.some((photo) => photo.projectId !== project.id) &&
       restrictedSources.every((source) => source.ownerId === project.ownerId),
   );
+  // The order of `projects` changes with each upload.
+  return destinations.sort((a, b) => a.name.localeCompare(b.name));
 }
