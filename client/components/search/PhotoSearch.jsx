@@ -4,7 +4,6 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { SearchBox } from "./SearchBox";
 import { SearchResults } from "./SearchResults";
 import { SearchShortcuts } from "./SearchShortcuts";
-import { useProjects } from "../../hooks/projects/useProjects";
 import { useIsSearchLocked } from "../../hooks/search/useIsSearchLocked";
 import { useRecentSearches } from "../../hooks/search/useRecentSearches";
 import { useSearchText } from "../../hooks/search/useSearchText";
@@ -18,10 +17,7 @@ import { ScrollContent } from "../ui/ScrollContent";
 /** The search box and what goes under it, for one project, or for all of them when `projectId` is null. */
 export function PhotoSearch({ projectId, autoFocus }) {
   const isOnline = useIsOnline();
-  const projects = useProjects().data ?? [];
-  const isLocked = useIsSearchLocked(
-    projects.filter(({ id, isPending }) => !isPending && (!projectId || id === projectId)),
-  );
+  const isLocked = useIsSearchLocked(projectId);
   const { text, queryText, setText, submitText } = useSearchText();
   const { addSearch } = useRecentSearches();
 

@@ -118,3 +118,9 @@ test("the Free plan shows the upgrade prompt before anything is typed", async ()
 
   expect(await findButton("See plans")).toBeOnTheScreen();
 });
+
+test("a Free account without projects sees the upgrade prompt", async () => {
+  await renderApp({ user: await createTestUser(), url: "/search" });
+
+  expect(await findButton("See plans")).toBeOnTheScreen();
+});
