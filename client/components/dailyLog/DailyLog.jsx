@@ -42,15 +42,14 @@ export function DailyLog({ project }) {
   const { query, days, loadNextPage } = useDailyLog(project);
   const refreshProps = usePullToRefresh(query.refetch);
 
+  if (!query.data && !project.isPending) {
+    return <QueryFallback query={query} subject="the daily log" skeleton={<DailyLogSkeleton />} />;
+  }
   if (days.length === 0) {
     return (
       <>
         <PendingPhotosBanner project={project} />
-        {query.data || project.isPending ? (
-          <EmptyDailyLog project={project} />
-        ) : (
-          <QueryFallback query={query} subject="the daily log" skeleton={<DailyLogSkeleton />} />
-        )}
+        <EmptyDailyLog project={project} />
       </>
     );
   }

@@ -66,6 +66,7 @@ function TagFields({ projectId }) {
         placeholder="Unit 12, drywall"
         hint="Separate tags with commas."
         error={errors.text}
+        autoFocus={values.tags.length + projectTags.length === 0}
         autoCapitalize="none"
         returnKeyType="done"
         submitBehavior="submit"
