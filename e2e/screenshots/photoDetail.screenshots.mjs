@@ -55,6 +55,7 @@ test("Photo Detail with the longest texts", async ({ page }) => {
   await openApp(page, `/photos/${photo.id}`);
   await getButton(page, /^Edit tags/).waitFor();
   await saveScreenshots(page, "photo-detail-longest");
+  await saveScreenshots(page, "photo-metadata-longest", { scrollTo: getText(page, /^Location/) });
   await saveSheetScreenshots(page, /^Edit tags/, "photo-tags-longest");
 });
 

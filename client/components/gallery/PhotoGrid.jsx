@@ -25,6 +25,7 @@ export function PhotoGrid({
   photos,
   dayCounts,
   selection,
+  maxWidth,
   scrollPositionRef,
   formatDayDetail = formatPhotoCount,
   renderScrolledOverlay,
@@ -37,7 +38,7 @@ export function PhotoGrid({
   // A covered screen can lose its layout. The list would then measure every row as empty and mount them all.
   const [hasLayout, setHasLayout] = useState(true);
   const [isScrolled, setIsScrolled] = useState(false);
-  const { columnCount, cellSize } = useGridLayout();
+  const { columnCount, cellSize } = useGridLayout(maxWidth);
   const items = useMemo(() => buildGalleryItems({ photos, dayCounts, columnCount }), [photos, dayCounts, columnCount]);
   const headerIndices = useMemo(() => items.flatMap((item, index) => (item.type === "header" ? index : [])), [items]);
 
@@ -65,7 +66,7 @@ export function PhotoGrid({
   }
 
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}>
+    <View className="w-full flex-1 self-center" style={{ maxWidth }} onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}>
       {hasLayout && (
         <VirtualList
           data={items}

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from "react";
-import { Keyboard } from "react-native";
+import { Keyboard, View } from "react-native";
 
+import { MAX_CONTENT_WIDTH } from "../../config/theme";
 import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
 import { useOpenPhoto } from "../../hooks/photos/useOpenPhoto";
 import { useProjects } from "../../hooks/projects/useProjects";
@@ -36,11 +37,12 @@ export function SearchResultGrid({ results: { query, photos, summary, loadNextPa
 
   return (
     <>
-      <SelectionHeader selection={selection} />
+      <View className="w-full max-w-content self-center"><SelectionHeader selection={selection} /></View>
       <PhotoGrid
         photos={photos}
         dayCounts={dayCounts}
         selection={selection}
+        maxWidth={MAX_CONTENT_WIDTH}
         formatDayDetail={hasProjectNames ? formatProjectNames : undefined}
         ListFooterComponent={<PagedListFooter query={query} errorMessage="Some results couldn’t be loaded." />}
         keyboardDismissMode="on-drag"

@@ -1,11 +1,13 @@
 import { useState } from "react";
 
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { Chip } from "../ui/Chip";
 import { RadioGroup } from "../ui/RadioGroup";
 import { Sheet } from "../ui/Sheet";
 
 /** Chooses one of `projects`, or all of them when the value is null. */
 export function SearchScopePicker({ projects, projectId, onChange }) {
+  const isLargeText = useIsLargeText();
   const [isOpen, setIsOpen] = useState(false);
   const options = [
     { value: null, label: "All projects" },
@@ -26,7 +28,8 @@ export function SearchScopePicker({ projects, projectId, onChange }) {
         icon="business-outline"
         trailingIcon="chevron-down"
         isSelected={projectId !== null}
-        style={{ maxWidth: "62%" }}
+        // It stays beside the page's title, or takes a line of its own with large text.
+        style={{ maxWidth: isLargeText ? "100%" : "62%" }}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title="Search in" onClose={() => setIsOpen(false)}>
