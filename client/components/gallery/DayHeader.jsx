@@ -24,13 +24,13 @@ export function DayHeader({ localDate, detail, selection }) {
       <Pressable
         accessible={false}
         tabIndex={-1}
-        className="flex-1 flex-row items-center justify-between gap-3"
+        className="flex-1 flex-row items-center gap-3"
         onLongPress={toggleDay}
       >
         <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
-        <Text variant="secondary" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} className="shrink">
+        <Text variant="secondary" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} className="flex-1 text-right">
           {detail}
         </Text>
       </Pressable>

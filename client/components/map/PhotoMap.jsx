@@ -1,13 +1,14 @@
 import { useMemo, useState } from "react";
 import { View } from "react-native";
 
-import { MapNotice } from "./MapNotice";
 import { MapPhotoCard } from "./MapPhotoCard";
 import { PhotoPin } from "./PhotoPin";
+import { RAISED_SHADOW } from "../../config/theme";
 import { usePhotoMap } from "../../hooks/gallery/usePhotoMap";
 import { useAdapters } from "../../hooks/useAdapters";
 import { formatCount } from "../../utils/text";
 import { EmptyGallery } from "../gallery/EmptyGallery";
+import { NoticeCard } from "../gallery/NoticeCard";
 import { QueryFallback } from "../ui/QueryFallback";
 import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
 
@@ -62,12 +63,13 @@ export function PhotoMap({ project, filter, onOpenList }) {
       >
         {selectedPoint && <MapPhotoCard pinPhoto={selectedPoint.photo} />}
         {!selectedPoint && isOfflineResult && (
-          <MapNotice icon="phone-portrait-outline" message="Only the photos on this phone" />
+          <NoticeCard icon="phone-portrait-outline" message="Only the photos on this phone" style={{ boxShadow: RAISED_SHADOW }} />
         )}
         {!selectedPoint && unlocatedCount > 0 && (
-          <MapNotice
+          <NoticeCard
             icon="location-outline"
             message={formatUnlocatedMessage(unlocatedCount)}
+ style={{ boxShadow: RAISED_SHADOW }}
             onPress={() => openList("No location", { hasLocation: false })}
           />
         )}

@@ -2,40 +2,39 @@ import { View } from "react-native";
 
 import { SearchShortcutRow } from "./SearchShortcutRow";
 import { formatMatchCount } from "../../utils/searchText";
-import { IconCircle } from "../ui/IconCircle";
+import { EmptyState } from "../ui/EmptyState";
 import { RowGroup } from "../ui/RowGroup";
 import { ScrollContent } from "../ui/ScrollContent";
 import { Text } from "../ui/Text";
 
-/** It starts at the top of the screen, where the open keyboard does not cover it. */
+const TITLE = "No photos match";
+
 export function NoSearchResults({ suggestions, onSearch }) {
-  const hasSuggestions = suggestions.length > 0;
+  if (suggestions.length === 0) {
+    const message = "Search reads captions, tags and project names. Try other words or another date.";
+    return <EmptyState icon="search-outline" title={TITLE} message={message} />;
+  }
   return (
     <ScrollContent>
-      <View className="items-center gap-1 pt-4">
-        {!hasSuggestions && <IconCircle icon="search-outline" size={80} />}
-        <Text role="heading" variant="title" className="mt-2 text-center">
-          No photos match
+      <View className="items-center gap-1 pt-6">
+        <Text role="heading" variant="title" className="text-center">
+          {TITLE}
         </Text>
         <Text color="muted" className="text-center">
-          {hasSuggestions
-            ? "Leave out one part to see more."
-            : "Search reads captions, tags and project names. Try other words or another date."}
+          Leave out one part to see more.
         </Text>
       </View>
-      {hasSuggestions && (
-        <RowGroup>
-          {suggestions.map((suggestion) => (
-            <SearchShortcutRow
-              key={suggestion.query}
-              icon="remove"
-              label={`Without “${suggestion.omittedText}”`}
-              description={formatMatchCount(suggestion)}
-              onPress={() => onSearch(suggestion.query)}
-            />
-          ))}
-        </RowGroup>
-      )}
+      <RowGroup>
+        {suggestions.map((suggestion) => (
+          <SearchShortcutRow
+            key={suggestion.query}
+            icon="remove"
+            label={`Without “${suggestion.omittedText}”`}
+            description={formatMatchCount(suggestion)}
+            onPress={() => onSearch(suggestion.query)}
+          />
+        ))}
+      </RowGroup>
     </ScrollContent>
   );
 }

@@ -1,13 +1,17 @@
 import { useRef, useState } from "react";
 import { TextInput, View } from "react-native";
 
+import { MAX_FONT_SCALE } from "../../config/theme";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useThemeColors } from "../../hooks/useTheme";
 import { Icon } from "../ui/Icon";
 import { IconButton } from "../ui/IconButton";
 import { INPUT_STYLE } from "../ui/TextField";
 
+/** With large text, the shorter `label` replaces `placeholder`. */
 export function SearchBox({ label, placeholder, value, autoFocus, onChangeText, onSubmit, onClear }) {
   const colors = useThemeColors();
+  const isLargeText = useIsLargeText();
   const inputRef = useRef(null);
   const [isFocused, setIsFocused] = useState(false);
 
@@ -26,11 +30,11 @@ export function SearchBox({ label, placeholder, value, autoFocus, onChangeText, 
           ref={inputRef}
           role="searchbox"
           aria-label={label}
-          placeholder={placeholder}
+          placeholder={isLargeText ? label : placeholder}
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           style={[INPUT_STYLE, { color: colors.text }]}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           enterKeyHint="search"
           // Autocorrection rewrites trade terms, and the server corrects typos.
           autoCorrect={false}

@@ -4,7 +4,7 @@ import { useOpenPaywall } from "../../hooks/plans/usePaywall";
 import { formatMatchCount } from "../../utils/searchText";
 import { formatCount } from "../../utils/text";
 import { SummaryBar, SummaryText } from "../filters/SummaryBar";
-import { Banner } from "../ui/Banner";
+import { NoticeCard } from "../gallery/NoticeCard";
 import { Spinner } from "../ui/Spinner";
 
 /** How the query was read and how many photos match. `summary` is the first page of the results. */
@@ -25,11 +25,10 @@ export function SearchSummary({ summary, isUpdating }) {
         )}
       </SummaryBar>
       {excludedCount > 0 && (
-        <Banner
-          tone="neutral"
+        <NoticeCard
           icon="lock-closed-outline"
-          message={`Not searched: ${formatCount(excludedCount, "project")} on the Free plan.`}
-          action={{ label: "See plans", onPress: () => openPaywall("search_not_included") }}
+          message={`Not searched: ${formatCount(excludedCount, "project")} on the Free plan`}
+          onPress={() => openPaywall("search_not_included")}
         />
       )}
     </View>
