@@ -2,7 +2,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { millisecondsInDay } from "date-fns/constants";
 
 import { createProject, createTestUser, listPhotos, uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { queuePhotos } from "../support/captures";
 import { fillFields, findButton, pressButton, renderApp } from "../support/renderApp";
+import { createTestPhone, startServices, terminateApp } from "../support/testPhone";
 
 let user;
 let project;
@@ -88,6 +90,17 @@ test("Move files the photo under another project", async () => {
 
   await screen.findByText("1 photo moved to Harbor Point");
   expect(await listPhotos(user, destination)).toMatchObject([{ id: photo.id }]);
+});
+
+test("deleting a pending photo warns that the phone has the only copy", async () => {
+  const phone = createTestPhone({ isOnline: false });
+  const [record] = await queuePhotos(await startServices(phone, user), project);
+  terminateApp();
+  await renderApp({ phone, url: `/photos/${record.id}` });
+
+  await pressButton("Delete");
+
+  expect(await screen.findByText(/^It /)).toHaveTextContent(/this phone has the only copy/);
 });
 
 test("closing an edited caption asks first", async () => {
