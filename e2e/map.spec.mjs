@@ -97,7 +97,9 @@ test("pressing clusters of 10,000 photos ends at a single spot", async ({ page }
   await createBulkPhotos(user, project, { photoCount: 9999 });
   await openMap(page);
 
-  await expect.poll(() => pressCenterPin(page), { intervals: [1500], timeout: 90_000 }).toMatch(/at one spot|^Photo pin/);
+  await expect
+    .poll(() => pressCenterPin(page), { intervals: [1500], timeout: 90_000 })
+    .toMatch(/at one spot|^Photo pin/);
 
   await expect(getText(page, /At this spot|· facing/)).toBeVisible();
 });

@@ -1,6 +1,15 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { addMember } from "../../dev/testing/teamData.mjs";
-import { capturePhotos, getButton, getPhotoCells, getTab, getText, openApp, setDeviceState, signIn } from "../support/app.mjs";
+import {
+  capturePhotos,
+  getButton,
+  getPhotoCells,
+  getTab,
+  getText,
+  openApp,
+  setDeviceState,
+  signIn,
+} from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
 import { createLongestTextPhoto } from "../support/galleryData.mjs";
 import { openDemoGallery, saveRequestStates } from "../support/galleryScreenshots.mjs";
@@ -40,7 +49,9 @@ test("Daily Log, loading, failing and empty", async ({ page }) => {
   const user = await createTestUser();
   const project = await createProject(user);
   await signIn(page, user);
-  await saveRequestStates(page, "daily-log", "/daily-log", () => openApp(page, `/projects/${project.id}?tab=daily-log`));
+  await saveRequestStates(page, "daily-log", "/daily-log", () =>
+    openApp(page, `/projects/${project.id}?tab=daily-log`),
+  );
   await page.unrouteAll();
   await getButton(page, "Retry").click();
   await getText(page, "No days logged yet").waitFor();
@@ -51,7 +62,9 @@ test("a day's timeline, loading, failing and empty", async ({ page }) => {
   const user = await createTestUser();
   const project = await createProject(user);
   await signIn(page, user);
-  await saveRequestStates(page, "daily-log-timeline", "/photos", () => openApp(page, `/projects/${project.id}/days/2025-09-24`));
+  await saveRequestStates(page, "daily-log-timeline", "/photos", () =>
+    openApp(page, `/projects/${project.id}/days/2025-09-24`),
+  );
   await page.unrouteAll();
   await getButton(page, "Retry").click();
   await getText(page, "No photos on this day").waitFor();

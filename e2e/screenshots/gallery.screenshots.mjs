@@ -1,7 +1,15 @@
 import { createProject, createTestUser, uploadPhoto } from "../../dev/testing/apiData.mjs";
 import { createBulkPhotos } from "../../dev/testing/bulkPhotos.mjs";
 import { addMember } from "../../dev/testing/teamData.mjs";
-import { capturePhotos, getButton, getPhotoCells, getText, openProject, setDeviceState, signIn } from "../support/app.mjs";
+import {
+  capturePhotos,
+  getButton,
+  getPhotoCells,
+  getText,
+  openProject,
+  setDeviceState,
+  signIn,
+} from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { openDemoGallery, saveRequestStates } from "../support/galleryScreenshots.mjs";
 import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";

@@ -35,7 +35,9 @@ test("filters", async ({ page }) => {
 test("selection and its sheets", async ({ page }) => {
   await openDemoGallery(page);
   await pressAndHold(getPhotoCells(page).first());
-  await getCheckbox(page, /^Photo by/).nth(4).click();
+  await getCheckbox(page, /^Photo by/)
+    .nth(4)
+    .click();
   await getText(page, "2 selected").waitFor();
   await saveScreenshots(page, "selection");
   for (const action of ["Tag", "Move", "Share", "Delete"])

@@ -45,5 +45,7 @@ test("Recently Deleted, loading and failing", async ({ page }) => {
   const user = await createTestUser();
   const project = await createProject(user);
   await signIn(page, user);
-  await saveRequestStates(page, "deleted-photos", "/deleted-photos", () => openApp(page, `/recently-deleted/${project.id}`));
+  await saveRequestStates(page, "deleted-photos", "/deleted-photos", () =>
+    openApp(page, `/recently-deleted/${project.id}`),
+  );
 });

@@ -72,5 +72,7 @@ test("search with the longest texts", async ({ page }) => {
 
 test("search, loading and failing", async ({ page }) => {
   await openSearch(page, DEMO_OWNER);
-  await saveRequestStates(page, "search", "/search", () => getField(page, "Search photos").fill("unit 12 before drywall"));
+  await saveRequestStates(page, "search", "/search", () =>
+    getField(page, "Search photos").fill("unit 12 before drywall"),
+  );
 });

@@ -7,7 +7,10 @@ const LONGEST_TAGS = Array.from({ length: 20 }, (_, index) => `Level ${index + 1
 
 /** Uploads the frame `frameIndex` of the fake camera. */
 export async function uploadFrame(user, project, frameIndex, fields) {
-  return uploadPhoto(user, project, { bytes: await downloadBytes(user, `/dev/camera-frames/${frameIndex}`), ...fields });
+  return uploadPhoto(user, project, {
+    bytes: await downloadBytes(user, `/dev/camera-frames/${frameIndex}`),
+    ...fields,
+  });
 }
 
 /** A photo whose caption, tags, uploader name and project name have their maximum lengths. */

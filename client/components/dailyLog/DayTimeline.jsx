@@ -25,14 +25,17 @@ function DaySummary({ project, localDate, photos }) {
   const timeSpan = formatTimeSpan(photos[0].capturedAt, photos.at(-1).capturedAt);
   return (
     <View className="w-full max-w-content self-center px-4 pb-5 pt-2">
-      <Card className="gap-1 p-3"><View className="flex-row">
-        <RowText
-          label={formatCount(photos.length, "photo")}
-          description={timeSpan}
-          accessory={<DayReportButton project={project} date={localDate} variant="primary" />}
-        />
+      <Card className="gap-1 p-3">
+        <View className="flex-row">
+          <RowText
+            label={formatCount(photos.length, "photo")}
+            description={timeSpan}
+            accessory={<DayReportButton project={project} date={localDate} variant="primary" />}
+          />
         </View>
-        <Text variant="secondary" color="text-secondary" numberOfLines={3}>By {names.join(", ")}</Text>
+        <Text variant="secondary" color="text-secondary" numberOfLines={3}>
+          By {names.join(", ")}
+        </Text>
       </Card>
     </View>
   );

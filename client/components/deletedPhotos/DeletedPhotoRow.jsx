@@ -28,7 +28,11 @@ export function DeletedPhotoRow({ photo, isSelected, onToggle, onPreview }) {
         >
           <View className="flex-1 gap-0.5">
             <Text weight="semibold">{captureLabel}</Text>
-            {Boolean(photo.caption) && <Text variant="secondary" numberOfLines={1}>{photo.caption}</Text>}
+            {Boolean(photo.caption) && (
+              <Text variant="secondary" numberOfLines={1}>
+                {photo.caption}
+              </Text>
+            )}
             <Text variant="secondary" color="text-secondary" numberOfLines={2}>
               Deleted by {photo.deletedByName}
             </Text>

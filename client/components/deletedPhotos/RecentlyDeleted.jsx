@@ -26,7 +26,9 @@ export const DELETED_PHOTOS_SKELETON = <ListSkeleton label="Loading deleted phot
 function ListHeader({ selection: { isAllSelected, isSelectingAll, selectAll, clear } }) {
   const isLargeText = useIsLargeText();
   return (
-    <View className={`w-full max-w-content self-center px-4 pb-2 ${isLargeText ? "items-start" : "flex-row items-center gap-4"}`}>
+    <View
+      className={`w-full max-w-content self-center px-4 pb-2 ${isLargeText ? "items-start" : "flex-row items-center gap-4"}`}
+    >
       <Text variant="secondary" color="muted" className={isLargeText ? "" : "flex-1"}>
         {RETENTION_TEXT}
       </Text>
@@ -97,7 +99,11 @@ export function RecentlyDeleted({ project }) {
       <ScreenHeader title="Recently Deleted" subtitle={project.name} />
       <OfflineBanner message="You’re offline. Restoring needs a connection." />
       {renderBody()}
-      <DeletedPhotoSheet photo={previewedPhoto} onRestore={handlePreviewRestore} onClose={() => setPreviewedPhoto(null)} />
+      <DeletedPhotoSheet
+        photo={previewedPhoto}
+        onRestore={handlePreviewRestore}
+        onClose={() => setPreviewedPhoto(null)}
+      />
     </>
   );
 }

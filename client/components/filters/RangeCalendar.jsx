@@ -55,7 +55,13 @@ export function RangeCalendar({ range, onChange }) {
           onPress={() => moveMonth(-12)}
         />
         <IconButton icon="chevron-back" label="Previous month" size={20} onPress={() => moveMonth(-1)} />
-        <Text role="heading" aria-live="polite" variant="cardTitle" maxFontSizeMultiplier={1.3} className="flex-1 text-center">
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant="cardTitle"
+          maxFontSizeMultiplier={1.3}
+          className="flex-1 text-center"
+        >
           {format(monthDate, "MMM yyyy")}
         </Text>
         <IconButton icon="chevron-forward" label="Next month" size={20} onPress={() => moveMonth(1)} />

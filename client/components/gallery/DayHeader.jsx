@@ -30,19 +30,25 @@ export function DayHeader({ localDate, detail, selection }) {
         <Text role="heading" variant="cardTitle" maxFontSizeMultiplier={1.3}>
           {label}
         </Text>
-        <Text variant="secondary" color="muted" numberOfLines={1} maxFontSizeMultiplier={1.3} className="flex-1 text-right">
+        <Text
+          variant="secondary"
+          color="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          className="flex-1 text-right"
+        >
           {detail}
         </Text>
       </Pressable>
-        <Touchable
-          role="checkbox"
-          aria-label={`All photos from ${label}`}
-          aria-checked={isSelected}
-          className="-mr-3 w-12 items-center justify-center"
-          onPress={toggleDay}
-        >
-          <DayMark localDate={localDate} isSelected={isSelected} selection={selection} />
-        </Touchable>
+      <Touchable
+        role="checkbox"
+        aria-label={`All photos from ${label}`}
+        aria-checked={isSelected}
+        className="-mr-3 w-12 items-center justify-center"
+        onPress={toggleDay}
+      >
+        <DayMark localDate={localDate} isSelected={isSelected} selection={selection} />
+      </Touchable>
     </View>
   );
 }

@@ -66,7 +66,11 @@ export function PhotoGrid({
   }
 
   return (
-    <View className="w-full flex-1 self-center" style={{ maxWidth }} onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}>
+    <View
+      className="w-full flex-1 self-center"
+      style={{ maxWidth }}
+      onLayout={({ nativeEvent }) => setHasLayout(nativeEvent.layout.width > 0)}
+    >
       {hasLayout && (
         <VirtualList
           data={items}

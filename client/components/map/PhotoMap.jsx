@@ -63,13 +63,17 @@ export function PhotoMap({ project, filter, onOpenList }) {
       >
         {selectedPoint && <MapPhotoCard pinPhoto={selectedPoint.photo} />}
         {!selectedPoint && isOfflineResult && (
-          <NoticeCard icon="phone-portrait-outline" message="Only the photos on this phone" style={{ boxShadow: RAISED_SHADOW }} />
+          <NoticeCard
+            icon="phone-portrait-outline"
+            message="Only the photos on this phone"
+            style={{ boxShadow: RAISED_SHADOW }}
+          />
         )}
         {!selectedPoint && unlocatedCount > 0 && (
           <NoticeCard
             icon="location-outline"
             message={formatUnlocatedMessage(unlocatedCount)}
- style={{ boxShadow: RAISED_SHADOW }}
+            style={{ boxShadow: RAISED_SHADOW }}
             onPress={() => openList("No location", { hasLocation: false })}
           />
         )}

@@ -43,8 +43,9 @@ export function PhotoHashCard({ photo: { sha256, receivedAt } }) {
           </Text>
         </Card>
         <Text color="text-secondary">
-          A file with this fingerprint is the stamped original, unchanged since {receivedAt ? "Snapline received it" : "this phone saved it"}. It doesn’t prove
-          that the phone’s clock or GPS was right.
+          A file with this fingerprint is the stamped original, unchanged since{" "}
+          {receivedAt ? "Snapline received it" : "this phone saved it"}. It doesn’t prove that the phone’s clock or GPS
+          was right.
         </Text>
         <Button label="Copy fingerprint" icon="copy-outline" onPress={handleCopy} />
       </Sheet>

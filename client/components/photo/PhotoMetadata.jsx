@@ -29,18 +29,16 @@ export function PhotoMetadata({ photo }) {
   const { width, fontScale } = useWindowDimensions();
   const { capturedAt, lat, accuracyM, headingDeg, altitudeM } = photo;
   return (
-    <Card className={`justify-between gap-x-2 gap-y-3 p-3 ${width / fontScale >= TWO_COLUMN_MIN_WIDTH ? "flex-row" : ""}`}>
+    <Card
+      className={`justify-between gap-x-2 gap-y-3 p-3 ${width / fontScale >= TWO_COLUMN_MIN_WIDTH ? "flex-row" : ""}`}
+    >
       <View className="shrink grow gap-3">
         <MetadataItem
           icon="location-outline"
           label={accuracyM === null ? "Location" : `Location ${formatAccuracy(accuracyM)}`}
           value={lat !== null && formatCoordinates(photo)}
         />
-        <MetadataItem
-          icon="time-outline"
-          label="Taken"
-          value={formatOffsetTime(capturedAt)}
-        />
+        <MetadataItem icon="time-outline" label="Taken" value={formatOffsetTime(capturedAt)} />
       </View>
       <View className="grow gap-3">
         <MetadataItem icon="compass-outline" label="Heading" value={headingDeg !== null && formatHeading(headingDeg)} />

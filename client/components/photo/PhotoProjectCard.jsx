@@ -22,7 +22,9 @@ export function PhotoProjectCard({ photo }) {
         <RowText
           label={project.name}
           description={`Taken by ${photo.uploaderName}`}
-          accessory={canMove && <Button label="Move" variant="outline" isCompact onPress={() => setIsSheetOpen(true)} />}
+          accessory={
+            canMove && <Button label="Move" variant="outline" isCompact onPress={() => setIsSheetOpen(true)} />
+          }
         />
       </Card>
       <MovePhotosSheet isOpen={isSheetOpen} photos={[photo]} onClose={() => setIsSheetOpen(false)} />

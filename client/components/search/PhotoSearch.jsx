@@ -63,7 +63,9 @@ export function PhotoSearch({ projectId, autoFocus }) {
         onSubmit={handleSearch}
         onClear={() => submitText("")}
       />
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>{renderContent()}</KeyboardAvoidingView>
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        {renderContent()}
+      </KeyboardAvoidingView>
     </>
   );
 }

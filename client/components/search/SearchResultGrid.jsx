@@ -37,7 +37,9 @@ export function SearchResultGrid({ results: { query, photos, summary, loadNextPa
 
   return (
     <>
-      <View className="w-full max-w-content self-center"><SelectionHeader selection={selection} /></View>
+      <View className="w-full max-w-content self-center">
+        <SelectionHeader selection={selection} />
+      </View>
       <PhotoGrid
         photos={photos}
         dayCounts={dayCounts}
