@@ -7,6 +7,7 @@ from snapline.services.account_deletion import links
 from tests.support.account_deletion import post_deletion, request_deletion_token
 from tests.support.accounts import PASSWORD, UserClient, create_test_user, generate_email, post_refresh
 from tests.support.concurrency import run_concurrently
+from tests.support.drives import connect_drive
 from tests.support.mail import read_mail, verify_email
 from tests.support.members import find_membership, invite_member
 from tests.support.plans import assign_seat, create_purchase_token, get_plan, post_purchase, set_plan
@@ -137,6 +138,14 @@ def test_seats_end_with_the_payers_account(app, owner, seat_holder):
     post_deletion(owner)
 
     assert get_plan(seat_holder)["tier"] == "free"
+
+
+def test_deletion_revokes_the_drive_grants(app, owner):
+    drive = connect_drive(owner)
+
+    post_deletion(owner)
+
+    assert drive.account not in app.state.fake_drive_store.refresh_tokens.values()
 
 
 def test_mail_warns_that_the_store_keeps_billing(app, owner):

@@ -4,6 +4,7 @@ import { createProject, createTestUser } from "../../../dev/testing/apiData.mjs"
 import { setPlan } from "../../../dev/testing/plans.mjs";
 import { addMember } from "../../../dev/testing/teamData.mjs";
 import { fillFields, findButton, pressButton, renderApp } from "../support/renderApp";
+import { createTestPhone, interceptRequests } from "../support/testPhone";
 
 let user;
 
@@ -26,6 +27,20 @@ test("the Paywall says that purchases are unavailable without a store", async ()
   await renderApp({ user, url: "/paywall", deviceState: { purchaseOutcome: "unavailable" } });
 
   expect(await screen.findByText(/Purchases aren’t available/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Subscribe for $29 / month" })).toBeDisabled();
+});
+
+test("the Paywall sells nothing until the price of the chosen seat count has loaded", async () => {
+  await setPlan(user, "essential");
+  const phone = createTestPhone();
+  interceptRequests(phone, (config, sendRequest) =>
+    config.params?.seatCount === 2 ? new Promise(() => {}) : sendRequest(config),
+  );
+  await renderApp({ user, url: "/paywall", phone });
+
+  await pressButton("More seats");
+  await findButton("Fewer seats");
+
   expect(screen.getByRole("button", { name: "Subscribe for $29 / month" })).toBeDisabled();
 });
 
@@ -78,6 +93,15 @@ test("a logo that is not an image shows the cause", async () => {
   await pressButton("Choose logo");
 
   expect(await screen.findByText("We can’t read that file. Choose a PNG or JPEG image.")).toBeOnTheScreen();
+});
+
+test("an export that does not fit on the phone is refused before its download", async () => {
+  await user.http.post("/me/exports");
+  await renderApp({ user, url: "/export", deviceState: { freeBytes: 1 } });
+
+  await pressButton("Download");
+
+  expect(await screen.findByText(/of free space for the file/)).toBeOnTheScreen();
 });
 
 test("Restore brings a deleted project back", async () => {

@@ -1,7 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { createProject, createTestUser, generateEmail, uploadPhoto } from "../../../dev/testing/apiData.mjs";
-import { answerConsent, connectDrive, linkDrive, setDriveBehavior } from "../../../dev/testing/drives.mjs";
+import {
+  answerConsent,
+  connectDrive,
+  linkDrive,
+  listDriveFiles,
+  setDriveBehavior,
+} from "../../../dev/testing/drives.mjs";
+import { setPlan } from "../../../dev/testing/plans.mjs";
+import { generateReport } from "../../../dev/testing/reportData.mjs";
 import { redirectSystemPath } from "../../app/+native-intent";
 import { authorizeDrive } from "../../services/driveAuthorization";
 import { findButton, pressButton, renderApp } from "../support/renderApp";
@@ -126,4 +134,19 @@ test("Try again resumes sync after a full drive has space again", async () => {
   await pressButton("Try again");
 
   expect(await screen.findByText("1 file copied")).toBeOnTheScreen();
+});
+
+test("Export to drive saves the report in the opened folder", async () => {
+  await setPlan(user, "pro");
+  const report = await generateReport(user, project, [await uploadPhoto(user, project)]);
+  const drive = await connectDrive(user);
+  await renderApp({ user, url: `/drive-export/${report.id}` });
+  await pressButton(new RegExp(drive.accountEmail));
+  await pressButton("Jobs");
+  await findButton("Bids");
+
+  await pressButton("Export to this folder");
+  await screen.findByText("Saved to Dropbox");
+
+  expect(await listDriveFiles(user, drive)).toEqual(["/Jobs/Foundation inspection.pdf"]);
 });
