@@ -1,6 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { getButton, getText, setDeviceState } from "./app.mjs";
+import { holdRequests } from "./gallery.mjs";
 import { saveScreenshots } from "./screenshots.mjs";
 
 /** Waits for `locator`, then calls saveScreenshots. */
@@ -12,8 +13,8 @@ export async function saveWhenVisible(locator, name, options) {
 /** Like saveWhenVisible, with `locator` at the top of its scroll view on each device. */
 export const saveScrolledTo = (locator, name) => saveWhenVisible(locator, name, { scrollTo: locator });
 
-/** A URL matcher for `page.route`. The app reaches the API under another host name than the tests do. */
-export const matchApiPath = (pathname) => (url) =>
+// The app reaches the API under another host name than the tests do.
+const matchApiPath = (pathname) => (url) =>
   url.port === new URL(process.env.TEST_API_URL).port && url.pathname === pathname;
 
 /** Passes each response body of the API's `pathname` through `transformBody`. */
@@ -25,12 +26,10 @@ export const transformResponses = (page, pathname, transformBody) =>
 
 /** Saves `<name>-loading`, `-error` and `-offline` of the screen that `openScreen()` shows, which requests `pathname`. */
 export async function saveQueryStates(page, name, pathname, openScreen) {
-  const heldRoutes = [];
-  await page.route(matchApiPath(pathname), (route) => heldRoutes.push(route));
+  const failRequests = await holdRequests(page, pathname);
   await openScreen();
   await saveWhenVisible(page.getByRole("progressbar", { name: /^Loading/ }), `${name}-loading`);
-  await page.route(matchApiPath(pathname), (route) => route.abort());
-  await Promise.all(heldRoutes.map((route) => route.abort()));
+  failRequests();
   await saveWhenVisible(getButton(page, "Retry"), `${name}-error`);
   await setDeviceState(page, { isOnline: false });
   await getButton(page, "Retry").click();

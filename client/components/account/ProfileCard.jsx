@@ -16,7 +16,7 @@ export function ProfileCard() {
           <Text variant="header" numberOfLines={2}>
             {displayName}
           </Text>
-          <Text variant="secondary" color="muted" numberOfLines={1} ellipsizeMode="middle">
+          <Text variant="secondary" color="muted" numberOfLines={1} ellipsizeMode="middle" maxFontSizeMultiplier={1.4}>
             {email}
           </Text>
         </View>

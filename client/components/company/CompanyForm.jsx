@@ -56,8 +56,7 @@ export function CompanyForm({ company }) {
           hint="Phone, email, website or licence number."
           autoCapitalize="none"
           autoCorrect={false}
-          enterKeyHint="done"
-          onSubmitEditing={form.submitForm}
+          shouldSubmitOnReturn
         />
       </ScrollContent>
       <FormBottomBar>

@@ -31,10 +31,16 @@ export function ReportHeaderPreview({ name, contactLine, logoVersion }) {
             </View>
           )}
           <View className="flex-1">
-            <Text variant="cardTitle" weight="bold" color={name ? "text" : "muted"} allowFontScaling={false}>
+            <Text
+              variant="cardTitle"
+              weight="bold"
+              color={name ? "text" : "muted"}
+              numberOfLines={2}
+              allowFontScaling={false}
+            >
               {name || "Your company"}
             </Text>
-            <Text variant="secondary" color="muted" allowFontScaling={false}>
+            <Text variant="secondary" color="muted" numberOfLines={2} allowFontScaling={false}>
               {contactLine || "How clients reach you"}
             </Text>
           </View>

@@ -48,7 +48,7 @@ export function DestinationPicker({ title, fixedDriveId, action }) {
       />
       {drive && (
         <>
-          <FolderBreadcrumbs rootName={drive.providerName} path={path} onPathChange={handlePathChange} />
+          <FolderBreadcrumbs drive={drive} path={path} onPathChange={handlePathChange} />
           <FolderBrowser drive={drive} path={path} action={action} onPathChange={handlePathChange} />
         </>
       )}

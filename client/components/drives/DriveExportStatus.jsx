@@ -5,7 +5,6 @@ import { useGoBack } from "../../hooks/useGoBack";
 import { getErrorMessage } from "../../utils/errorMessages";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { ScreenHeader } from "../app/ScreenHeader";
-import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 
@@ -40,13 +39,12 @@ export function DriveExportStatus({ driveExport: { status, fileName, errorCode }
       <ScreenHeader title="Export to drive" />
       {status === "pending" && <OfflineBanner message="You’re offline. The export carries on." />}
       <View aria-live="polite" className="flex-1">
-        <EmptyState {...propsByStatus[status]} />
+        <EmptyState {...propsByStatus[status]}>
+          {status === "failed" && (
+            <Button label="Choose another drive or folder" variant="link" className="mt-2" onPress={onChooseFolder} />
+          )}
+        </EmptyState>
       </View>
-      {status === "failed" && (
-        <BottomBar>
-          <Button label="Choose another drive or folder" variant="secondary" onPress={onChooseFolder} />
-        </BottomBar>
-      )}
     </>
   );
 }

@@ -39,7 +39,7 @@ export function DriveLinkCard({ link }) {
         {link.isOwnDrive ? (
           <Button label="Change folder" variant="link" isCompact onPress={handleChooseFolder} />
         ) : (
-          <Text variant="secondary" color="muted" numberOfLines={2} className="flex-1 py-2">
+          <Text variant="secondary" color="muted" numberOfLines={2} className="my-2 flex-1">
             Linked by {link.userName}
           </Text>
         )}

@@ -1,14 +1,15 @@
 import { useRef } from "react";
 import { ScrollView, View } from "react-native";
 
+import { DRIVE_PROVIDERS } from "../../config/drives";
 import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 /** The opened folder, after links to its ancestors. It keeps the opened folder in view. */
-export function FolderBreadcrumbs({ rootName, path, onPathChange }) {
+export function FolderBreadcrumbs({ drive, path, onPathChange }) {
   const scrollRef = useRef(null);
-  const names = [rootName, ...path.map((folder) => folder.name)];
+  const names = [drive.providerName, ...path.map((folder) => folder.name)];
   const scrollToEnd = () => scrollRef.current?.scrollToEnd({ animated: false });
   return (
     <View className="w-full max-w-content self-center px-4 py-1">
@@ -16,7 +17,7 @@ export function FolderBreadcrumbs({ rootName, path, onPathChange }) {
         ref={scrollRef}
         horizontal
         showsHorizontalScrollIndicator={false}
-        className="rounded-lg border border-border bg-surface"
+        className="rounded-lg bg-control"
         contentContainerClassName="gap-1.5 px-3"
         onLayout={scrollToEnd}
         onContentSizeChange={scrollToEnd}
@@ -28,7 +29,11 @@ export function FolderBreadcrumbs({ rootName, path, onPathChange }) {
             className="min-h-12 max-w-64 flex-row items-center gap-1.5"
             onPress={() => onPathChange(path.slice(0, depth))}
           >
-            {depth > 0 && <Icon name="chevron-forward" size={16} color="muted" />}
+            <Icon
+              name={depth === 0 ? DRIVE_PROVIDERS[drive.provider].icon : "chevron-forward"}
+              size={16}
+              color="muted"
+            />
             <Text
               variant="label"
               weight="semibold"

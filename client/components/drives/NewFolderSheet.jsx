@@ -24,7 +24,7 @@ export function NewFolderSheet({ isOpen, onClose, onSubmit }) {
       onSubmit={({ name }) => onSubmit(name)}
       onClose={onClose}
     >
-      <FormField name="name" label="Folder name" icon="folder-outline" placeholder="Site photos" />
+      <FormField name="name" label="Folder name" icon="folder-outline" placeholder="Site photos" shouldSubmitOnReturn />
     </FormSheet>
   );
 }

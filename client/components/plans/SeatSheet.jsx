@@ -28,6 +28,7 @@ export function SeatSheet({ seat, isOpen, onClose }) {
     >
       <EmailField
         autoComplete="off"
+        shouldSubmitOnReturn
         hint={seat ? `${seat.email} loses the seat and keeps their photos.` : "They don’t need an account yet."}
       />
     </FormSheet>

@@ -1,7 +1,7 @@
 /** @import { DriveLinkResponse } from "../../api/schema" */
 import { formatTimestamp } from "../dates";
 import { DRIVE_ERROR_MESSAGES } from "./driveMessages";
-import { formatCount, formatNumber, joinDetails } from "../text";
+import { formatCount, formatNumber } from "../text";
 
 // The server keeps retrying after these errors, and other files may still arrive.
 const DELAY_MESSAGES = {
@@ -24,13 +24,11 @@ export function getLinkBadge(link) {
     : { label: "Syncing", icon: "sync", tone: "warning" };
 }
 
-/** "3 waiting · 120 files copied". */
-export function formatLinkCounts({ pendingCount, syncedCount }) {
-  return joinDetails(
-    pendingCount > 0 && `${formatNumber(pendingCount)} waiting`,
-    `${formatCount(syncedCount, "file")} copied`,
-  );
-}
+/** "120 of 123 files" while some are pending, then "123 files copied". */
+export const formatLinkCounts = ({ pendingCount, syncedCount }) =>
+  pendingCount > 0
+    ? `${formatNumber(syncedCount)} of ${formatCount(syncedCount + pendingCount, "file")}`
+    : `${formatCount(syncedCount, "file")} copied`;
 
 export const formatLastSync = ({ lastSyncAt }) =>
   lastSyncAt ? `Last sync ${formatTimestamp(lastSyncAt)}` : "Not synced yet";

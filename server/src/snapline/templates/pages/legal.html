@@ -6,7 +6,7 @@
   ul { padding-left: 20px; }
   li { margin: 6px 0; }
   table { width: 100%; border-collapse: collapse; font-size: 14px; overflow-wrap: normal; }
-  th, td { padding: 10px 12px 10px 0; border-bottom: 1px solid var(--border); text-align: left; }
+  th, td { padding: 10px 8px 10px 0; border-bottom: 1px solid var(--border); text-align: left; vertical-align: bottom; }
   tr > :last-child { padding-right: 0; }
   nav a { padding: 12px 0; }
   nav { display: flex; flex-wrap: wrap; column-gap: 24px; margin-top: 32px; padding-top: 4px; border-top: 1px solid var(--border); }

@@ -13,7 +13,7 @@
 
 <h2>Plans</h2>
 <table>
-  <tr><th scope="col">Plan</th><th scope="col">Projects</th><th scope="col">Storage</th><th scope="col">Reports a month</th></tr>
+  <tr><th scope="col">Plan</th><th scope="col">Projects</th><th scope="col">Storage</th><th scope="col">Monthly reports</th></tr>
   {% for tier, limits in tiers.TIER_LIMITS.items() %}
   <tr>
     <th scope="row">{{ tier | capitalize }}</th>
