@@ -1,4 +1,7 @@
-export const formatNumber = (number) => number.toLocaleString("en-US");
+// Number.toLocaleString would create a formatter on every call, which is slow in long lists.
+const NUMBER_FORMAT = new Intl.NumberFormat("en-US");
+
+export const formatNumber = (number) => NUMBER_FORMAT.format(number);
 
 /** "1 photo" or "4,870 photos". */
 export const formatCount = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
