@@ -6,8 +6,6 @@ export function clampNumber(value, min, max) {
   return Math.min(Math.max(value, min), max);
 }
 
-export { clampNumber as clamp };
-
 export function getDistance([x1, y1], [x2, y2]) {
   "worklet";
   return Math.hypot(x2 - x1, y2 - y1);
