@@ -22,7 +22,7 @@ export function CropEditor({ source }) {
       <View className="flex-row items-center justify-center gap-1.5 px-4">
         <Icon name="lock-closed" size={13} color="muted" />
         <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} className="shrink">
-          The stamp stays, upright, below the photo.
+          The stamp stays below the photo.
         </Text>
       </View>
       <View role="radiogroup" aria-label="Crop shape" className="py-2">

@@ -8,7 +8,6 @@ import { isPending } from "../../utils/uploads/uploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { UploadBadge } from "../photo/UploadBadge";
 import { Badge } from "../ui/Badge";
-import { Icon } from "../ui/Icon";
 import { InlineQueryFallback } from "../ui/InlineQueryFallback";
 import { RowGroup } from "../ui/RowGroup";
 import { Text } from "../ui/Text";
@@ -27,11 +26,10 @@ function VersionRow({ photo, version, onPress }) {
         <Text variant="secondary" color="text-secondary">
           {joinDetails(version.authorName, formatTimestamp(version.createdAt))}
         </Text>
-        <Text variant="badge" weight="regular" color="muted">
+        <Text variant="badge" weight="regular" color="muted" maxFontSizeMultiplier={1.3}>
           SHA-256 {abbreviateSha256(version.sha256)}
         </Text>
       </View>
-      <Icon name="chevron-forward" color="muted" />
     </Touchable>
   );
 }

@@ -5,10 +5,28 @@ import { getPhotoKey } from "../../api/queryKeys";
 import { listVersions, setCurrentVersion } from "../../api/versions";
 import { invalidateProject, updateCachedPhoto } from "../../services/cache/queryCache";
 import { applyVersion, mergeVersions } from "../../utils/photos/versions";
+import { isPending } from "../../utils/uploads/uploadRecords";
 import { useLocalVersion } from "../uploads/useLocalVersion";
 import { useUploadRecord, useVersionRecords } from "../uploads/useUploadRecords";
 import { useCurrentUser } from "../useCurrentUser";
 import { useUserServices } from "../useSession";
+
+/**
+ * Like useLocalVersion, but a pending version stays the result after its upload, until `photo.currentVersionId`
+ * changes. The upload queue notifies before the query cache does, which would show the replaced version for one render.
+ */
+function useStableLocalVersion(photo) {
+  const localVersion = useLocalVersion(photo);
+  const [lastPending, setLastPending] = useState(null);
+  const lastPendingRecord = useUploadRecord(lastPending?.id);
+
+  if (lastPending && lastPending.replacedVersionId !== photo.currentVersionId) {
+    setLastPending(null);
+  } else if (localVersion && isPending(localVersion) && localVersion.id !== lastPending?.id) {
+    setLastPending({ id: localVersion.id, replacedVersionId: photo.currentVersionId });
+  }
+  return localVersion ?? lastPendingRecord;
+}
 
 /** The versions of `photo`, including pending ones. The current one can be missing while `query` has not loaded. */
 export function useVersions(photo) {
@@ -16,7 +34,7 @@ export function useVersions(photo) {
   const user = useCurrentUser();
   const originalRecord = useUploadRecord(photo.id);
   const versionRecords = useVersionRecords({ photoId: photo.id });
-  const currentPhoto = applyVersion(photo, useLocalVersion(photo));
+  const currentPhoto = applyVersion(photo, useStableLocalVersion(photo));
   const query = useQuery({
     queryKey: getPhotoKey(photo.id, "versions"),
     queryFn: () => listVersions(http, photo.id),

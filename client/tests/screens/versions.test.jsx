@@ -88,6 +88,19 @@ test("an edit that is saved after signal is lost is current and pending", async 
   expect(screen.getByText("Pending")).toBeOnTheScreen();
 });
 
+test("the chosen version stays in view when a pending one uploads", async () => {
+  const { deviceStore } = await startEdit();
+  deviceStore.setState({ isOnline: false });
+  await pressButton("Save");
+  await screen.findByText("Pending");
+  fireEvent.press(await findVersionChip("Original"));
+
+  deviceStore.setState({ isOnline: true });
+  await screen.findByText("Uploaded");
+
+  expect(screen.getByRole("radio", { name: "Original" })).toBeChecked();
+});
+
 test("a double tap on Save adds one version", async () => {
   await startEdit();
   const saveButton = await findButton("Save");
@@ -95,8 +108,8 @@ test("a double tap on Save adds one version", async () => {
   fireEvent.press(saveButton);
   fireEvent.press(saveButton);
 
-  await screen.findByText("Edit saved");
-  await findVersionChip("Original");
+  await findButton("Mark up");
+  await screen.findByText("Uploaded");
   expect(screen.getAllByRole("radio", { name: /^Edit/ })).toHaveLength(1);
 });
 
@@ -130,6 +143,16 @@ test("a link to a version that does not exist says so", async () => {
   await renderApp({ user, url: `/photos/${photo.id}/edit?versionId=unknown` });
 
   expect(await screen.findByText("Can’t find this version")).toBeOnTheScreen();
+});
+
+test("an editor rejects a downloaded original that has another sha256", async () => {
+  const { files } = (await renderPhotoDetail()).adapters;
+  const otherImage = await createTestImage({ width: 200, height: 200 });
+  files.downloadFile = (_url, path) => files.writeFile(path, otherImage);
+
+  await pressButton("Edit");
+
+  expect(await findButton(/^(Retry|Rotate)$/)).toHaveAccessibleName("Retry");
 });
 
 test("Retry downloads the original again when its copy on the phone cannot be decoded", async () => {
