@@ -45,6 +45,15 @@ test.describe("a gallery link", () => {
     await expect(getButton(page, "Previous photo")).toBeDisabled();
   });
 
+  test("says so in the lightbox when a photo fails to load", async ({ page }) => {
+    await openGallery(page);
+    await user.http.delete(`/photos/${photo.id}`);
+
+    await openLightbox(page);
+
+    await expect(page.getByRole("dialog").getByText("This photo didn’t load")).toBeVisible();
+  });
+
   test("downloads the exact bytes", async ({ page }) => {
     await openGallery(page);
     await openLightbox(page);
@@ -63,6 +72,14 @@ test.describe("a gallery link", () => {
     await page.keyboard.press("End");
 
     await expect(page.getByRole("listitem")).toHaveCount(71);
+  });
+
+  test("fits a 320 px screen with its date form", async ({ page }) => {
+    await page.setViewportSize({ width: 320, height: 568 });
+
+    await page.goto(`${(await createGalleryLink(user, project)).shareUrl}?endDate=2020-11-23`);
+
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
   });
 
   test("has no accessibility violations", async ({ page }) => {

@@ -37,12 +37,7 @@ class PublicLinkRoute(JsonRoute):
             try:
                 return await default_handler(request)
             except (NotFoundError, InvalidInputError, RequestValidationError):
-                return render_page(
-                    "pages/message.html",
-                    status_code=404,
-                    heading="This link isn’t available",
-                    message="It may have expired or been turned off. Ask the person who sent it for a new one.",
-                )
+                return render_page("pages/link_unavailable.html", status_code=404)
 
         return handle_request
 

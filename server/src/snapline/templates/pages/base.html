@@ -85,6 +85,26 @@
       .card > :last-child {
         margin-bottom: 0;
       }
+      .icon-circle {
+        width: 72px;
+        height: 72px;
+        padding: 17px;
+        border-radius: 50%;
+        background: rgb(249 115 22 / 15%);
+        fill: none;
+        stroke: var(--accent-text);
+        stroke-width: 1.6;
+        stroke-linecap: round;
+        stroke-linejoin: round;
+      }
+      .empty-state {
+        padding: 12vh 0;
+        text-align: center;
+        text-wrap: balance;
+      }
+      .empty-state :is(h1, h2, p) {
+        margin: 12px 0 0;
+      }
       .button {
         display: flex;
         align-items: center;

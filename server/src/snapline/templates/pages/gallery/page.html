@@ -58,6 +58,7 @@
           <span>{{ photo.local_time }}</span>
         </a>
         <template>
+          <p class="image-error" hidden>This photo didn’t load. Check your connection and reload the page.</p>
           <img
             srcset="{{ photo_path }}?rendition=preview 1280w, {{ photo_path }} 2560w"
             sizes="(min-width: 900px) 75vw, 100vw"
@@ -93,7 +94,11 @@
     </ul>
   </section>
   {% else %}
-  <div class="card empty">
+  <div class="empty-state">
+    <svg class="icon-circle" viewBox="0 0 24 24" aria-hidden="true">
+      <rect x="3" y="4" width="18" height="16" rx="2" />
+      <path d="m3 16 5-5 6 6m-2-2 4-3 5 4M16 8h.01" />
+    </svg>
     <h2>{{ "No photos on or before that day" if query.end_date else "No photos here yet" }}</h2>
     <p class="muted">{{ "Choose a later date." if query.end_date else "Shared photos will appear on this page." }}</p>
   </div>

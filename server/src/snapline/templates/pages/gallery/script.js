@@ -66,6 +66,11 @@ function handlePhotoClick(event) {
   lightbox.showModal();
 }
 
+function handleImageError({ target: image }) {
+  image.remove();
+  lightboxContent.querySelector(".image-error").hidden = false;
+}
+
 function handleKeyDown({ key }) {
   if (!lightbox.open) return;
   if (key === "ArrowLeft") showPhoto(photoIndex - 1);
@@ -86,6 +91,7 @@ function handleTouchEnd({ changedTouches: [touch] }) {
 
 days.addEventListener("click", handlePhotoClick);
 document.addEventListener("keydown", handleKeyDown);
+lightboxContent.addEventListener("error", handleImageError, { capture: true });
 lightbox.addEventListener("touchstart", handleTouchStart, { passive: true });
 lightbox.addEventListener("touchend", handleTouchEnd);
 lightbox.addEventListener("close", () => photoLinks[photoIndex].focus());

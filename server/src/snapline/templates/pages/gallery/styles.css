@@ -20,6 +20,7 @@ main {
   line-height: 1.35;
 }
 .company img {
+  flex: none;
   max-width: 140px;
   height: 48px;
   padding: 4px;
@@ -38,9 +39,11 @@ main {
   display: flex;
   align-items: center;
   gap: 8px;
+  width: min(100%, 358px);
   white-space: nowrap;
 }
 .date-form input {
+  flex: 1;
   min-width: 0;
   min-height: 48px;
   padding: 0 12px;
@@ -77,7 +80,7 @@ main {
 }
 .grid {
   display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(min(200px, 30%), 1fr));
+  grid-template-columns: repeat(auto-fill, minmax(min(180px, 30%), 1fr));
   gap: clamp(4px, 0.8vw, 10px);
   margin: 0;
   padding: 0;
@@ -118,10 +121,6 @@ main {
   font-size: 12px;
   font-weight: 600;
 }
-.empty {
-  padding: 48px 16px;
-  text-align: center;
-}
 #next-page {
   max-width: 320px;
   margin: 24px auto;
@@ -137,7 +136,7 @@ body:has(#lightbox[open]) {
 }
 #lightbox {
   --details-width: 0px;
-  --image-height: 52%;
+  --image-height: max(52%, 100% - 400px);
   width: 100%;
   max-width: none;
   height: 100%;
@@ -185,6 +184,12 @@ body:has(#lightbox[open]) {
   height: 100%;
   object-fit: contain;
 }
+.image-error {
+  align-self: center;
+  margin: 0 72px;
+  color: #94a3b8;
+  text-align: center;
+}
 .details {
   overflow-y: auto;
   padding: 16px 20px;
@@ -195,7 +200,12 @@ body:has(#lightbox[open]) {
   font-size: 17px;
 }
 .details .button {
+  position: sticky;
+  bottom: 0;
   gap: 8px;
+  margin: 20px 0 0;
+  /* Covers the text that scrolls behind the button. */
+  box-shadow: 0 8px 0 16px #0f172a;
 }
 .caption {
   margin: 4px 0 0;

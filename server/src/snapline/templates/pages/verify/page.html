@@ -33,11 +33,11 @@
 <p class="muted">Check that a file is exactly the one that Snapline holds. The file stays on your device.</p>
 <label class="drop-zone">
   <input id="file" type="file" />
-  <svg viewBox="0 0 24 24" aria-hidden="true">
+  <svg class="icon-circle" viewBox="0 0 24 24" aria-hidden="true">
     <path d="M12 3 5 6v5c0 4.5 2.8 8.2 7 10 4.2-1.8 7-5.5 7-10V6l-7-3Zm-3 9 2 2 4-4" />
   </svg>
   <span class="button">Choose a file</span>
-  <span class="muted">or drop a JPEG or PDF here</span>
+  <span class="muted drop-hint">or drop a JPEG or PDF here</span>
 </label>
 <noscript><p class="card">Turn on JavaScript so that your browser can read the file’s fingerprint.</p></noscript>
 <div id="result" role="status"></div>

@@ -24,21 +24,17 @@ main {
   opacity: 0;
   cursor: pointer;
 }
-.drop-zone svg {
-  width: 64px;
-  height: 64px;
-  padding: 14px;
-  border-radius: 50%;
-  background: rgb(249 115 22 / 15%);
-  fill: none;
-  stroke: var(--accent-text);
-  stroke-width: 1.6;
-  stroke-linecap: round;
-  stroke-linejoin: round;
+@media (hover: none) {
+  .drop-hint {
+    display: none;
+  }
 }
 .drop-zone .button {
   max-width: 240px;
   margin-top: 16px;
+}
+#result {
+  scroll-margin: 16px;
 }
 .result h2 {
   display: flex;
@@ -84,6 +80,6 @@ main {
   color: var(--accent-text);
 }
 .result code {
-  font-size: 13px;
+  font-size: 12px;
   font-weight: 400;
 }
