@@ -8,8 +8,8 @@ import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
 function getHint({ isEditable, logoDataUri }) {
-  if (isEditable === false) return "From the project’s owner";
-  return isEditable && !logoDataUri ? "Add your logo" : "From Company Settings";
+  if (isEditable) return logoDataUri ? "Change logo" : "Add your logo";
+  return isEditable === false ? "Set by the owner" : "Name and logo";
 }
 
 /** The company that will head the PDF. It leads to Company Settings when that company is the user's own. */
@@ -21,7 +21,7 @@ export function BrandingRow({ projectId }) {
 
   return (
     <Container
-      className="min-h-12 flex-1 flex-row items-center gap-3"
+      className="min-h-12 flex-row items-center gap-3"
       {...(branding.isEditable && { onPress: () => router.navigate("/company") })}
     >
       {branding.logoDataUri ? (

@@ -5,8 +5,8 @@ import { getErrorMessage } from "../../utils/errorMessages";
 import { canUpgradeResolve } from "../../utils/plans/planLimits";
 import { formatCount } from "../../utils/text";
 import { Banner } from "../ui/Banner";
-import { BottomBar } from "../ui/BottomBar";
 import { Button } from "../ui/Button";
+import { FormBottomBar } from "../ui/FormBottomBar";
 
 function UploadBanner({ pendingCount, failedCount }) {
   const router = useRouter();
@@ -14,8 +14,7 @@ function UploadBanner({ pendingCount, failedCount }) {
     const action = { label: "Uploads", onPress: () => router.dismissTo("/uploads") };
     return <Banner message={`${formatCount(failedCount, "photo")} in this report didn’t upload.`} action={action} />;
   }
-  const message = `Waiting for ${formatCount(pendingCount, "photo")} to upload. Then you can generate the PDF.`;
-  return <Banner tone="warning" icon="time" message={message} />;
+  return <Banner tone="warning" icon="time" message={`Waiting for ${formatCount(pendingCount, "photo")} to upload.`} />;
 }
 
 function SubmissionBanner({ draft, submission: { error, unavailablePhotoIds, clearError } }) {
@@ -34,14 +33,14 @@ function SubmissionBanner({ draft, submission: { error, unavailablePhotoIds, cle
   return error && !canUpgradeResolve(error.code) && <Banner message={getErrorMessage(error)} />;
 }
 
-/** The Generate PDF button, under whatever stands in its way. `submission` is a result of useSubmitDraft. */
+/** The Generate PDF button, and a banner for each blocking error. `submission` is a result of useSubmitDraft. */
 export function GenerateBar({ draft, submission, onGenerate }) {
   const uploadCounts = useItemUploadCounts(draft.items);
   const hasSaveError = useReportDraftState((state) => state.hasSaveError);
   const isUploading = uploadCounts.pendingCount > 0;
 
   return (
-    <BottomBar>
+    <FormBottomBar>
       {hasSaveError && <Banner message="This draft couldn’t be saved. Free some space on your phone." />}
       {isUploading && <UploadBanner {...uploadCounts} />}
       <SubmissionBanner draft={draft} submission={submission} />
@@ -52,6 +51,6 @@ export function GenerateBar({ draft, submission, onGenerate }) {
         isLoading={submission.isSubmitting}
         onPress={onGenerate}
       />
-    </BottomBar>
+    </FormBottomBar>
   );
 }

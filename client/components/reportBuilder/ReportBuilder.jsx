@@ -15,7 +15,7 @@ export function ReportBuilder({ draft }) {
   const form = useFormik({
     initialValues: { title: draft.title },
     validationSchema: reportSchema,
-    onSubmit: submission.submit,
+    onSubmit: submission.generatePdf,
   });
 
   function handleGenerate() {

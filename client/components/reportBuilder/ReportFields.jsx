@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { BrandingRow } from "./BrandingRow";
 import { useDraftActions } from "../../hooks/reports/useReportDrafts";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useUserServices } from "../../hooks/useSession";
 import { MAX_REPORT_TITLE_LENGTH, PAGE_SIZE_OPTIONS } from "../../utils/reports/reportForms";
 import { countPages, MAX_ITEM_COUNT } from "../../utils/reports/reportItems";
@@ -23,7 +24,7 @@ function ItemsHeading({ draft }) {
 
   if (itemCount === 0) {
     return (
-      <Card className="mt-3 items-center gap-3 px-6 py-8">
+      <Card className="mt-3 items-center gap-3 p-6">
         <IconCircle icon="images-outline" size={64} />
         <Text color="muted" className="text-center">
           Choose up to {MAX_ITEM_COUNT} photos. Each gets a title and a description.
@@ -53,6 +54,7 @@ export function ReportFields({ draft }) {
   const { setFieldValue } = useFormikContext();
   const { preferencesStore } = useUserServices();
   const { setFields } = useDraftActions();
+  const isLargeText = useIsLargeText();
 
   function handleTitleChange(title) {
     setFieldValue("title", title);
@@ -75,8 +77,10 @@ export function ReportFields({ draft }) {
         characterLimit={MAX_REPORT_TITLE_LENGTH}
         onChangeText={handleTitleChange}
       />
-      <View className="flex-row items-center gap-2">
-        <BrandingRow projectId={draft.projectId} />
+      <View className={`mt-1 gap-2 ${isLargeText ? "mb-2 items-start" : "flex-row items-center"}`}>
+        <View className={isLargeText ? "self-stretch" : "flex-1"}>
+          <BrandingRow projectId={draft.projectId} />
+        </View>
         <SegmentedControl
           label="Paper size"
           options={PAGE_SIZE_OPTIONS}

@@ -11,6 +11,9 @@ import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 import { Touchable } from "../ui/Touchable";
 
+// With larger text, less than one word would fit between the thumbnail and the handle.
+const TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.5 };
+
 /** A press edits the item. The handle, or a long press, drags it; the item's sheet has buttons that do the same. */
 export const ReportItemCard = memo(function ReportItemCard({ item, index, isUnavailable, onPress }) {
   const startDrag = useReorderableDrag();
@@ -34,10 +37,10 @@ export const ReportItemCard = memo(function ReportItemCard({ item, index, isUnav
           className="h-[68px] w-[68px] rounded-lg"
         />
         <View className="flex-1 items-start gap-0.5">
-          <Text weight="semibold" color={item.title ? "text" : "muted"} numberOfLines={2}>
+          <Text weight="semibold" color={item.title ? "text" : "muted"} {...TEXT_PROPS}>
             {index + 1}. {item.title || "Add a title"}
           </Text>
-          <Text variant="secondary" color={item.description ? "text-secondary" : "muted"} numberOfLines={2}>
+          <Text variant="secondary" color={item.description ? "text-secondary" : "muted"} {...TEXT_PROPS}>
             {item.description || "Add a description"}
           </Text>
           {isUnavailable && <Badge label="Deleted or moved" icon="alert-circle" tone="danger" />}

@@ -1,6 +1,7 @@
 import { AccessibilityInfo, View } from "react-native";
 
 import { useDraftActions } from "../../hooks/reports/useReportDrafts";
+import { useNextField } from "../../hooks/useNextField";
 import { useToast } from "../../hooks/useToast";
 import { MAX_DESCRIPTION_LENGTH, reportItemSchema } from "../../utils/reports/reportForms";
 import { MAX_ITEM_TITLE_LENGTH } from "../../utils/reports/reportItems";
@@ -13,6 +14,7 @@ import { FormSheet } from "../ui/FormSheet";
 export function ReportItemSheet({ draft, item, isOpen, onClose }) {
   const { moveItem, removeItem, replaceItem } = useDraftActions();
   const showToast = useToast();
+  const [descriptionRef, nextFieldProps] = useNextField();
   const index = draft.items.findIndex(({ key }) => key === item.key);
 
   function handleMove(newIndex) {
@@ -53,8 +55,14 @@ export function ReportItemSheet({ draft, item, isOpen, onClose }) {
         <ActionBarItem icon="trash-outline" label="Remove" color="danger-text" onPress={handleRemove} />
       </View>
       <View>
-        <FormField name="title" label="Title" characterLimit={MAX_ITEM_TITLE_LENGTH} />
-        <FormField name="description" label="Description" characterLimit={MAX_DESCRIPTION_LENGTH} multiline />
+        <FormField name="title" label="Title" characterLimit={MAX_ITEM_TITLE_LENGTH} {...nextFieldProps} />
+        <FormField
+          ref={descriptionRef}
+          name="description"
+          label="Description"
+          characterLimit={MAX_DESCRIPTION_LENGTH}
+          multiline
+        />
       </View>
     </FormSheet>
   );

@@ -5,7 +5,7 @@ import { useGalleryPhotos } from "../../hooks/gallery/useGalleryPhotos";
 import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
 import { useDraftActions } from "../../hooks/reports/useReportDrafts";
 import { useGoBack } from "../../hooks/useGoBack";
-import { EMPTY_FILTER, updateFilter } from "../../utils/gallery/photoFilter";
+import { EMPTY_FILTER, isFilterEmpty, updateFilter } from "../../utils/gallery/photoFilter";
 import { MAX_ITEM_COUNT } from "../../utils/reports/reportItems";
 import { formatCount } from "../../utils/text";
 import { OfflineBanner } from "../app/OfflineBanner";
@@ -22,7 +22,14 @@ import { EmptyState } from "../ui/EmptyState";
 import { PagedListFooter } from "../ui/PagedListFooter";
 import { QueryFallback } from "../ui/QueryFallback";
 
-function PickerGrid({ gallery: { query, dayCounts, loadNextPage }, photos, selection }) {
+function getEmptyMessage(gallery, filter) {
+  if (!isFilterEmpty(filter)) return "Try another date or tag. Photos that are already in the report aren’t shown.";
+  if (gallery.photos.length > 0) return "Every photo in this project is already in the report.";
+  return "Take some photos for this project, then come back.";
+}
+
+function PickerGrid({ gallery, filter, photos, selection }) {
+  const { query, dayCounts, loadNextPage } = gallery;
   // Every loaded photo can be in the draft already, which leaves no list end to scroll to.
   const needsNextPage = photos.length === 0 && query.hasNextPage && query.fetchStatus === "idle" && !query.isError;
   useEffect(() => {
@@ -44,13 +51,7 @@ function PickerGrid({ gallery: { query, dayCounts, loadNextPage }, photos, selec
   }
   if (!query.data || query.hasNextPage)
     return <QueryFallback query={query} subject="the photos" skeleton={<GallerySkeleton />} />;
-  return (
-    <EmptyState
-      icon="images-outline"
-      title="No photos to add"
-      message="Photos that are already in the report aren’t shown here."
-    />
-  );
+  return <EmptyState icon="images-outline" title="No photos to add" message={getEmptyMessage(gallery, filter)} />;
 }
 
 /** The project's photos that `draft` does not have yet, to choose from. */
@@ -78,7 +79,7 @@ export function ReportPhotoPicker({ draft }) {
     <>
       <ScreenHeader title="Add photos" subtitle={`Room for ${formatCount(freeCount, "more photo")}`} />
       <OfflineBanner />
-      {/* Changing the filter would drop selected photos, so the selection's header takes its place. */}
+      {/* Changing the filter would drop selected photos, so the selection's header replaces it. */}
       {selectedCount > 0 ? (
         <SelectionHeader selection={selection} />
       ) : (
@@ -88,7 +89,13 @@ export function ReportPhotoPicker({ draft }) {
         </View>
       )}
       <View className="flex-1">
-        <PickerGrid key={JSON.stringify(filter)} gallery={gallery} photos={photos} selection={selection} />
+        <PickerGrid
+          key={JSON.stringify(filter)}
+          gallery={gallery}
+          filter={filter}
+          photos={photos}
+          selection={selection}
+        />
       </View>
       <BottomBar>
         {selectedCount > freeCount && (
@@ -97,6 +104,7 @@ export function ReportPhotoPicker({ draft }) {
         <Button
           label={selectedCount > 0 ? `Add ${formatCount(selectedCount, "photo")}` : "Select photos"}
           isDisabled={selectedCount === 0 || selectedCount > freeCount}
+          isLoading={selection.isLoading}
           onPress={handleAdd}
         />
       </BottomBar>

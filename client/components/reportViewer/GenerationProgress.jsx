@@ -5,11 +5,11 @@ import { IconCircle } from "../ui/IconCircle";
 import { ProgressBar } from "../ui/ProgressBar";
 import { Text } from "../ui/Text";
 
-// The shares of the bar that stand for the accepted request and for reading the photos. The rest is typesetting.
-const REQUEST_SHARE = 0.1;
-const PHOTOS_SHARE = 0.8;
+// The fractions of the bar for the accepted request and for reading the photos. The rest is typesetting.
+const REQUEST_FRACTION = 0.1;
+const PHOTOS_FRACTION = 0.8;
 
-export function GenerationProgress({ report: { itemCount, renderedItemCount } }) {
+export function GenerationProgress({ itemCount, renderedItemCount }) {
   return (
     <View className="w-full max-w-sm flex-1 justify-center gap-4 self-center p-8">
       <View className="items-center gap-5">
@@ -20,7 +20,7 @@ export function GenerationProgress({ report: { itemCount, renderedItemCount } })
       </View>
       <ProgressBar
         label="Generating the PDF"
-        progress={REQUEST_SHARE + (PHOTOS_SHARE * renderedItemCount) / itemCount}
+        progress={REQUEST_FRACTION + (PHOTOS_FRACTION * renderedItemCount) / Math.max(itemCount, 1)}
       />
       <Text color="muted" className="text-center">
         {renderedItemCount} of {formatCount(itemCount, "photo")} placed. It keeps going if you leave this screen.

@@ -11,21 +11,25 @@ const TEXTS_BY_STATUS = {
     icon: "document-outline",
     title: "No PDF yet",
     message: "This report is saved, but its PDF hasn’t been generated.",
-    outdatedPdfMessage: "This PDF doesn’t have the latest changes.",
+    outdatedPdfMessage: "This PDF is out of date.",
     actionLabel: "Generate PDF",
   },
   failed: {
     icon: "alert-circle-outline",
     title: "Couldn’t generate the PDF",
     message: "The report is saved, and this didn’t count toward the plan’s reports.",
-    outdatedPdfMessage: "The new PDF couldn’t be generated. This is the previous one.",
+    outdatedPdfMessage: "The new PDF failed. This is the previous one.",
     actionLabel: "Retry",
   },
 };
 
 /** The Report Viewer below its header: the pages and the ways to share them, or why there are none. */
-export function ReportBody({ report, isRequesting, onGenerate }) {
-  if (report.status === "generating" || isRequesting) return <GenerationProgress report={report} />;
+export function ReportBody({ project, report, isRequesting, onGenerate }) {
+  if (report.status === "generating" || isRequesting) {
+    // Until the request is accepted, `report` has the count of its previous PDF.
+    const renderedItemCount = isRequesting ? 0 : report.renderedItemCount;
+    return <GenerationProgress itemCount={report.itemCount} renderedItemCount={renderedItemCount} />;
+  }
 
   const { outdatedPdfMessage, actionLabel, ...emptyStateProps } = TEXTS_BY_STATUS[report.status] ?? {};
   const action = report.canManage ? { label: actionLabel, onPress: onGenerate } : undefined;
@@ -40,7 +44,7 @@ export function ReportBody({ report, isRequesting, onGenerate }) {
       <View className="flex-1 overflow-hidden">
         <ReportPages report={report} />
       </View>
-      <ReportShareBar report={report} />
+      <ReportShareBar project={project} report={report} />
     </>
   );
 }

@@ -16,12 +16,12 @@ export function ReportMenu({ report, onGenerate }) {
   const duplicateAction = {
     icon: "duplicate-outline",
     label: "Duplicate",
-    description: "Start a new report from this one",
+    description: "Start from a copy",
     onPress: () => duplicateReport(report),
   };
   const managerActions = [
     { icon: "create-outline", label: "Edit", description: "Change photos and text", onPress: () => editReport(report) },
-    { icon: "refresh", label: "Regenerate", description: "Use the current logo and names", onPress: onGenerate },
+    { icon: "refresh", label: "Regenerate", description: "Update logo and names", onPress: onGenerate },
     duplicateAction,
     { icon: "trash-outline", label: "Delete", onPress: () => setIsDeleting(true) },
   ];

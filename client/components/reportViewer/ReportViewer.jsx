@@ -23,7 +23,7 @@ function LoadedReport({ project, report }) {
         {hasPermission(project, "buildReports") && <ReportMenu report={report} onGenerate={handleGenerate} />}
       </ScreenHeader>
       <OfflineBanner message="You’re offline. Sharing needs a connection." />
-      <ReportBody report={report} isRequesting={isPending} onGenerate={handleGenerate} />
+      <ReportBody project={project} report={report} isRequesting={isPending} onGenerate={handleGenerate} />
     </>
   );
 }

@@ -26,7 +26,7 @@ export function AddToReportAction({ photos, label = "Add to report", onAdded }) 
 
   function handleNewReport() {
     setIsSheetOpen(false);
-    startReport({ photos });
+    startReport(photos);
     onAdded?.();
   }
 

@@ -1,4 +1,4 @@
-import { useStartDayReport } from "../../hooks/reports/useStartReport";
+import { useStartDayReport } from "../../hooks/reports/useStartDayReport";
 import { hasPermission } from "../../utils/permissions";
 import { Button } from "../ui/Button";
 

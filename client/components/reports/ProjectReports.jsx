@@ -7,7 +7,6 @@ import { ReportsToolbar } from "./ReportsToolbar";
 import { useEntitlements } from "../../hooks/plans/useEntitlements";
 import { useReportDrafts } from "../../hooks/reports/useReportDrafts";
 import { useReports } from "../../hooks/reports/useReports";
-import { useStartReport } from "../../hooks/reports/useStartReport";
 import { usePagedItems } from "../../hooks/usePagedItems";
 import { usePullToRefresh } from "../../hooks/usePullToRefresh";
 import { hasPermission } from "../../utils/permissions";
@@ -37,6 +36,7 @@ function ReportList({ query, drafts, reports, onEndReached }) {
       renderItem={renderItem}
       keyExtractor={({ draft, report }) => (draft ? `draft/${draft.id}` : report.id)}
       ListFooterComponent={<PagedListFooter query={query} errorMessage="Some reports couldn’t be loaded." />}
+      windowSize={5}
       onEndReached={onEndReached}
       {...refreshProps}
     />
@@ -44,16 +44,13 @@ function ReportList({ query, drafts, reports, onEndReached }) {
 }
 
 function EmptyReportList({ project, query, canBuild }) {
-  const { startReport } = useStartReport(project.id);
-
   if (!query.data && !project.isPending) {
     return <QueryFallback query={query} subject="the reports" skeleton={<ListSkeleton label="Loading reports" />} />;
   }
   const message = canBuild
     ? "Turn photos into a PDF with your logo, and send it to a client or an inspector as a link."
     : "Reports that the team generates will show up here.";
-  const action = canBuild && { label: "Build the first report", onPress: () => startReport() };
-  return <EmptyState icon="document-text-outline" title="No reports yet" message={message} action={action} />;
+  return <EmptyState icon="document-text-outline" title="No reports yet" message={message} />;
 }
 
 /** The Reports sub-tab: this phone's drafts, then the project's reports. */
@@ -64,7 +61,7 @@ export function ProjectReports({ project }) {
   const isLocked = useEntitlements(project.id).data?.hasReports === false;
   const canBuild = hasPermission(project, "buildReports");
   const drafts = canBuild ? storedDrafts : [];
-  // A submission that the plan refused leaves a report without a PDF, which its draft stands for.
+  // A submission that the plan refused leaves a report without a PDF, and only its draft is listed.
   const reports = items.filter((report) => report.pdf || !drafts.some((draft) => draft.id === report.id));
   const isEmpty = drafts.length + reports.length === 0;
 

@@ -1,13 +1,14 @@
 import { View } from "react-native";
 
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { Badge } from "../ui/Badge";
 import { Card } from "../ui/Card";
-import { Icon } from "../ui/Icon";
 import { Text } from "../ui/Text";
 
 /** The card of a report or a draft. `cover` is `{ photoId, versionId }`, and `badges` are the props of Badges. */
 export function ReportRow({ title, cover, summary, byline, badges, onPress }) {
+  const isLargeText = useIsLargeText();
   return (
     <Card className="flex-row items-center gap-3 p-2.5" onPress={onPress}>
       <PhotoThumbnail
@@ -17,10 +18,10 @@ export function ReportRow({ title, cover, summary, byline, badges, onPress }) {
         className="h-[76px] w-[76px] rounded-lg"
       />
       <View className="flex-1 gap-0.5">
-        <Text variant="cardTitle" numberOfLines={2}>
+        <Text variant="cardTitle" numberOfLines={isLargeText ? 3 : 2}>
           {title}
         </Text>
-        <Text variant="secondary" color="muted" numberOfLines={1}>
+        <Text variant="secondary" color="muted" numberOfLines={isLargeText ? 2 : 1}>
           {byline}
         </Text>
         <View className="mt-0.5 min-h-6 flex-row flex-wrap items-center gap-x-2 gap-y-1">
@@ -32,7 +33,6 @@ export function ReportRow({ title, cover, summary, byline, badges, onPress }) {
           ))}
         </View>
       </View>
-      <Icon name="chevron-forward" color="muted" />
     </Card>
   );
 }

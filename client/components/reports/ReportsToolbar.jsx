@@ -2,9 +2,11 @@ import { format } from "date-fns";
 import { View } from "react-native";
 
 import { useEntitlements } from "../../hooks/plans/useEntitlements";
-import { useStartDayReport, useStartReport } from "../../hooks/reports/useStartReport";
+import { useStartDayReport } from "../../hooks/reports/useStartDayReport";
+import { useStartReport } from "../../hooks/reports/useStartReport";
 import { formatCount } from "../../utils/text";
 import { Button } from "../ui/Button";
+import { ButtonRow } from "../ui/ButtonRow";
 import { Text } from "../ui/Text";
 
 export function ReportsToolbar({ project }) {
@@ -14,7 +16,7 @@ export function ReportsToolbar({ project }) {
 
   return (
     <View className="w-full max-w-content self-center px-4 py-2">
-      <View className="flex-row flex-wrap justify-between gap-x-2">
+      <ButtonRow className="gap-y-0">
         <Button
           label="Today’s report"
           variant="secondary"
@@ -23,9 +25,9 @@ export function ReportsToolbar({ project }) {
           onPress={() => startDayReport.mutate(format(new Date(), "yyyy-MM-dd"))}
         />
         <Button label="New report" icon="add" isCompact onPress={() => startReport()} />
-      </View>
+      </ButtonRow>
       {hasReports && remainingReportCount !== null && (
-        <Text variant="secondary" color="muted">
+        <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.4} className="pt-1">
           {formatCount(remainingReportCount, "report")} left this month
         </Text>
       )}

@@ -45,7 +45,7 @@ function GalleryLinkForm({ project, photos }) {
   });
   const selectionProblem = photos && findSelectionProblem(photos);
 
-  if (link) return <LinkActions link={link} />;
+  if (link) return <LinkActions project={project} link={link} />;
   return (
     <>
       <Card className="gap-2.5 p-3">

@@ -49,7 +49,7 @@ export function ShareLinksSection({ project }) {
       {selectedLink && (
         <>
           <Sheet title={formatLinkTitle(selectedLink)} {...getSheetProps("link")}>
-            <LinkActions link={selectedLink}>
+            <LinkActions project={project} link={selectedLink}>
               <Button label="Revoke" icon="unlink-outline" variant="outline" onPress={() => setOpenSheet("revoke")} />
             </LinkActions>
           </Sheet>

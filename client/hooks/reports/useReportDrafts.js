@@ -23,6 +23,14 @@ export function useReportDrafts(projectId) {
   );
 }
 
+/** Adds a `versionId` to each of `photos` that has none: that of the version which its thumbnail shows. */
+export function pinVersions(uploadQueueStore, photos) {
+  return photos.map((photo) => ({
+    versionId: selectLocalVersion(uploadQueueStore.getState(), photo)?.id ?? photo.currentVersionId,
+    ...photo,
+  }));
+}
+
 /** The changes that can be made to a draft. Each takes the draft's id first, and is saved at once. */
 export function useDraftActions() {
   const { reportDraftStore, uploadQueueStore } = useUserServices();
@@ -31,11 +39,6 @@ export function useDraftActions() {
   return useMemo(() => {
     const { updateDraft, deleteDraft } = reportDraftStore.getState();
     const updateItems = (draftId, getItems) => updateDraft(draftId, ({ items }) => ({ items: getItems(items) }));
-    // Without a `versionId` of its own, a photo gets the version that its thumbnail shows.
-    const pinVersion = (photo) => ({
-      versionId: selectLocalVersion(uploadQueueStore.getState(), photo)?.id ?? photo.currentVersionId,
-      ...photo,
-    });
 
     return {
       deleteDraft,
@@ -51,7 +54,7 @@ export function useDraftActions() {
       /** Returns whether all of `photos` are now in the draft, and tells the user when they are not. */
       addPhotos(draftId, photos) {
         const draft = reportDraftStore.getState().drafts[draftId];
-        const { items, overflowCount } = appendPhotos(draft.items, photos.map(pinVersion));
+        const { items, overflowCount } = appendPhotos(draft.items, pinVersions(uploadQueueStore, photos));
         updateItems(draftId, () => items);
         if (overflowCount > 0) {
           const message = `A report holds ${MAX_ITEM_COUNT} photos, so ${formatCount(overflowCount, "photo")} didn’t fit.`;

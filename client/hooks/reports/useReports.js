@@ -5,6 +5,8 @@ import { deleteReport, getReport, getReportBranding, listReportPages, listReport
 import { useUserServices } from "../useSession";
 
 const PROGRESS_POLL_INTERVAL_MS = 600;
+// The token in the URL of a page image expires after 12 hours.
+const PAGE_URL_REFRESH_INTERVAL_MS = 11 * 60 * 60 * 1000;
 
 /** Everything about a project's reports and links is below this key. */
 export const getReportsKey = (projectId, ...segments) => getProjectKey(projectId, "reports", ...segments);
@@ -35,8 +37,10 @@ export function useReportPages({ id, projectId, pdf }) {
   return useQuery({
     queryKey: getReportsKey(projectId, "pages", pdf.id),
     queryFn: () => listReportPages(http, id),
-    // Each response has new, expiring image URLs, so a refetch would reload the pages that the user is reading.
+    // Each response has new image URLs, so a refetch reloads the pages that the user is reading.
     staleTime: "static",
+    refetchInterval: PAGE_URL_REFRESH_INTERVAL_MS,
+    refetchIntervalInBackground: true,
     gcTime: 0,
     meta: { isPersisted: false },
   });

@@ -6,7 +6,7 @@ import { useAdapters } from "../useAdapters";
 import { useUserServices } from "../useSession";
 
 /** A mutation that downloads the PDF into private storage and opens the share sheet. `progress` is from 0 to 1. */
-export function useSharePdf(report) {
+export function useSharePdf(report, fileName) {
   const { files, sharing } = useAdapters();
   const { http, temporaryFiles } = useUserServices();
   const [progress, setProgress] = useState(0);
@@ -21,7 +21,7 @@ export function useSharePdf(report) {
       abortControllerRef.current = new AbortController();
       const path = await temporaryFiles.download({
         url: getReportPdfUrl(http, report.id),
-        fileName: `${report.title}.pdf`,
+        fileName,
         signal: abortControllerRef.current.signal,
         onProgress: setProgress,
       });

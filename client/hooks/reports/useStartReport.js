@@ -1,20 +1,13 @@
-import { useMutation } from "@tanstack/react-query";
 import { format, parseISO } from "date-fns";
 import { useRouter } from "expo-router";
 
-import { useDraftActions } from "./useReportDrafts";
-import { listPhotos } from "../../api/photos";
-import { getErrorMessage } from "../../utils/errorMessages";
-import { mergeGalleryPhotos, toLocalPhoto } from "../../utils/gallery/galleryItems";
+import { pinVersions, useDraftActions } from "./useReportDrafts";
 import { getDefaultPageSize } from "../../utils/reports/reportForms";
-import { MAX_ITEM_COUNT } from "../../utils/reports/reportItems";
-import { formatCount } from "../../utils/text";
+import { appendPhotos } from "../../utils/reports/reportItems";
 import { useEntitlements } from "../plans/useEntitlements";
 import { useOpenPaywall } from "../plans/usePaywall";
-import { useUploadRecords } from "../uploads/useUploadRecords";
 import { useAdapters } from "../useAdapters";
 import { useUserServices } from "../useSession";
-import { useToast } from "../useToast";
 
 const toDraftFields = ({ title, pageSize, items }) => ({
   title,
@@ -26,8 +19,8 @@ const toDraftFields = ({ title, pageSize, items }) => ({
 export function useStartReport(projectId) {
   const router = useRouter();
   const { crypto, localization } = useAdapters();
-  const { preferencesStore, reportDraftStore } = useUserServices();
-  const { addPhotos } = useDraftActions();
+  const { preferencesStore, reportDraftStore, uploadQueueStore } = useUserServices();
+  const { addPhotos, setFields } = useDraftActions();
   const openPaywall = useOpenPaywall();
   const isLocked = useEntitlements(projectId).data?.hasReports === false;
 
@@ -39,48 +32,34 @@ export function useStartReport(projectId) {
     const { drafts, addDraft } = reportDraftStore.getState();
     const pageSize = preferencesStore.getState().reportPageSize ?? getDefaultPageSize(localization.getLocale().locale);
     const draft = { id: crypto.generateUuid(), projectId, isEdit: false, title: "", pageSize, items: [], ...fields };
-    // An unfinished edit of the same report is resumed.
+    // A stored draft with the same id is resumed.
     if (!drafts[draft.id]?.updatedAt) addDraft(draft);
     if (photos) addPhotos(draft.id, photos);
     router.push(`/report-drafts/${draft.id}`);
   }
 
+  /** Resumes the stored draft of `date` with the photos that are new to it. A new draft is stored at its first change. */
+  function startDayReport(date, photos) {
+    const day = { date, photoIds: photos.map(({ id }) => id) };
+    const storedDraft = Object.values(reportDraftStore.getState().drafts).find(
+      (draft) => draft.updatedAt && draft.projectId === projectId && draft.day?.date === date,
+    );
+    if (storedDraft) {
+      const newPhotos = photos.filter(({ id }) => !storedDraft.day.photoIds.includes(id));
+      addPhotos(storedDraft.id, newPhotos);
+      setFields(storedDraft.id, { day });
+      openBuilder(storedDraft);
+    } else {
+      const title = `Daily report, ${format(parseISO(date), "d MMMM yyyy")}`;
+      openBuilder({ title, day, items: appendPhotos([], pinVersions(uploadQueueStore, photos)).items });
+    }
+  }
+
   return {
     isLocked,
-    startReport: ({ title = "", photos } = {}) => openBuilder({ title }, photos),
+    startReport: (photos) => openBuilder({}, photos),
+    startDayReport,
     editReport: (report) => openBuilder({ ...toDraftFields(report), id: report.id, isEdit: true }),
     duplicateReport: (report) => openBuilder({ ...toDraftFields(report), title: `${report.title} (copy)` }),
   };
-}
-
-/** A mutation that takes a local date, and starts a report of that day's photos, including the pending ones. */
-export function useStartDayReport(projectId) {
-  const { http, user } = useUserServices();
-  const { startReport } = useStartReport(projectId);
-  const records = useUploadRecords(projectId);
-  const showToast = useToast();
-
-  return useMutation({
-    async mutationFn(date) {
-      const localPhotos = records
-        .map((record) => toLocalPhoto(record, user))
-        .filter((photo) => photo.localDate === date);
-      const requestedAtMs = Date.now();
-      const page = await listPhotos(http, projectId, { startDate: date, endDate: date, limit: MAX_ITEM_COUNT });
-      return mergeGalleryPhotos([{ ...page, requestedAtMs }], localPhotos);
-    },
-    onSuccess({ photos, dayCounts }, date) {
-      if (photos.length === 0) {
-        showToast({ message: "There are no photos from that day yet.", isError: true });
-        return;
-      }
-      const title = `Daily report, ${format(parseISO(date), "d MMMM yyyy")}`;
-      startReport({ title, photos: photos.slice(0, MAX_ITEM_COUNT) });
-      if (dayCounts[date] > MAX_ITEM_COUNT) {
-        const message = `That day has ${formatCount(dayCounts[date], "photo")}. A report holds only the last ${MAX_ITEM_COUNT}.`;
-        showToast({ message, isError: true });
-      }
-    },
-    onError: (error) => showToast({ message: getErrorMessage(error), isError: true }),
-  });
 }

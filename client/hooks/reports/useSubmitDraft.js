@@ -8,7 +8,7 @@ import { usePlanLimitHandler } from "../plans/usePaywall";
 import { useAdapters } from "../useAdapters";
 import { useUserServices } from "../useSession";
 
-/** `submit` generates the PDF and opens the Report Viewer. `unavailablePhotoIds` are the photos that prevented it. */
+/** `generatePdf` submits `draft` and opens the Report Viewer. `unavailablePhotoIds` are the photos that prevented it. */
 export function useSubmitDraft(draft) {
   const router = useRouter();
   const { crypto } = useAdapters();
@@ -32,7 +32,7 @@ export function useSubmitDraft(draft) {
   const openViewer = (report) => router.dismissTo(`/reports/${report.projectId}/${report.id}`);
 
   return {
-    submit: () => submission.mutate(undefined, { onSuccess: openViewer }),
+    generatePdf: () => submission.mutate(undefined, { onSuccess: openViewer }),
     isSubmitting: submission.isPending || submission.isSuccess,
     error: submission.error,
     unavailablePhotoIds: (photoCheck.data ?? []).filter((id) => draft.items.some((item) => item.photoId === id)),

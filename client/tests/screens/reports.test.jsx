@@ -4,8 +4,9 @@ import { uploadPhoto } from "../../../dev/testing/apiData.mjs";
 import { setPlan } from "../../../dev/testing/plans.mjs";
 import { createReportAuthor, generateReport, getReport, listReports } from "../../../dev/testing/reportData.mjs";
 import { addMember } from "../../../dev/testing/teamData.mjs";
+import { uploadVersion } from "../../../dev/testing/versionData.mjs";
 import { queuePhotos } from "../support/captures";
-import { fillFields, findButton, pressButton, renderApp } from "../support/renderApp";
+import { fillFields, findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
 import {
   createNetworkError,
   createTestPhone,
@@ -13,6 +14,8 @@ import {
   startServices,
   terminateApp,
 } from "../support/testPhone";
+
+const SHARE_TITLE = "Foundation inspection - Alder Street Residence";
 
 let user, project, photo;
 
@@ -24,11 +27,18 @@ beforeEach(async () => {
 const openReportsTab = () => renderApp({ user, url: `/projects/${project.id}?tab=reports` });
 const findReportPages = () => screen.findByLabelText("Report pages");
 
+async function openDayReport() {
+  await renderApp({ user, url: `/projects/${project.id}` });
+  await pressTab("Daily Log");
+  await pressButton(/^Make report/);
+  await findButton("Generate PDF");
+}
+
 async function openReport(signedInUser = user) {
   const report = await generateReport(user, project, [photo]);
   const phone = await renderApp({ user: signedInUser, url: `/reports/${project.id}/${report.id}` });
   await findReportPages();
-  return { report, deviceStore: phone.deviceStore };
+  return { report, ...phone };
 }
 
 describe("Report Builder", () => {
@@ -53,6 +63,43 @@ describe("Report Builder", () => {
     await pressButton("Move up");
 
     expect(await screen.findByText("1. Rebar mat")).toBeOnTheScreen();
+  });
+
+  test("pins the version that Photo Detail shows", async () => {
+    await uploadVersion(user, photo);
+    await renderApp({ user, url: `/photos/${photo.id}` });
+    fireEvent.press(await screen.findByRole("radio", { name: "Original" }));
+
+    await pressButton("Add to report");
+    await fillFields({ "Report title": "Foundation inspection" });
+    await pressButton("Generate PDF");
+    await findButton("Report options");
+
+    const [report] = await listReports(user, project);
+    expect((await getReport(user, report)).items).toMatchObject([{ versionId: photo.id }]);
+  });
+
+  test("leaves no draft of a day's report that was not changed", async () => {
+    await openDayReport();
+
+    await pressButton("Back");
+    await pressTab("Reports");
+
+    expect(await screen.findByText(/^(No reports yet|Draft)$/)).toHaveTextContent("No reports yet");
+  });
+
+  test("resumes a day's draft with its new photos, and without those that were removed", async () => {
+    await openDayReport();
+    await fillFields({ "Report title": "Pour day" });
+    await pressButton(/1\. Footing forms/);
+    await pressButton("Remove");
+    await pressButton("Back");
+    await uploadPhoto(user, project, { caption: "Rebar mat", capturedAt: photo.capturedAt });
+
+    await pressButton(/^Make report/);
+
+    expect(await screen.findByLabelText("Report title")).toHaveDisplayValue("Pour day");
+    expect(screen.getByText(/^\d\. /)).toHaveTextContent("1. Rebar mat");
   });
 
   test("waits for a pending photo", async () => {
@@ -93,12 +140,21 @@ describe("Report Viewer", () => {
     expect(deviceStore.getState().clipboardText).toBe((await getReport(user, report)).shareUrl);
   });
 
-  test("shares the PDF as a file", async () => {
-    const { deviceStore } = await openReport();
+  test("shares the PDF as a file that names the project", async () => {
+    const { deviceStore, host } = await openReport();
 
     await pressButton("Share PDF");
 
     await waitFor(() => expect(deviceStore.getState().sharedItems).toMatchObject([{ mimeType: "application/pdf" }]));
+    expect([...host.fileMap.keys()]).toContainEqual(expect.stringContaining(`/${SHARE_TITLE}.pdf`));
+  });
+
+  test("shares the link with a title that names the project", async () => {
+    const { deviceStore } = await openReport();
+
+    await pressButton("Share link");
+
+    await waitFor(() => expect(deviceStore.getState().sharedItems).toMatchObject([{ title: SHARE_TITLE }]));
   });
 
   test("revokes the link", async () => {
@@ -174,13 +230,44 @@ test("the Reports tab offers an upgrade on the Free plan", async () => {
   expect(await findButton("See plans")).toBeOnTheScreen();
 });
 
-test("Project Settings lists a new gallery link", async () => {
-  await renderApp({ user, url: `/project-settings/${project.id}` });
+describe("a gallery link", () => {
+  async function openProjectLinkSheet() {
+    await renderApp({ user, url: `/project-settings/${project.id}` });
+    await pressButton(/^Share a gallery link/);
+  }
 
-  await pressButton(/^Share a gallery link/);
-  await pressButton("Create link");
+  async function createLink() {
+    await pressButton("Create link");
+    await findButton("Copy link");
+    return (await user.http.get(`/projects/${project.id}/share-links`)).data.items[0];
+  }
 
-  expect(await findButton(/^All photos/)).toHaveTextContent(/Expires/);
+  test("is listed in Project Settings", async () => {
+    await openProjectLinkSheet();
+
+    await createLink();
+
+    expect(await findButton(/^All photos/)).toHaveTextContent(/Expires/);
+  });
+
+  test("has the chosen expiry", async () => {
+    await openProjectLinkSheet();
+
+    fireEvent.press(await screen.findByRole("radio", { name: "Never" }));
+
+    expect(await createLink()).toMatchObject({ expiresAt: null });
+  });
+
+  test("of a selection has only the selected photos", async () => {
+    await uploadPhoto(user, project, { caption: "Rebar mat" });
+    await renderApp({ user, url: `/projects/${project.id}` });
+    fireEvent(await findButton(/Footing forms/), "longPress");
+
+    await pressButton("Share");
+    await pressButton("Share a gallery link");
+
+    expect(await createLink()).toMatchObject({ kind: "selection", photoCount: 1 });
+  });
 });
 
 test("Photo Detail shows the history", async () => {

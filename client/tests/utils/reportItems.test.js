@@ -2,11 +2,23 @@ import { getDefaultPageSize } from "../../utils/reports/reportForms";
 import { appendPhotos } from "../../utils/reports/reportItems";
 import { buildReportPagesHtml } from "../../utils/reports/reportPagesHtml";
 
-const createPhoto = (id, fields) => ({ id, versionId: id, capturedAt: "2026-11-23T09:41:00-08:00", ...fields });
+const createPhoto = (id, fields) => ({
+  id,
+  versionId: id,
+  capturedAt: "2026-11-23T09:41:00-08:00",
+  tags: [],
+  ...fields,
+});
 const createItem = (caption) => appendPhotos([], [createPhoto("a", { caption })]).items[0];
 
 test("a caption becomes the title", () => {
   expect(createItem("Footing forms")).toMatchObject({ title: "Footing forms", description: "" });
+});
+
+test("the tags of a photo without a caption become the title", () => {
+  const { items } = appendPhotos([], [createPhoto("a", { caption: null, tags: ["Unit 4B", "rough-in"] })]);
+
+  expect(items[0].title).toBe("Unit 4B, rough-in");
 });
 
 test("the later lines of a caption become the description", () => {
@@ -56,7 +68,7 @@ test.each([
 });
 
 test("a page's text is escaped in the viewer's document", () => {
-  const html = buildReportPagesHtml([{ imageUrl: "/1", widthPt: 612, heightPt: 792, text: '5" <grid B>' }], "white");
+  const html = buildReportPagesHtml([{ imageUrl: "/1", widthPt: 612, heightPt: 792, text: '5" <grid B>' }]);
 
   expect(html).toContain('alt="5&#34; &#60;grid B&#62;"');
 });

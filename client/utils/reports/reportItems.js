@@ -20,18 +20,18 @@ function splitCaption(caption) {
 
 /**
  * Appends the `versionId` of each of `photos`, oldest first, unless `items` has that version. `overflowCount` is
- * the number of photos that did not fit.
+ * the number of photos that did not fit. The text of an item is the photo's caption, or else its tags.
  */
 export function appendPhotos(items, photos) {
   const versionIds = new Set(items.map((item) => item.versionId));
   const newItems = photos
     .filter((photo) => !versionIds.has(photo.versionId))
     .sort((a, b) => compareNewestFirst(b, a))
-    .map(({ id: photoId, versionId, caption }) => ({
+    .map(({ id: photoId, versionId, caption, tags }) => ({
       key: versionId,
       photoId,
       versionId,
-      ...splitCaption(caption ?? ""),
+      ...splitCaption(caption || tags.join(", ")),
     }));
   const allItems = [...items, ...newItems];
   return { items: allItems.slice(0, MAX_ITEM_COUNT), overflowCount: Math.max(0, allItems.length - MAX_ITEM_COUNT) };

@@ -1,4 +1,7 @@
+import { THEME_COLORS } from "../../config/theme";
+
 const RETRY_DELAY_MS = 3000;
+const LABEL_COLOR = THEME_COLORS.light.muted;
 
 const escapeAttribute = (text) => text.replace(/[&"<>]/g, (character) => `&#${character.charCodeAt(0)};`);
 
@@ -6,6 +9,10 @@ const escapeAttribute = (text) => text.replace(/[&"<>]/g, (character) => `&#${ch
 const buildPageImage = ({ imageUrl, widthPt, heightPt, text }) =>
   `<img loading="lazy" width="${Math.round(widthPt)}" height="${Math.round(heightPt)}" ` +
   `src="${escapeAttribute(imageUrl)}" alt="${escapeAttribute(text)}">`;
+
+// The image covers the label once it has loaded.
+const buildPage = (page, index) =>
+  `<div><span aria-hidden="true">Loading page ${index + 1}…</span>${buildPageImage(page)}</div>`;
 
 // A page that failed to load on a weak connection is requested again.
 const RETRY_SCRIPT = `addEventListener(
@@ -28,12 +35,11 @@ export function buildReportPagesHtml(pages) {
 <title>Report pages</title>
 <style>
   body { max-width: 820px; margin: 0 auto; padding: 0 12px; }
-  img {
-    display: block; width: 100%; height: auto; margin: 12px 0; border-radius: 2px; background: white;
-    box-shadow: 0 1px 4px rgba(0, 0, 0, 0.25); font: 12px system-ui; -webkit-touch-callout: none;
-  }
+  div { position: relative; margin: 12px 0; background: white; box-shadow: 0 1px 4px rgba(0, 0, 0, 0.25); }
+  span { position: absolute; top: 40%; width: 100%; color: ${LABEL_COLOR}; font: 15px system-ui; text-align: center; }
+  img { position: relative; display: block; width: 100%; height: auto; color: transparent; -webkit-touch-callout: none; }
 </style>
 <script>${RETRY_SCRIPT}</script>
-<main>${pages.map(buildPageImage).join("")}</main>
+<main>${pages.map(buildPage).join("")}</main>
 </html>`;
 }

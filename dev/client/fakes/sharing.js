@@ -3,6 +3,6 @@ export function createFakeSharing(deviceStore) {
   const shareItem = async (item) => deviceStore.setState((state) => ({ sharedItems: [...state.sharedItems, item] }));
   return {
     shareFile: (uri, { mimeType }) => shareItem({ uri, mimeType }),
-    shareLink: (url) => shareItem({ url }),
+    shareLink: (url, title) => shareItem({ url, title }),
   };
 }
