@@ -1,5 +1,6 @@
 import { getButton, getField, getTab, getText, openProject, signIn } from "./support/app.mjs";
 import { expect, test } from "./support/fixtures.mjs";
+import { expectFirstPageToLoad, getPageImages, startDayReport } from "./support/reports.mjs";
 import { uploadPhoto } from "../dev/testing/apiData.mjs";
 import { createTestImage } from "../dev/testing/imageInspection.mjs";
 import { readPdfPages } from "../dev/testing/pdfInspection.mjs";
@@ -13,24 +14,11 @@ const ITEMS = [
   { title: "Slab screeded", description: "Фундамент 基础", grayLevel: 200 },
 ];
 const LOGO_ASPECT_RATIO = 4 / 3;
-
-const getPageImages = (page) => page.getByTitle("Report pages").contentFrame().getByRole("img");
-const getFirstPageWidthPx = (page) =>
-  getPageImages(page)
-    .first()
-    .evaluate((image) => image.naturalWidth);
+const CAPTURE_DATE = "2020-11-23";
 
 async function getSharedUrl(page) {
   return (await page.waitForFunction(() => globalThis.deviceStore.getState().sharedItems[0]?.url)).jsonValue();
 }
-
-async function startTodaysReport(page) {
-  await getTab(page, "Reports").click();
-  await getButton(page, "Today’s report").click();
-}
-
-// The photos' capture times are in UTC.
-test.use({ timezoneId: "UTC" });
 
 test.beforeEach(async ({ page }) => {
   const { user, project } = await createReportAuthor();
@@ -40,7 +28,8 @@ test.beforeEach(async ({ page }) => {
       height: 600,
       color: { r: grayLevel, g: grayLevel, b: grayLevel },
     });
-    await uploadPhoto(user, project, { bytes, caption: `Caption ${index + 1}` });
+    const capturedAt = `${CAPTURE_DATE}T09:0${index}:00-08:00`;
+    await uploadPhoto(user, project, { bytes, capturedAt, caption: `Caption ${index + 1}` });
   }
   await signIn(page, user);
   await openProject(page, project.name);
@@ -52,7 +41,10 @@ test("acceptance check 8: the shared PDF shows the logo and 4 captioned photos",
   await getButton(page, "New report").click();
   await getField(page, "Report title").fill("Foundation inspection");
   await getButton(page, "Add photos").click();
-  await page.getByRole("checkbox", { name: "All photos from Today" }).last().click();
+  await page
+    .getByRole("checkbox", { name: /^All photos from/ })
+    .last()
+    .click();
   await getButton(page, "Add 4 photos").click();
   for (const [index, { title, description }] of ITEMS.entries()) {
     await getText(page, `${index + 1}. Caption ${index + 1}`).click();
@@ -80,9 +72,11 @@ test("acceptance check 8: the shared PDF shows the logo and 4 captioned photos",
   }
 });
 
-test("today's report reaches the share sheet from the Daily Log in four more taps", async ({ page }) => {
-  await getTab(page, "Daily Log").click();
-  await getButton(page, /^Make report/).click();
+test("today's report reaches the share sheet in four taps from an open project", async ({ page }) => {
+  await page.clock.setSystemTime(`${CAPTURE_DATE}T17:00:00-08:00`);
+
+  await getTab(page, "Reports").click();
+  await getButton(page, "Today’s report").click();
   await getButton(page, "Generate PDF").click();
   await getButton(page, "Share link").click();
 
@@ -90,27 +84,27 @@ test("today's report reaches the share sheet from the Daily Log in four more tap
 });
 
 test("the Report Viewer shows the pages", async ({ page }) => {
-  await startTodaysReport(page);
+  await startDayReport(page);
 
   await getButton(page, "Generate PDF").click();
 
   await expect(getPageImages(page)).toHaveCount(2);
-  await expect.poll(() => getFirstPageWidthPx(page)).toBeGreaterThan(1000);
+  await expectFirstPageToLoad(page);
 });
 
 test("the Report Viewer requests a page again after it failed to load", async ({ page }) => {
   await page.route("**/pages/1?*", (route) => route.abort(), { times: 1 });
-  await startTodaysReport(page);
+  await startDayReport(page);
   const failedRequest = page.waitForEvent("requestfailed", (request) => request.url().includes("/pages/1?"));
 
   await getButton(page, "Generate PDF").click();
   await failedRequest;
 
-  await expect.poll(() => getFirstPageWidthPx(page)).toBeGreaterThan(1000);
+  await expectFirstPageToLoad(page);
 });
 
 test("dragging a handle reorders the photos", async ({ page }) => {
-  await startTodaysReport(page);
+  await startDayReport(page);
   const handles = page.getByTestId("drag-handle");
   await handles.first().hover();
   const target = await handles.nth(2).boundingBox();
@@ -124,9 +118,10 @@ test("dragging a handle reorders the photos", async ({ page }) => {
 });
 
 test("a draft survives a restart", async ({ page }) => {
-  await startTodaysReport(page);
+  await startDayReport(page);
   await getField(page, "Report title").fill("Punch list");
   await getButton(page, "Back").click();
+  await getTab(page, "Reports").click();
   await expect(getText(page, "Punch list")).toBeVisible();
 
   await page.reload();
