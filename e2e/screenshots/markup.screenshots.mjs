@@ -14,6 +14,7 @@ import {
   signIn,
 } from "../support/app.mjs";
 import {
+  addNote,
   dragOnCanvas,
   drawShape,
   getOption,
@@ -24,36 +25,58 @@ import {
   tapCanvas,
 } from "../support/editor.mjs";
 import { test } from "../support/fixtures.mjs";
+import { holdRequests } from "../support/gallery.mjs";
+import { LONGEST_DISPLAY_NAME } from "../support/longestNames.mjs";
 import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { openSheet } from "../support/sheetScreenshots.mjs";
+import { saveScrolledTo, saveWhenVisible } from "../support/stateScreenshots.mjs";
 
-const LONGEST_NAME = "Maria Guadalupe de los Angeles Reyes-Montenegro y Villanueva de Santisteban Ruiz";
+const NOTE = "Check against the plans";
+const LONGEST_NOTE = "Regrade this corner before the inspection on Friday. ".repeat(4).slice(0, 200);
 const VERSIONS_URL = "**/photos/*/versions";
-const FILE_URL = "**/photos/*/file?*";
 
 test.use({ hasTouch: true });
 test.beforeEach(emulatePhone);
 
-test("markup, edit and versions", async ({ page }) => {
+async function openCapturedPhoto(page) {
   const user = await createTestUser();
   const project = await createProject(user);
   await signIn(page, user);
   await openProject(page, project.name);
   await capturePhotos(page);
   await getPhotoCells(page, "Uploaded").click();
+}
 
+async function drawEllipseAndArrow(page) {
+  await drawShape(page, "Ellipse", { from: [-140, -60], to: [0, 20] });
+  await drawShape(page, "Arrow", { from: [30, 80], to: [-20, 20] });
+}
+
+test("the Markup Editor", async ({ page }) => {
+  await openCapturedPhoto(page);
   await openEditor(page, "Mark up");
-  await drawShape(page, "Ellipse", { from: [-80, -100], to: [90, -20] });
-  await drawShape(page, "Arrow", { from: [-50, 70], to: [-5, -10] });
+  await saveScreenshots(page, "markup-empty");
+  await drawEllipseAndArrow(page);
   await getOption(page, "Text").click();
-  await tapCanvas(page, [-30, 100]);
-  await getField(page, "Note").fill("3 mm crack, monitor");
+  await tapCanvas(page, [50, 100]);
+  await getField(page, "Note").fill(NOTE);
   await saveScreenshots(page, "markup-note");
-  await submitNote(page, "3 mm crack, monitor");
+  await submitNote(page, NOTE);
   await saveScreenshots(page, "markup");
-  await tapCanvas(page, [5, -100]);
+  await getButton(page, "Edit text").click();
+  await submitNote(page, LONGEST_NOTE);
+  await saveScreenshots(page, "markup-long");
+  await tapCanvas(page, [-70, -60]);
   await getOption(page, "Yellow").click();
   await dragOnCanvas(page, { from: [-50, 0], to: [-85, 0] }, { from: [50, 0], to: [85, 0] });
   await saveScreenshots(page, "markup-zoomed");
+});
+
+test("the Edit screen and versions", async ({ page }) => {
+  await openCapturedPhoto(page);
+  await openEditor(page, "Mark up");
+  await drawEllipseAndArrow(page);
+  await addNote(page, [50, 100], NOTE);
   await saveVersion(page);
 
   await setDeviceState(page, { isOnline: false });
@@ -61,7 +84,7 @@ test("markup, edit and versions", async ({ page }) => {
   await getOption(page, "Square").click();
   await getButton(page, "Mirror left to right").click();
   await saveScreenshots(page, "edit");
-  await getButton(page, "Cancel").click();
+  await openSheet(page, "Cancel");
   await saveScreenshots(page, "edit-discard");
   await getButton(page, "Keep editing").click();
   await saveVersion(page);
@@ -69,10 +92,9 @@ test("markup, edit and versions", async ({ page }) => {
 
   await setDeviceState(page, { isOnline: true });
   await getOption(page, "Markup").click();
-  await saveScreenshots(page, "versions-earlier");
-  await getButton(page, /^Original Maria/).scrollIntoViewIfNeeded();
-  await saveScreenshots(page, "versions-list");
-  await getButton(page, /^Markup Maria/).click();
+  await saveWhenVisible(getText(page, "Not the current version"), "versions-earlier");
+  await saveScrolledTo(getText(page, /^Versions$/), "versions-list");
+  await openSheet(page, /^Markup Maria/);
   await saveScreenshots(page, "versions-sheet");
 });
 
@@ -84,57 +106,51 @@ test("a photo that cannot be marked up now", async ({ page }) => {
   await openFirstPhoto(page, user, project);
   await setDeviceState(page, { isOnline: false });
   await getButton(page, "Mark up").click();
-  await saveScreenshots(page, "markup-offline");
+  await saveWhenVisible(getText(page, "This photo isn’t on your phone"), "markup-offline");
 
   await setDeviceState(page, { isOnline: true });
-  await getText(page, "The latest changes aren’t on your phone").waitFor();
-  await saveScreenshots(page, "markup-changes-offline");
+  await saveWhenVisible(getText(page, "The latest changes aren’t on your phone"), "markup-changes-offline");
 
   await setDeviceState(page, { isOnline: false });
   await page.unroute(VERSIONS_URL);
   await setDeviceState(page, { isOnline: true });
-  await getText(page, "Can’t change this version").waitFor();
-  await saveScreenshots(page, "markup-unsupported");
+  await saveWhenVisible(getText(page, "Can’t change this version"), "markup-unsupported");
 
   await page.evaluate(() => void (globalThis.CanvasKit.MakeImageFromEncoded = () => undefined));
   await getButton(page, "Start from the original").click();
-  await getText(page, "Couldn’t open this photo").waitFor();
-  await saveScreenshots(page, "markup-unreadable");
+  await saveWhenVisible(getText(page, "Couldn’t open this photo"), "markup-unreadable");
 });
 
 test("a slow download, and a version that exceeds the storage limit", async ({ page }) => {
-  const user = await createTestUser({ displayName: LONGEST_NAME });
+  const user = await createTestUser({ displayName: LONGEST_DISPLAY_NAME });
   const project = await createProject(user);
   await uploadPhoto(user, project, { stampText: "2027-01-08 09:41 -08:00 · Alder Street Residence" });
   await fillStorage(user, project);
   await openFirstPhoto(page, user, project);
-  const heldRoutes = [];
-  await page.route(FILE_URL, (route) => heldRoutes.push(route));
+  const failRequests = await holdRequests(page, "/file");
   await getButton(page, "Edit").click();
-  await saveScreenshots(page, "edit-loading");
+  await saveWhenVisible(getText(page, "Downloading the full-size photo"), "edit-loading");
+  failRequests();
+  await saveWhenVisible(getText(page, "Couldn’t load the full-size photo"), "edit-error");
 
-  await Promise.all(heldRoutes.map((route) => route.continue()));
-  await page.unroute(FILE_URL);
+  await page.unrouteAll();
+  await getButton(page, "Retry").click();
   await getButton(page, "Rotate").click();
   await saveVersion(page);
-  await saveScreenshots(page, "versions-storage-full");
-  await getButton(page, /^Edit .*SHA-256/).click();
+  await saveWhenVisible(getText(page, "A version didn’t upload"), "versions-storage-full");
+  await openSheet(page, /^Edit .*SHA-256/);
   await saveScreenshots(page, "versions-sheet-pending");
   await getButton(page, "Discard this version").click();
-  await saveScreenshots(page, "versions-discard");
-  await getButton(page, "Discard").click();
-  await saveScreenshots(page, "versions-discarded");
+  await saveWhenVisible(getText(page, "Discard this version?"), "versions-discard");
 });
 
 test("versions for a Viewer", async ({ page }) => {
-  const owner = await createTestUser({ displayName: LONGEST_NAME });
+  const owner = await createTestUser({ displayName: LONGEST_DISPLAY_NAME });
   const project = await createProject(owner);
   const photo = await uploadPhoto(owner, project);
   await uploadVersion(owner, photo);
   await openFirstPhoto(page, await addMember(owner, project, "viewer"), project);
-  await getButton(page, /^Original Maria/).scrollIntoViewIfNeeded();
-  await saveScreenshots(page, "versions-viewer");
+  await saveScrolledTo(getText(page, /^Versions$/), "versions-viewer");
   await openApp(page, `/photos/${photo.id}/markup`);
-  await getText(page, "View only").waitFor();
-  await saveScreenshots(page, "markup-viewer");
+  await saveWhenVisible(getText(page, "View only"), "markup-viewer");
 });

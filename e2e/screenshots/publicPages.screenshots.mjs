@@ -1,41 +1,71 @@
-import { create as createAxios } from "axios";
-
-import { downloadPhoto, listPhotos } from "../../dev/testing/apiData.mjs";
-import { createGalleryLink } from "../../dev/testing/reportData.mjs";
+import { createProject, downloadBytes, downloadPhoto, uploadPhoto } from "../../dev/testing/apiData.mjs";
+import { createGalleryLink, createReportAuthor, generateReport } from "../../dev/testing/reportData.mjs";
+import { getText } from "../support/app.mjs";
+import { copyDemoPhotos } from "../support/demoPhotos.mjs";
 import { test } from "../support/fixtures.mjs";
-import { DEMO_OWNER, saveWebPageScreenshots } from "../support/screenshots.mjs";
+import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestNames.mjs";
+import { LONGEST_DESCRIPTION, LONGEST_TITLE } from "../support/reports.mjs";
+import { saveWebPageScreenshots } from "../support/screenshots.mjs";
 
-async function logIn(credentials) {
-  const baseURL = process.env.TEST_API_URL;
-  const { accessToken } = (await createAxios({ baseURL }).post("/auth/login", credentials)).data;
-  return { http: createAxios({ baseURL, headers: { Authorization: `Bearer ${accessToken}` } }) };
+async function openLightbox(page, photoIndex) {
+  await page.getByRole("listitem").nth(photoIndex).click();
+  const image = page.getByRole("dialog").getByRole("img");
+  await image.evaluate((element) => element.decode());
 }
 
-test("public pages", async ({ page }) => {
-  const user = await logIn(DEMO_OWNER);
-  const project = (await user.http.get("/projects")).data.items.find(({ role }) => role === "owner");
+test("a gallery link", async ({ page }) => {
+  const { user, project } = await createReportAuthor();
   const link = await createGalleryLink(user, project);
-  const [photo] = await listPhotos(user, project);
+  await page.goto(link.shareUrl);
+  await saveWebPageScreenshots(page, "public-gallery-empty");
 
-  await page.goto(link.shareUrl, { waitUntil: "networkidle" });
+  await copyDemoPhotos(user, project, 16);
+  await page.reload({ waitUntil: "networkidle" });
   await saveWebPageScreenshots(page, "public-gallery");
-  await page.getByRole("listitem").nth(1).click();
-  await page
-    .getByRole("dialog")
-    .getByRole("img")
-    .evaluate((image) => image.decode());
+  await openLightbox(page, 1);
   await saveWebPageScreenshots(page, "public-lightbox");
 
   await user.http.delete(`/gallery-links/${link.id}`);
+  await page.keyboard.press("ArrowRight");
+  await getText(page, "This photo didn’t load").waitFor();
+  await saveWebPageScreenshots(page, "public-lightbox-error");
   await page.reload();
   await saveWebPageScreenshots(page, "public-unavailable");
+});
+
+test("a gallery link with the longest texts", async ({ page }) => {
+  const { user } = await createReportAuthor();
+  await user.http.put("/me/company", { name: LONGEST_DISPLAY_NAME, contactLine: LONGEST_TITLE });
+  const project = await createProject(user, { name: LONGEST_PROJECT_NAME, address: LONGEST_DESCRIPTION.slice(0, 200) });
+  const photo = await uploadPhoto(user, project, { caption: LONGEST_DESCRIPTION, tags: [LONGEST_TITLE.slice(0, 40)] });
+  const link = await createGalleryLink(user, project);
+
+  await page.goto(`${link.shareUrl}?endDate=${photo.localDate}`, { waitUntil: "networkidle" });
+  await saveWebPageScreenshots(page, "public-gallery-long");
+  await openLightbox(page, 0);
+  await saveWebPageScreenshots(page, "public-lightbox-long");
+});
+
+test("the verification page", async ({ page }) => {
+  const { user, project } = await createReportAuthor();
+  const [photo] = await copyDemoPhotos(user, project, 1);
+  const report = await generateReport(user, project, [photo]);
+  const photoBytes = await downloadPhoto(user, photo);
+
+  async function verifyFile(name, buffer, expectedHeading) {
+    await page.getByLabel("Choose a file").setInputFiles({ name, mimeType: "application/octet-stream", buffer });
+    await page.getByRole("status").getByRole("heading", { name: expectedHeading }).waitFor();
+  }
 
   await page.goto(`${process.env.TEST_API_URL}/verify`);
-  const file = { name: "photo.jpg", mimeType: "image/jpeg", buffer: await downloadPhoto(user, photo) };
-  await page.getByLabel("Choose a file").setInputFiles(file);
-  await page.getByText("Original photo").waitFor();
+  await saveWebPageScreenshots(page, "public-verify-empty");
+  await verifyFile("photo.jpg", photoBytes, "photo");
   await saveWebPageScreenshots(page, "public-verify");
-  await page.getByLabel("Choose a file").setInputFiles({ ...file, buffer: file.buffer.subarray(1) });
-  await page.getByText("No match").waitFor();
+  await verifyFile(`${LONGEST_TITLE}.pdf`, await downloadBytes(user, `/reports/${report.id}/pdf`), "Report");
+  await saveWebPageScreenshots(page, "public-verify-report");
+  await verifyFile("photo.jpg", photoBytes.subarray(1), "No match");
   await saveWebPageScreenshots(page, "public-verify-no-match");
+  await page.context().setOffline(true);
+  await verifyFile("photo.jpg", photoBytes, "We couldn’t check this file");
+  await saveWebPageScreenshots(page, "public-verify-error");
 });

@@ -1,0 +1,28 @@
+import { create as createAxios } from "axios";
+
+import { DEMO_OWNER } from "./screenshots.mjs";
+import { downloadPhoto, listPhotos, uploadPhoto } from "../../dev/testing/apiData.mjs";
+
+export const DEMO_PROJECT_NAME = "Alder Street Residence";
+
+const COPIED_FIELDS = ["capturedAt", "lat", "lng", "accuracyM", "headingDeg", "altitudeM", "caption", "tags"];
+
+async function signInToApi(credentials) {
+  const baseURL = process.env.TEST_API_URL;
+  const { accessToken } = (await createAxios({ baseURL }).post("/auth/login", credentials)).data;
+  return { http: createAxios({ baseURL, headers: { Authorization: `Bearer ${accessToken}` } }) };
+}
+
+/** Uploads the demo project's newest `photoCount` photos to `project`, for a test that changes data. */
+export async function copyDemoPhotos(user, project, photoCount) {
+  const demoOwner = await signInToApi(DEMO_OWNER);
+  const demoProject = (await demoOwner.http.get("/projects")).data.items.find(({ name }) => name === DEMO_PROJECT_NAME);
+  const demoPhotos = (await listPhotos(demoOwner, demoProject)).slice(0, photoCount);
+
+  async function copyPhoto(photo) {
+    const fields = Object.entries(photo).filter(([name, value]) => COPIED_FIELDS.includes(name) && value !== null);
+    return uploadPhoto(user, project, { ...Object.fromEntries(fields), bytes: await downloadPhoto(demoOwner, photo) });
+  }
+
+  return Promise.all(demoPhotos.map(copyPhoto));
+}
