@@ -82,6 +82,15 @@ def test_cover_is_the_most_recently_captured_photo(owner, project):
     assert list_projects(owner)[0]["coverPhoto"]["id"] == newer_photo["id"]
 
 
+def test_cover_skips_a_deleted_photo(owner, project):
+    older_photo = upload_photo(owner, project, capturedAt="2026-11-23T08:00:00Z")
+    newer_photo = upload_photo(owner, project, capturedAt="2026-11-24T08:00:00Z")
+
+    owner.delete(f"/photos/{newer_photo['id']}")
+
+    assert list_projects(owner)[0]["coverPhoto"]["id"] == older_photo["id"]
+
+
 def test_upload_moves_its_project_to_the_top_of_the_list(owner, project):
     newer_project = create_project(owner)
 
