@@ -85,6 +85,7 @@ test("a trial returns to Free when its time is up", async ({ page }) => {
 });
 
 test("Projects announces the end of a trial", async ({ page }) => {
+  await createProject(user);
   await setPlan(user, "free", { trialEndsAt: new Date() });
 
   await signIn(page, user);
