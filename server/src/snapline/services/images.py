@@ -4,6 +4,7 @@ import struct
 from functools import lru_cache
 from io import BytesIO
 
+import pic_scale
 from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 
 from snapline.config.limits import MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS
@@ -52,9 +53,10 @@ def render_renditions(content: bytes) -> dict[Rendition, bytes]:
     with Image.open(BytesIO(content), formats=["JPEG"]) as image:
         preview_size = _fit_size(image.size, PREVIEW_LONG_EDGE_PX)
         image.draft(None, preview_size)
-        preview = image.resize(preview_size, Image.Resampling.HAMMING)
-    preview = convert_to_srgb(apply_orientation(preview))
-    thumbnail = preview.resize(_fit_size(preview.size, THUMBNAIL_LONG_EDGE_PX), Image.Resampling.HAMMING)
+        preview = _resize_image(image, preview_size)
+        preview.info = image.info
+        preview = convert_to_srgb(apply_orientation(preview))
+    thumbnail = _resize_image(preview, _fit_size(preview.size, THUMBNAIL_LONG_EDGE_PX))
     return {Rendition.PREVIEW: _encode_jpeg(preview), Rendition.THUMBNAIL: _encode_jpeg(thumbnail)}
 
 
@@ -76,6 +78,16 @@ def _read_orientation(image: Image.Image) -> int:
 def _fit_size(size: tuple[int, int], long_edge_px: int) -> tuple[int, int]:
     scale = min(1, long_edge_px / max(size))
     return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
+
+
+def _resize_image(image: Image.Image, size: tuple[int, int]) -> Image.Image:
+    """pic-scale uses SIMD instructions, which Pillow does not. It does not support CMYK."""
+    if image.size == size:
+        return image
+    if image.mode == "CMYK":
+        return image.resize(size, Image.Resampling.BICUBIC)
+    resized_image: Image.Image = pic_scale.resize(image, size, pic_scale.Resampling.CATMULL_ROM)
+    return resized_image
 
 
 def convert_to_srgb(image: Image.Image) -> Image.Image:
