@@ -30,7 +30,10 @@ from snapline.routes import (
     versions,
 )
 
+# A request is matched against the routers in order, and most requests are for photo files and uploads.
 ROUTERS = [
+    photos.router,
+    photos.upload_router,
     health.router,
     auth.router,
     users.router,
@@ -51,8 +54,6 @@ ROUTERS = [
     deleted_photos.router,
     daily_log.router,
     search.router,
-    photos.router,
-    photos.upload_router,
     photo_history.router,
     reports.router,
     report_pages.router,

@@ -49,6 +49,7 @@ async def get_client_address(request: Request) -> str:
 
 ClientAddress = Annotated[str, Depends(get_client_address)]
 AnonymousTransaction = Annotated[AbstractContextManager[Context], Depends(get_anonymous_transaction)]
+AccessTokenClaims = Annotated[TokenClaims, Depends(get_token_claims)]
 UserTransaction = Annotated[AbstractContextManager[UserContext], Depends(get_user_transaction)]
 # The `{id}` segment of a route's path.
 PathId = Annotated[UUID, Path(alias="id")]

@@ -1,8 +1,8 @@
 from typing import Annotated
 
-from fastapi import APIRouter, File, Header, Query, Response, UploadFile
+from fastapi import APIRouter, File, Header, Query, Request, Response, UploadFile
 
-from snapline.routes.dependencies import PathId, UserTransaction
+from snapline.routes.dependencies import AccessTokenClaims, PathId, UserTransaction, get_runtime
 from snapline.routes.route_classes import JsonRoute, UploadRoute
 from snapline.schemas.photos import PhotoCreate, PhotoFileQuery, PhotoResponse, PhotoUpdate
 from snapline.services.photos import files, metadata, upload
@@ -45,11 +45,11 @@ def update_photo(photo_id: PathId, body: PhotoUpdate, transaction: UserTransacti
 def get_photo_file(
     photo_id: PathId,
     query: Annotated[PhotoFileQuery, Query()],
-    transaction: UserTransaction,
+    claims: AccessTokenClaims,
+    request: Request,
     if_none_match: Annotated[str, Header()] = "",
 ) -> Response:
-    with transaction as context:
-        photo_file = files.get_photo_file(context, photo_id, query)
+    photo_file = files.get_photo_file(get_runtime(request), claims, photo_id, query)
     headers = {
         "ETag": f'"{photo_file.version.sha256}-{query.rendition or "full"}"',
         # A version never changes, but which version is current does.

@@ -3,8 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, select
-from sqlalchemy.orm import Mapped
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, select
 
 from snapline.models.membership import Membership, MembershipStatus, Role
 from snapline.models.photo import Photo
@@ -50,7 +49,7 @@ def require_permission(role: Role, permission: Permission) -> None:
         raise PermissionDeniedError("role_forbidden", f"role lacks permission: role={role}, permission={permission}")
 
 
-def build_membership_condition(user_id: UUID | Mapped[UUID]) -> ColumnElement[bool]:
+def build_membership_condition(user_id: UUID | SQLColumnExpression[UUID]) -> ColumnElement[bool]:
     """The join condition between Project and Membership that keeps the projects visible to `user_id`."""
     return and_(
         Membership.project_id == Project.id,
@@ -61,12 +60,21 @@ def build_membership_condition(user_id: UUID | Mapped[UUID]) -> ColumnElement[bo
     )
 
 
+_IS_MEMBER = build_membership_condition(bindparam("user_id"))
+_SELECT_PROJECT_ACCESS = (
+    select(Project, Membership.role).join(Membership, _IS_MEMBER).where(Project.id == bindparam("project_id"))
+)
+_SELECT_PHOTO_ACCESS = (
+    select(Photo, Membership.role)
+    .join(Project, Project.id == Photo.project_id)
+    .join(Membership, _IS_MEMBER)
+    .where(Photo.id == bindparam("photo_id"), Photo.deleted_at.is_(None))
+)
+
+
 def find_project_access(context: UserContext, project_id: UUID) -> ProjectAccess | None:
-    row = context.session.execute(
-        select(Project, Membership.role)
-        .join(Membership, build_membership_condition(context.user.id))
-        .where(Project.id == project_id)
-    ).one_or_none()
+    parameters = {"user_id": context.user.id, "project_id": project_id}
+    row = context.session.execute(_SELECT_PROJECT_ACCESS, parameters).one_or_none()
     return ProjectAccess(*row) if row else None
 
 
@@ -79,12 +87,8 @@ def require_project_access(context: UserContext, project_id: UUID, permission: P
 
 
 def require_photo_access(context: UserContext, photo_id: UUID, permission: Permission) -> PhotoAccess:
-    row = context.session.execute(
-        select(Photo, Membership.role)
-        .join(Project, Project.id == Photo.project_id)
-        .join(Membership, build_membership_condition(context.user.id))
-        .where(Photo.id == photo_id, Photo.deleted_at.is_(None))
-    ).one_or_none()
+    parameters = {"user_id": context.user.id, "photo_id": photo_id}
+    row = context.session.execute(_SELECT_PHOTO_ACCESS, parameters).one_or_none()
     if row is None:
         raise NotFoundError("photo_not_found", f"photo not found: id={photo_id}")
     access = PhotoAccess(*row)

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from dataclasses import replace
 from uuid import UUID
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import bindparam, delete, select, update
 
 from snapline.models.auth_session import AuthSession
 from snapline.models.user import User
@@ -16,6 +16,10 @@ from snapline.services.errors import AuthenticationError
 from snapline.services.live_events import publish_user_change
 from snapline.services.tokens import TokenAudience, TokenClaims, create_token_pair, decode_token
 from snapline.services.users import build_user_response
+
+_IS_CLAIMED_SESSION = AuthSession.id == bindparam("auth_session_id")
+_SELECT_SESSION_ID = select(AuthSession.id).where(_IS_CLAIMED_SESSION)
+_SELECT_SESSION_USER = select(User).join(AuthSession).where(_IS_CLAIMED_SESSION)
 
 
 def start_session(context: Context, user: User) -> AuthResponse:
@@ -30,16 +34,16 @@ def start_session(context: Context, user: User) -> AuthResponse:
 def begin_user_transaction(runtime: Runtime, claims: TokenClaims) -> Iterator[UserContext]:
     """Like Runtime.begin_transaction, for the user in `claims`. Raises AuthenticationError if the session has ended."""
     with runtime.begin_transaction() as context:
-        user = context.session.scalar(select(User).join(AuthSession).where(AuthSession.id == claims.auth_session_id))
+        user = context.session.scalar(_SELECT_SESSION_USER, {"auth_session_id": claims.auth_session_id})
         if user is None:
-            raise AuthenticationError("invalid_token", "invalid token: its session has ended")
+            raise _build_ended_session_error()
         yield UserContext(**vars(context), user=user, auth_session_id=claims.auth_session_id)
 
 
 def verify_session(runtime: Runtime, claims: TokenClaims) -> None:
     """Raises AuthenticationError if the session in `claims` has ended."""
-    with begin_user_transaction(runtime, claims):
-        pass
+    if runtime.fetch_row(_SELECT_SESSION_ID, auth_session_id=claims.auth_session_id) is None:
+        raise _build_ended_session_error()
 
 
 def lock_auth_session(context: UserContext) -> None:
@@ -79,3 +83,7 @@ def end_user_sessions(context: Context, user_id: UUID, *, except_session_id: UUI
         delete(AuthSession).where(AuthSession.user_id == user_id, AuthSession.id != except_session_id)
     )
     publish_user_change(context, user_id)
+
+
+def _build_ended_session_error() -> AuthenticationError:
+    return AuthenticationError("invalid_token", "invalid token: its session has ended")

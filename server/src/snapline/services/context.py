@@ -4,14 +4,18 @@ from collections.abc import Callable, Iterator
 from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import UTC, datetime
+from typing import TypeVarTuple
 from uuid import UUID
 
+from sqlalchemy import Row, Select
 from sqlalchemy.orm import Session, sessionmaker
 
 from snapline.adapters import Adapters
 from snapline.config.settings import Settings
 from snapline.models.database import create_database_engine
 from snapline.models.user import User
+
+ColumnsT = TypeVarTuple("ColumnsT")
 
 
 @dataclass(frozen=True)
@@ -39,6 +43,7 @@ class Runtime:
         self.adapters = adapters
         self.engine = create_database_engine(settings.database_url, settings.database_max_connections)
         self._session_factory = sessionmaker(self.engine, expire_on_commit=False)
+        self._autocommit_engine = self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     @contextmanager
     def begin_transaction(self) -> Iterator[Context]:
@@ -48,3 +53,8 @@ class Runtime:
             yield context
         for callback in context.commit_callbacks:
             callback()
+
+    def fetch_row(self, statement: Select[*ColumnsT], **parameters: object) -> Row[*ColumnsT] | None:
+        """Runs one query without a transaction or a Session, which together cost more than a lookup by key."""
+        with self._autocommit_engine.connect() as connection:
+            return connection.execute(statement, parameters).one_or_none()

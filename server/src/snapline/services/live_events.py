@@ -4,20 +4,20 @@ from collections.abc import Iterable, Sequence
 from functools import partial
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from snapline.models.membership import Membership, MembershipStatus
 from snapline.schemas.live_events import LiveEvent
 from snapline.services.context import Context
 
+_SELECT_MEMBER_IDS = select(Membership.user_id).where(
+    Membership.project_id == bindparam("project_id"), Membership.status == MembershipStatus.ACTIVE
+)
+
 
 def publish_project_change(context: Context, project_id: UUID, photo_ids: Iterable[UUID] = ()) -> None:
     """Notifies the users who are active members at the time of the call."""
-    user_ids = context.session.scalars(
-        select(Membership.user_id).where(
-            Membership.project_id == project_id, Membership.status == MembershipStatus.ACTIVE
-        )
-    )
+    user_ids = context.session.scalars(_SELECT_MEMBER_IDS, {"project_id": project_id})
     event = LiveEvent(type="projectChanged", project_id=project_id, photo_ids=list(photo_ids))
     _publish_after_commit(context, list(filter(None, user_ids)), event)
 

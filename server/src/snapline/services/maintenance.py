@@ -27,7 +27,8 @@ def run_maintenance(context: Context) -> None:
     _enqueue_jobs(context, PURGE_PROJECT_JOB, Project.id, build_retention_ended_condition(context))
     is_purge_due = AccountDeletion.created_at <= context.now - ACCOUNT_PURGE_DELAY
     _enqueue_jobs(context, PURGE_ACCOUNT_JOB, AccountDeletion.id, is_purge_due)
-    can_change = Subscription.purchase_token.is_not(None) & (Subscription.will_renew | build_active_condition(context))
+    is_active = build_active_condition(context.now)
+    can_change = Subscription.purchase_token.is_not(None) & (Subscription.will_renew | is_active)
     _enqueue_jobs(context, REFRESH_SUBSCRIPTION_JOB, Subscription.id, can_change)
 
 

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, true, update
+from sqlalchemy import ColumnElement, bindparam, func, select, true, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import aliased
 
@@ -21,6 +21,19 @@ from snapline.services.context import Context, UserContext
 from snapline.services.errors import ConflictError
 from snapline.services.live_events import publish_project_change
 from snapline.services.plans.entitlements import require_project_capacity
+
+_UPDATE_TOTALS = (
+    update(Project)
+    .where(Project.id == bindparam("project_id"))
+    .values(
+        photo_count=Project.photo_count + bindparam("photo_count_delta"),
+        storage_bytes=Project.storage_bytes + bindparam("bytes_delta"),
+        last_activity_at=func.greatest(Project.last_activity_at, bindparam("now")),
+    )
+    # The returned row refreshes the Project that the session has loaded.
+    .returning(Project)
+    .execution_options(synchronize_session=False, populate_existing=True)
+)
 
 
 def create_project(context: UserContext, request: ProjectCreate) -> tuple[ProjectResponse, bool]:
@@ -88,12 +101,5 @@ def list_projects(context: UserContext, *conditions: ColumnElement[bool]) -> lis
 
 def update_project_totals(context: Context, project_id: UUID, *, photo_count_delta: int, bytes_delta: int) -> None:
     """Locks the project's row until the commit, so call it after any slow work in the transaction."""
-    context.session.execute(
-        update(Project)
-        .where(Project.id == project_id)
-        .values(
-            photo_count=Project.photo_count + photo_count_delta,
-            storage_bytes=Project.storage_bytes + bytes_delta,
-            last_activity_at=func.greatest(Project.last_activity_at, context.now),
-        )
-    )
+    deltas = {"photo_count_delta": photo_count_delta, "bytes_delta": bytes_delta}
+    context.session.scalars(_UPDATE_TOTALS, {"project_id": project_id, "now": context.now, **deltas}).one()

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from enum import StrEnum
+from functools import cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -66,4 +67,9 @@ def encode_token(settings: Settings, claims: TokenClaims, audience: TokenAudienc
 
 
 def load_signing_key(settings: Settings) -> jwt.Key:
-    return jwt.Key.load(settings.token_secret.get_secret_value(), ALGORITHM)
+    return _parse_key(settings.token_secret.get_secret_value())
+
+
+@cache
+def _parse_key(secret: str) -> jwt.Key:
+    return jwt.Key.load(secret, ALGORITHM)

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import func, literal, select
+from sqlalchemy import bindparam, func, literal, select
 from sqlalchemy.dialects.postgresql import insert
 
 from snapline.models.drive import DriveConnection, DriveLink, DriveLinkFile
@@ -13,10 +13,17 @@ from snapline.models.project import Project
 from snapline.services.context import Context
 from snapline.services.drives.sync_job import schedule_due_syncs
 
+_LOCK_PROJECT = select(Project.id).where(Project.id == bindparam("project_id")).with_for_update(key_share=True)
+_LOCK_ENABLED_LINKS = (
+    select(DriveLink)
+    .filter_by(project_id=bindparam("project_id"), enabled=True)
+    .with_for_update(read=True, key_share=True)
+)
+
 
 def lock_project_sync(context: Context, project_id: UUID) -> None:
     """Orders an upload and a concurrent backfill, so that the later one sees the earlier one's rows."""
-    context.session.execute(select(Project.id).where(Project.id == project_id).with_for_update(key_share=True))
+    context.session.execute(_LOCK_PROJECT, {"project_id": project_id})
 
 
 def queue_photo_sync(context: Context, project_id: UUID, photo_ids: Collection[UUID] | None = None) -> None:
@@ -25,10 +32,7 @@ def queue_photo_sync(context: Context, project_id: UUID, photo_ids: Collection[U
     Locks the project's row until the commit, so call it after any slow work in the transaction.
     """
     lock_project_sync(context, project_id)
-    links = context.session.scalars(
-        select(DriveLink).filter_by(project_id=project_id, enabled=True).with_for_update(read=True, key_share=True)
-    ).all()
-    for link in links:
+    for link in context.session.scalars(_LOCK_ENABLED_LINKS, {"project_id": project_id}).all():
         _insert_files(context, link, photo_ids)
         schedule_due_syncs(context, DriveConnection.id == link.connection_id)
 

@@ -1,5 +1,6 @@
 """Storing and reading the resized copies of a version."""
 
+from typing import Protocol
 from uuid import UUID
 
 from snapline.adapters.media_storage import MediaStorage
@@ -10,11 +11,21 @@ from snapline.services.images import render_renditions
 from snapline.services.job_outbox import JobType
 
 
-def get_rendition_key(version: PhotoVersion, rendition: Rendition) -> str:
+class StoredVersion(Protocol):
+    """A PhotoVersion, or a row with these columns of one."""
+
+    @property
+    def remote_key(self) -> str: ...
+
+    @property
+    def sha256(self) -> str: ...
+
+
+def get_rendition_key(version: StoredVersion, rendition: Rendition) -> str:
     return f"{version.remote_key}.{rendition}"
 
 
-def read_rendition(storage: MediaStorage, version: PhotoVersion, rendition: Rendition) -> bytes:
+def read_rendition(storage: MediaStorage, version: StoredVersion, rendition: Rendition) -> bytes:
     """Creates the renditions when the job has not done so yet."""
     try:
         return storage.read_bytes(get_rendition_key(version, rendition))
@@ -29,7 +40,7 @@ def create_renditions(runtime: Runtime, version_id: UUID) -> None:
         _store_renditions(runtime.adapters.media_storage, version)
 
 
-def _store_renditions(storage: MediaStorage, version: PhotoVersion) -> dict[Rendition, bytes]:
+def _store_renditions(storage: MediaStorage, version: StoredVersion) -> dict[Rendition, bytes]:
     renditions = render_renditions(storage.read_bytes(version.remote_key))
     for rendition, content in renditions.items():
         storage.write_bytes(get_rendition_key(version, rendition), content)

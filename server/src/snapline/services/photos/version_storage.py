@@ -13,6 +13,8 @@ from snapline.services.images import validate_jpeg
 from snapline.services.job_outbox import enqueue_job
 from snapline.services.photos.renditions import CREATE_RENDITIONS_JOB
 
+_INSERT_VERSION = insert(PhotoVersion).on_conflict_do_nothing().returning(PhotoVersion)
+
 
 @dataclass(frozen=True)
 class VerifiedImage:
@@ -41,24 +43,20 @@ def store_version(
     markup_json: str | None = None,
 ) -> PhotoVersion:
     """The row's primary key reserves remote_key, so the row is inserted before the file is written."""
-    version = context.session.scalar(
-        insert(PhotoVersion)
-        .values(
-            id=version_id,
-            photo_id=photo_id,
-            kind=kind,
-            remote_key=f"versions/{version_id.hex[:2]}/{version_id}",
-            sha256=image.sha256,
-            size_bytes=len(image.content),
-            width=image.width,
-            height=image.height,
-            markup_json=markup_json,
-            created_by=context.user.id,
-            created_at=context.now,
-        )
-        .on_conflict_do_nothing()
-        .returning(PhotoVersion)
-    )
+    values = {
+        "id": version_id,
+        "photo_id": photo_id,
+        "kind": kind,
+        "remote_key": f"versions/{version_id.hex[:2]}/{version_id}",
+        "sha256": image.sha256,
+        "size_bytes": len(image.content),
+        "width": image.width,
+        "height": image.height,
+        "markup_json": markup_json,
+        "created_by": context.user.id,
+        "created_at": context.now,
+    }
+    version = context.session.scalar(_INSERT_VERSION, values)
     if version is None:
         raise ConflictError("version_id_conflict", f"version id is already in use: id={version_id}")
     enqueue_job(context, CREATE_RENDITIONS_JOB, version.id)

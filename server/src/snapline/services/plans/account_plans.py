@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, or_, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, bindparam, or_, select
 
 from snapline.config.tiers import TIER_LIMITS, TRIAL_TIER, Tier, TierLimits
 from snapline.models.subscription import Seat, Subscription
@@ -28,6 +28,19 @@ class AccountPlan:
         return TIER_LIMITS[self.tier]
 
 
+def build_active_condition(now: datetime | SQLColumnExpression[datetime]) -> ColumnElement[bool]:
+    return or_(
+        Subscription.expires_at.is_(None),
+        Subscription.expires_at > now,
+        Subscription.will_renew & (Subscription.expires_at + RENEWAL_GRACE_PERIOD > now),
+    )
+
+
+_SELECT_ACTIVE_SUBSCRIPTIONS = select(Subscription).where(build_active_condition(bindparam("now")))
+_SELECT_OWN_SUBSCRIPTION = _SELECT_ACTIVE_SUBSCRIPTIONS.where(Subscription.user_id == bindparam("user_id"))
+_SELECT_SEAT_SUBSCRIPTIONS = _SELECT_ACTIVE_SUBSCRIPTIONS.join(Seat).where(Seat.email == bindparam("email"))
+
+
 def get_account_plan(context: Context, user: User) -> AccountPlan:
     """Returns the highest tier available to `user`. Among equal tiers, the order is subscription, seat, trial."""
     plans = [
@@ -41,17 +54,7 @@ def get_account_plan(context: Context, user: User) -> AccountPlan:
 
 def find_own_subscription(context: Context, user_id: UUID) -> Subscription | None:
     """Returns the active subscription that `user_id` pays for."""
-    return context.session.scalar(
-        select(Subscription).where(build_active_condition(context), Subscription.user_id == user_id)
-    )
-
-
-def build_active_condition(context: Context) -> ColumnElement[bool]:
-    return or_(
-        Subscription.expires_at.is_(None),
-        Subscription.expires_at > context.now,
-        Subscription.will_renew & (Subscription.expires_at > context.now - RENEWAL_GRACE_PERIOD),
-    )
+    return context.session.scalar(_SELECT_OWN_SUBSCRIPTION, {"now": context.now, "user_id": user_id})
 
 
 def _list_subscriptions(context: Context, user: User) -> list[Subscription]:
@@ -59,9 +62,8 @@ def _list_subscriptions(context: Context, user: User) -> list[Subscription]:
     own_subscription = find_own_subscription(context, user.id)
     subscriptions = [own_subscription] if own_subscription else []
     if user.email_verified_at:
-        subscriptions += context.session.scalars(
-            select(Subscription).join(Seat).where(build_active_condition(context), Seat.email == user.email.lower())
-        )
+        parameters = {"now": context.now, "email": user.email.lower()}
+        subscriptions += context.session.scalars(_SELECT_SEAT_SUBSCRIPTIONS, parameters)
     return subscriptions
 
 

@@ -22,10 +22,13 @@ class Allowance:
 
 
 def get_allowance(context: Context, user: User) -> Allowance:
-    limits = get_account_plan(context, user).limits
-    usage = get_usage(context, user.id)
+    return compute_allowance(context, user.id, get_account_plan(context, user).limits)
+
+
+def compute_allowance(context: Context, user_id: UUID, limits: TierLimits) -> Allowance:
+    usage = get_usage(context, user_id)
     return Allowance(
-        user_id=user.id,
+        user_id=user_id,
         limits=limits,
         remaining_project_count=_subtract_usage(limits.project_count, usage.project_count),
         remaining_storage_bytes=_subtract_usage(limits.storage_bytes, usage.storage_bytes),

@@ -6,7 +6,7 @@ caller's. Checks lock the project's row before the account's, which is the order
 
 from uuid import UUID
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import bindparam, delete, exists, select
 
 from snapline.models.membership import Membership, Role
 from snapline.models.project import Project
@@ -15,8 +15,19 @@ from snapline.models.user import User
 from snapline.schemas.plans import Entitlements
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import PlanLimitError
-from snapline.services.plans.allowances import Allowance, get_allowance
+from snapline.services.plans.account_plans import get_account_plan
+from snapline.services.plans.allowances import Allowance, compute_allowance, get_allowance
 from snapline.services.plans.usage import lock_accounts
+
+_SELECT_OWNER = (
+    select(User)
+    .join(Membership, Membership.user_id == User.id)
+    .where(Membership.project_id == bindparam("project_id"), Membership.role == Role.OWNER)
+)
+# Uploads share this lock; a transfer of the project waits for it.
+_LOCK_PROJECT_KEY = (
+    select(Project.id).where(Project.id == bindparam("project_id")).with_for_update(read=True, key_share=True)
+)
 
 
 def get_entitlements(context: UserContext, project_id: UUID) -> Entitlements:
@@ -31,8 +42,14 @@ def get_entitlements(context: UserContext, project_id: UUID) -> Entitlements:
     )
 
 
+def has_search(context: UserContext, project_id: UUID) -> bool:
+    """Unlike `get_entitlements`, it reads no usage."""
+    users = _list_plan_holders(context, _get_owner(context, project_id))
+    return any(get_account_plan(context, user).limits.has_search for user in users)
+
+
 def require_search(context: UserContext, project_id: UUID) -> None:
-    if not get_entitlements(context, project_id).has_search:
+    if not has_search(context, project_id):
         raise PlanLimitError("search_not_included", "neither the owner's plan nor the caller's includes search")
 
 
@@ -41,20 +58,16 @@ def require_reports(context: UserContext, project_id: UUID) -> None:
         raise PlanLimitError("reports_not_included", "neither the owner's plan nor the caller's includes reports")
 
 
-def require_storage(
-    context: UserContext, project_id: UUID, added_bytes: int, source_project_id: UUID | None = None
-) -> None:
-    """Call it before `update_project_totals`. A move from a `source_project_id` with the same owner adds nothing."""
-    # Uploads share this lock; a transfer of the project waits for it.
-    context.session.execute(
-        select(Project.id).where(Project.id == project_id).with_for_update(read=True, key_share=True)
-    )
+def require_storage(context: UserContext, project_id: UUID, added_bytes: int) -> None:
+    """Call it before `update_project_totals`. The uploads of an account with a storage limit are serialized."""
+    context.session.execute(_LOCK_PROJECT_KEY, {"project_id": project_id})
     owner = _get_owner(context, project_id)
-    if source_project_id and _get_owner(context, source_project_id).id == owner.id:
+    limits = get_account_plan(context, owner).limits
+    if limits.storage_bytes is None:
         return
     lock_accounts(context, owner.id)
     code = "storage_limit" if owner.id == context.user.id else "owner_storage_limit"
-    _require_remaining_storage(get_allowance(context, owner), added_bytes, code)
+    _require_remaining_storage(compute_allowance(context, owner.id, limits), added_bytes, code)
 
 
 def require_project_capacity(context: UserContext, project_id: UUID, owner_id: UUID) -> None:
@@ -92,17 +105,16 @@ def release_report_quota(context: Context, report_id: UUID) -> None:
 
 
 def _get_owner(context: Context, project_id: UUID) -> User:
-    return context.session.scalars(
-        select(User)
-        .join(Membership, Membership.user_id == User.id)
-        .where(Membership.project_id == project_id, Membership.role == Role.OWNER)
-    ).one()
+    return context.session.scalars(_SELECT_OWNER, {"project_id": project_id}).one()
+
+
+def _list_plan_holders(context: UserContext, owner: User) -> list[User]:
+    """The owner, then the caller if the caller is another user."""
+    return [owner] if owner.id == context.user.id else [owner, context.user]
 
 
 def _list_allowances(context: UserContext, owner: User) -> list[Allowance]:
-    """The owner's allowance, then the caller's if the caller is another user."""
-    users = [owner] if owner.id == context.user.id else [owner, context.user]
-    return [get_allowance(context, user) for user in users]
+    return [get_allowance(context, user) for user in _list_plan_holders(context, owner)]
 
 
 def _require_remaining_storage(allowance: Allowance, added_bytes: int, code: str) -> None:

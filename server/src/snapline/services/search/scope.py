@@ -11,7 +11,7 @@ from snapline.models.project import Project
 from snapline.schemas.permissions import Permission
 from snapline.services.access import ProjectAccess, build_membership_condition, require_project_access
 from snapline.services.context import UserContext
-from snapline.services.plans.entitlements import get_entitlements, require_search
+from snapline.services.plans.entitlements import has_search, require_search
 
 
 @dataclass(frozen=True)
@@ -44,7 +44,7 @@ def load_account_scope(context: UserContext) -> SearchScope:
     entitled_owner_ids = {
         owner_id
         for owner_id, project_id in project_id_by_owner_id.items()
-        if get_entitlements(context, project_id).has_search
+        if has_search(context, project_id)
     }
     scope = SearchScope(
         {
