@@ -13,4 +13,5 @@ const TEMPLATE_FIELDS = {
 export async function createBulkPhotos(user, project, { photoCount, photosPerDay }) {
   const { id: templatePhotoId } = await uploadPhoto(user, project, TEMPLATE_FIELDS);
   await user.http.post("/dev/bulk-photos", { templatePhotoId, photoCount: photoCount - 1, photosPerDay });
+  await user.http.post("/dev/vacuum");
 }

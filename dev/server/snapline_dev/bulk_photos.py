@@ -5,22 +5,25 @@ They all use the stored file of one real photo, so deleting one of them for good
 """
 
 from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 from datetime import UTC, date, datetime, time, timedelta
+from functools import partial
 from random import Random
 from typing import Any
 from uuid import UUID, uuid4
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 from pydantic import Field
 from sqlalchemy import insert, select, text
 
 from snapline.models.membership import Membership, MembershipStatus
 from snapline.models.photo import Photo
 from snapline.models.photo_version import PhotoVersion
-from snapline.routes.dependencies import UserTransaction
+from snapline.routes.dependencies import UserTransaction, get_runtime
 from snapline.schemas.base import Schema
 from snapline.schemas.permissions import Permission
 from snapline.services.access import require_photo_access
+from snapline.services.context import Runtime
 from snapline.services.projects import update_project_totals
 
 # In the order of the work.
@@ -41,6 +44,8 @@ RARE_CAPTION_COUNT = 20
 WORKDAY_START = time(7, tzinfo=UTC)
 WORKDAY_LENGTH = timedelta(hours=9)
 VERSION_FILE_COLUMNS = ["kind", "remote_key", "sha256", "size_bytes", "width", "height"]
+INSERT_BATCH_SIZE = 2500
+INSERT_THREAD_COUNT = 4
 
 router = APIRouter(prefix="/dev", include_in_schema=False)
 
@@ -52,27 +57,36 @@ class BulkPhotosRequest(Schema):
 
 
 @router.post("/bulk-photos", status_code=204)
-def create_bulk_photos(body: BulkPhotosRequest, transaction: UserTransaction) -> None:
+def create_bulk_photos(body: BulkPhotosRequest, transaction: UserTransaction, request: Request) -> None:
     """The photos go in the template's project, are by its members, and end on the day before the template."""
     with transaction as context:
-        session = context.session
         template = require_photo_access(context, body.template_photo_id, Permission.CAPTURE).photo
-        member_ids = session.scalars(
+        member_ids = context.session.scalars(
             select(Membership.user_id).filter_by(project_id=template.project_id, status=MembershipStatus.ACTIVE)
         )
         photo_rows = _generate_photo_rows(body, template, list(filter(None, member_ids)))
         file_values = {name: getattr(template.current_version, name) for name in VERSION_FILE_COLUMNS}
-        version_rows = [
-            {"id": row["id"], "photo_id": row["id"], "created_by": row["uploader_id"], **file_values}
-            for row in photo_rows
-        ]
-        session.execute(insert(Photo).execution_options(render_nulls=True), photo_rows)
-        session.execute(insert(PhotoVersion), version_rows)
         update_project_totals(context, template.project_id, photo_count_delta=body.photo_count, bytes_delta=0)
-        engine = session.connection().engine
-    # A production database reaches this size slowly, with autovacuum keeping up.
-    with engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
+    # PostgreSQL's time to index the rows dominates, and one connection uses one core.
+    batches = [photo_rows[start : start + INSERT_BATCH_SIZE] for start in range(0, len(photo_rows), INSERT_BATCH_SIZE)]
+    with ThreadPoolExecutor(INSERT_THREAD_COUNT) as executor:
+        list(executor.map(partial(_insert_photos, get_runtime(request), file_values), batches))
+
+
+@router.post("/vacuum", status_code=204)
+def vacuum_database(request: Request) -> None:
+    """A production database reaches its size slowly, with autovacuum keeping up."""
+    with get_runtime(request).engine.connect().execution_options(isolation_level="AUTOCOMMIT") as connection:
         connection.execute(text("VACUUM ANALYZE"))
+
+
+def _insert_photos(runtime: Runtime, file_values: dict[str, Any], photo_rows: list[dict[str, Any]]) -> None:
+    version_rows = [
+        {"id": row["id"], "photo_id": row["id"], "created_by": row["uploader_id"], **file_values} for row in photo_rows
+    ]
+    with runtime.begin_transaction() as context:
+        context.session.execute(insert(Photo).execution_options(render_nulls=True), photo_rows)
+        context.session.execute(insert(PhotoVersion), version_rows)
 
 
 def _generate_photo_rows(body: BulkPhotosRequest, template: Photo, member_ids: Sequence[UUID]) -> list[dict[str, Any]]:

@@ -1,28 +1,15 @@
 """Calls every operation of the API as every kind of caller. A new operation needs a row in `rows`."""
 
 import re
-from importlib import import_module
-from pkgutil import iter_modules
 
 import pytest
 from fastapi.testclient import TestClient
 
-from snapline.app import build_api
-from tests.access import rows
-from tests.access.table import CALLER_NAMES, OK, AccessRow, ForeignIdRow, Scene
+from tests.access.operations import ACCESS_ROWS, FOREIGN_ID_ROWS, OPENAPI, OPERATIONS, send_call
+from tests.access.table import CALLER_NAMES, OK, Scene
 from tests.support.accounts import create_test_user
 from tests.support.members import invite_member, remove_member
 from tests.support.projects import add_member
-
-ROWS = [row for module in iter_modules(rows.__path__) for row in import_module(f"{rows.__name__}.{module.name}").ROWS]
-ACCESS_ROWS = [row for row in ROWS if isinstance(row, AccessRow)]
-FOREIGN_ID_ROWS = [row for row in ROWS if isinstance(row, ForeignIdRow)]
-OPENAPI = build_api().openapi()
-OPERATIONS = {
-    f"{method.upper()} {path}": operation
-    for path, operations in OPENAPI["paths"].items()
-    for method, operation in operations.items()
-}
 
 
 def create_caller(scene, caller_name):
@@ -35,12 +22,6 @@ def create_caller(scene, caller_name):
         remove_member(scene.owner, scene.project, admin)
         return admin
     return add_member(scene.app, scene.project, caller_name)
-
-
-def send_call(client, operation, call):
-    method, path = operation.split()
-    url = re.sub(r"\{\w+\}", "{}", path).format(*call.path_values)
-    return client.request(method, url, follow_redirects=False, **call.options)
 
 
 def list_property_names(node):
