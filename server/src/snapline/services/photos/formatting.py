@@ -13,10 +13,10 @@ def format_photo_metadata(photo: Photo) -> dict[str, str]:
     """Returns the values by label. A heading or an elevation that the phone did not report is omitted."""
     values_by_label = {
         "Taken": format_timestamp(photo.local_captured_at),
-        "Position": _format_position(photo),
+        "Location": _format_position(photo),
         "Heading": None if photo.heading_deg is None else _format_heading(photo.heading_deg),
         "Elevation": None if photo.altitude_m is None else f"{_round_half_up(photo.altitude_m)} m",
-        "Photographer": photo.uploader.display_name,
+        "Taken by": photo.uploader.display_name,
         "Note": _format_warnings(photo),
     }
     return {label: value for label, value in values_by_label.items() if value}
@@ -42,7 +42,7 @@ def format_date_range(first_day: date, last_day: date) -> str:
 
 def _format_position(photo: Photo) -> str:
     if photo.lat is None:
-        return "Location unavailable"
+        return "Unavailable"
     coordinates = f"{photo.lat:.5f}, {photo.lng:.5f}"
     return coordinates if photo.accuracy_m is None else f"{coordinates} (±{math.ceil(photo.accuracy_m)} m)"
 
