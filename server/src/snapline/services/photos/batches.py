@@ -23,11 +23,16 @@ def lock_photos(
     context: UserContext, photo_ids: Collection[UUID], *conditions: ColumnElement[bool]
 ) -> list[PhotoAccess]:
     """Raises NotFoundError unless every photo is in one of the caller's projects and matches `conditions`."""
+    # With a join, the planner can start from the caller's projects and read all of their photos.
+    role = (
+        select(Membership.role)
+        .join(Project, build_membership_condition(context.user.id))
+        .where(Project.id == Photo.project_id)
+        .scalar_subquery()
+    )
     rows = context.session.execute(
-        select(Photo, Membership.role)
-        .join(Project, Project.id == Photo.project_id)
-        .join(Membership, build_membership_condition(context.user.id))
-        .where(Photo.id.in_(photo_ids), *conditions)
+        select(Photo, role)
+        .where(Photo.id.in_(photo_ids), role.is_not(None), *conditions)
         # Overlapping batches take their locks in the same order.
         .order_by(Photo.id)
         .with_for_update(of=Photo, key_share=True)

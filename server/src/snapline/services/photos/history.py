@@ -37,7 +37,11 @@ def record_metadata_events(
     if photo.caption != previous_caption:
         record_photo_event(context, photo.id, PhotoEventKind.CAPTIONED, photo.caption)
     if photo.tags != previous_tags:
-        record_photo_event(context, photo.id, PhotoEventKind.TAGGED, ", ".join(photo.tags) or None)
+        record_tag_event(context, photo.id, photo.tags)
+
+
+def record_tag_event(context: UserContext, photo_id: UUID, tags: list[str]) -> None:
+    record_photo_event(context, photo_id, PhotoEventKind.TAGGED, ", ".join(tags) or None)
 
 
 def get_photo_history(context: UserContext, photo_id: UUID) -> list[PhotoEventResponse]:
