@@ -11,7 +11,7 @@ from snapline.models.user import User
 from snapline.schemas.users import UserResponse, UserUpdate
 from snapline.services.context import Context, UserContext
 from snapline.services.errors import ConflictError
-from snapline.services.live_events import publish_project_change, publish_user_change
+from snapline.services.live_events import publish_project_changes, publish_user_change
 
 
 def create_user(context: Context, email: str, display_name: str, password_hash: str | None) -> User:
@@ -52,8 +52,8 @@ def build_user_response(context: Context, user: User) -> UserResponse:
 def update_user(context: UserContext, request: UserUpdate) -> UserResponse:
     context.user.display_name = request.display_name
     publish_user_change(context, context.user.id)
-    for project_id in context.session.scalars(
+    project_ids = context.session.scalars(
         select(Membership.project_id).filter_by(user_id=context.user.id, status=MembershipStatus.ACTIVE)
-    ):
-        publish_project_change(context, project_id)
+    )
+    publish_project_changes(context, project_ids)
     return build_user_response(context, context.user)

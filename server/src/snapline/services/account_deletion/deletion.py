@@ -7,7 +7,7 @@ from snapline.services.context import UserContext
 from snapline.services.credentials import revoke_credentials
 from snapline.services.drives.connections import disconnect_user_drives
 from snapline.services.errors import ConflictError, NotFoundError
-from snapline.services.live_events import publish_project_change
+from snapline.services.live_events import publish_project_changes
 from snapline.services.mail import MailContent, queue_mail
 from snapline.services.members.locking import lock_memberships
 from snapline.services.plans.events import publish_plan_change
@@ -19,10 +19,11 @@ from snapline.services.users import lock_user
 def delete_account(context: UserContext, *, is_email_proven: bool = False) -> None:
     """The caller must have confirmed the user's identity. The email is free for a new account at once."""
     email = context.user.email
-    for project_id in sorted(project.id for project in list_projects(context)):
+    project_ids = sorted(project.id for project in list_projects(context))
+    for project_id in project_ids:
         # Waits for a concurrent transfer or accepted invitation, either of which can make a project shared.
         lock_memberships(context, project_id)
-        publish_project_change(context, project_id)
+    publish_project_changes(context, project_ids)
     user = lock_user(context, context.user.id)
     if user.email != email:
         raise NotFoundError("account_not_found", f"a concurrent request deleted the account: id={user.id}")

@@ -1,19 +1,26 @@
 """What deleting the caller's account would affect."""
 
+from collections import defaultdict
+from uuid import UUID
+
 from sqlalchemy import select
 
 from snapline.models.membership import Membership, MembershipStatus, Role
 from snapline.models.project import Project
 from snapline.models.user import User
 from snapline.schemas.deletion import AccountDeletionPreview, OwnedProject, Teammate
-from snapline.services.context import Context, UserContext
+from snapline.services.context import UserContext
 from snapline.services.plans.account_plans import find_own_subscription
 from snapline.services.plans.seats import list_seats
 from snapline.services.plans.usage import build_ownership_condition
 
 
 def get_deletion_preview(context: UserContext) -> AccountDeletionPreview:
-    projects = [_build_owned_project(context, project) for project in list_owned_projects(context)]
+    teammates = _list_teammates_by_project(context)
+    projects = [
+        OwnedProject(id=project.id, name=project.name, photo_count=project.photo_count, teammates=teammates[project.id])
+        for project in list_owned_projects(context)
+    ]
     subscription = find_own_subscription(context, context.user.id)
     return AccountDeletionPreview(
         shared_projects=[project for project in projects if project.teammates],
@@ -33,16 +40,19 @@ def list_owned_projects(context: UserContext) -> list[Project]:
     )
 
 
-def _build_owned_project(context: Context, project: Project) -> OwnedProject:
+def _list_teammates_by_project(context: UserContext) -> defaultdict[UUID, list[Teammate]]:
     rows = context.session.execute(
-        select(Membership.id.label("membership_id"), User.display_name, User.email, Membership.role)
+        select(Membership.project_id, Membership.id.label("membership_id"), User.display_name, User.email, Membership.role)
         .join(User, User.id == Membership.user_id)
+        .join(Project, Project.id == Membership.project_id)
         .where(
-            Membership.project_id == project.id,
+            build_ownership_condition(context.user.id),
             Membership.status == MembershipStatus.ACTIVE,
             Membership.role != Role.OWNER,
         )
         .order_by(User.display_name)
     )
-    teammates = [Teammate.model_validate(row) for row in rows]
-    return OwnedProject(id=project.id, name=project.name, photo_count=project.photo_count, teammates=teammates)
+    teammates_by_project = defaultdict(list)
+    for row in rows:
+        teammates_by_project[row.project_id].append(Teammate.model_validate(row))
+    return teammates_by_project

@@ -38,7 +38,9 @@ def create_photo(context: UserContext, request: PhotoCreate, content: bytes) -> 
     require_storage(context, photo.project_id, len(content))
     record_upload_events(context, photo)
     # The session references objects weakly, so without this assignment the response would load the version again.
-    photo.current_version = store_version(context, image, version_id=photo.id, photo_id=photo.id, kind=VersionKind.ORIGINAL)
+    photo.current_version = store_version(
+        context, image, version_id=photo.id, photo_id=photo.id, kind=VersionKind.ORIGINAL
+    )
     publish_project_change(context, photo.project_id)
     update_project_totals(context, photo.project_id, photo_count_delta=1, bytes_delta=len(content))
     queue_photo_sync(context, photo.project_id, [photo.id])

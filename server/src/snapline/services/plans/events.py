@@ -6,7 +6,7 @@ from snapline.models.project import Project
 from snapline.models.subscription import Seat, Subscription
 from snapline.models.user import User
 from snapline.services.context import Context
-from snapline.services.live_events import publish_project_change, publish_user_change
+from snapline.services.live_events import publish_project_changes, publish_user_change
 from snapline.services.plans.usage import build_ownership_condition
 
 SEAT_HOLDER_CONDITION = (func.lower(User.email) == Seat.email) & User.email_verified_at.is_not(None)
@@ -23,5 +23,4 @@ def publish_plan_change(context: Context, user_id: UUID) -> None:
     for account_id in [user_id, *seat_holder_ids]:
         publish_user_change(context, account_id)
         owned_projects = select(Project.id).where(build_ownership_condition(account_id), Project.deleted_at.is_(None))
-        for project_id in context.session.scalars(owned_projects):
-            publish_project_change(context, project_id)
+        publish_project_changes(context, context.session.scalars(owned_projects))

@@ -42,9 +42,7 @@ def load_account_scope(context: UserContext) -> SearchScope:
     # The projects of one owner have the same entitlements, so one of them answers for all.
     project_id_by_owner_id = {owner_id: project.id for project, _, owner_id in rows}
     entitled_owner_ids = {
-        owner_id
-        for owner_id, project_id in project_id_by_owner_id.items()
-        if has_search(context, project_id)
+        owner_id for owner_id, project_id in project_id_by_owner_id.items() if has_search(context, project_id)
     }
     scope = SearchScope(
         {
