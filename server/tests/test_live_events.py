@@ -7,12 +7,12 @@ from fastapi.testclient import TestClient
 from snapline.routes import live_events
 from snapline.services.live_events import publish_project_change
 from snapline_dev.app import create_dev_app
-from tests.support.accounts import PASSWORD
+from tests.support.accounts import PASSWORD, create_test_user
 from tests.support.live_events import open_event_socket, receive_events
 from tests.support.mail import verify_email
 from tests.support.members import find_membership, get_membership_url, invite_member, remove_member
 from tests.support.photos import upload_photo
-from tests.support.projects import add_member
+from tests.support.projects import add_member, add_membership, create_project
 from tests.support.sign_in import sign_in_on_another_device
 
 
@@ -45,6 +45,19 @@ def test_caption_event_names_the_photo(owner, project, photo, viewer):
         owner.patch(f"/photos/{photo['id']}", json={"caption": "Rebar"})
 
         assert receive_events(viewer, socket) == [build_project_event(project, [photo["id"]])]
+
+
+def test_rename_notifies_a_teammate_of_each_shared_project_only(runtime, owner, project, viewer):
+    shared_project = create_project(owner)
+    add_membership(runtime, viewer, shared_project, "viewer")
+    add_membership(runtime, owner, create_project(create_test_user(owner.app)), "viewer")
+
+    with open_event_socket(viewer) as socket:
+        owner.patch("/me", json={"displayName": "Maria R."})
+
+        project_ids = [event["projectId"] for event in receive_events(viewer, socket)]
+
+    assert sorted(project_ids) == sorted([project["id"], shared_project["id"]])
 
 
 def test_role_change_notifies_the_member(owner, project, viewer):

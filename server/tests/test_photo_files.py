@@ -1,8 +1,9 @@
 import pytest
 from PIL import ExifTags, Image, ImageCms
 
+from tests.support.members import remove_member
 from tests.support.photos import create_jpeg, download_rendition, encode_image, upload_photo
-from tests.support.projects import create_project
+from tests.support.projects import add_member, create_project
 from tests.support.responses import get_error
 
 RED = (255, 0, 0)
@@ -36,6 +37,23 @@ def test_outsider_cannot_read_the_file(outsider, photo):
     assert get_error(outsider.get(f"/photos/{photo['id']}/file")) == (404, "photo_not_found")
 
 
+def test_removed_member_cannot_read_the_file_again(app, owner, project, photo):
+    viewer = add_member(app, project, "viewer")
+    viewer.get(f"/photos/{photo['id']}/file").raise_for_status()
+
+    remove_member(owner, project, viewer)
+
+    assert get_error(viewer.get(f"/photos/{photo['id']}/file")) == (404, "photo_not_found")
+
+
+def test_file_returns_401_after_logout(owner, photo):
+    owner.get(f"/photos/{photo['id']}/file").raise_for_status()
+
+    owner.post("/auth/logout", json={"refreshToken": owner.refresh_token})
+
+    assert get_error(owner.get(f"/photos/{photo['id']}/file")) == (401, "invalid_token")
+
+
 def test_version_of_another_photo_returns_404(outsider, photo):
     own_photo = upload_photo(outsider, create_project(outsider))
 
@@ -63,6 +81,8 @@ def test_matching_etag_returns_304(owner, photo):
         ((1920, 2560), "thumbnail", (360, 480)),
         ((300, 200), "preview", (300, 200)),
         ((4000, 1), "thumbnail", (480, 1)),
+        ((1, 5000), "preview", (1, 1280)),
+        ((1, 1), "thumbnail", (1, 1)),
     ],
 )
 def test_rendition_is_created_on_demand_at_its_size(owner, project, size, rendition, expected_size):
@@ -86,10 +106,22 @@ def test_rendition_is_upright(owner, project, orientation):
     assert thumbnail.getpixel((10, 5)) == pytest.approx(RED, abs=8)
 
 
-def create_rotated_jpeg():
+def create_rotated_jpeg(size=(80, 40)):
     exif = Image.Exif()
     exif.update({ExifTags.Base.Orientation: 6, ExifTags.Base.Make: "Camera"})
-    return encode_image(Image.new("RGB", (80, 40)), exif=exif, dpi=(72, 72))
+    return encode_image(Image.new("RGB", size), exif=exif, dpi=(72, 72))
+
+
+def test_resized_rendition_is_upright(owner, project):
+    photo = upload_photo(owner, project, create_rotated_jpeg((2000, 1000)))
+
+    assert download_rendition(owner, photo, "preview").size == (640, 1280)
+
+
+def test_rendition_has_no_exif(owner, project):
+    photo = upload_photo(owner, project, create_rotated_jpeg())
+
+    assert dict(download_rendition(owner, photo, "preview").getexif()) == {}
 
 
 def test_unreadable_exif_is_ignored(owner, project):
@@ -116,7 +148,8 @@ def test_rendition_is_upright_when_another_exif_tag_has_the_wrong_type(owner, pr
         pytest.param("RGB", RED, {"icc_profile": b"invalid"}, RED, id="invalid ICC profile"),
     ],
 )
-def test_rendition_has_the_displayed_color_in_srgb(owner, project, mode, color, options, expected_color):
-    photo = upload_photo(owner, project, encode_image(Image.new(mode, (32, 32), color), **options))
+@pytest.mark.parametrize("size", [(32, 32), (1500, 32)], ids=["original size", "resized"])
+def test_rendition_has_the_displayed_color_in_srgb(owner, project, size, mode, color, options, expected_color):
+    photo = upload_photo(owner, project, encode_image(Image.new(mode, size, color), **options))
 
     assert download_rendition(owner, photo, "preview").getpixel((16, 16)) == pytest.approx(expected_color, abs=8)

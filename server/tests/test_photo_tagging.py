@@ -2,7 +2,7 @@ from functools import partial
 from uuid import uuid4
 
 from tests.support.concurrency import run_concurrently
-from tests.support.gallery import get_last_event, post_batch
+from tests.support.gallery import get_last_event, list_tags, post_batch
 from tests.support.photos import upload_photo
 from tests.support.projects import create_project
 from tests.support.responses import get_error
@@ -18,6 +18,22 @@ def test_each_photo_keeps_its_other_tags(owner, project):
     post_batch(owner, "tag", photos, addedTags=["unit 12"], removedTags=["draft"])
 
     assert [get_tags(owner, photo) for photo in photos] == [["roof", "unit 12"], ["Unit 12"]]
+
+
+def test_tag_list_keeps_unchanged_tags_and_follows_the_others(owner, project):
+    photo = upload_photo(owner, project, tags=["roof", "draft", "unit 12"])
+
+    owner.patch(f"/photos/{photo['id']}", json={"tags": ["roof", "Unit 12"]})
+
+    assert list_tags(owner, project) == ["roof", "Unit 12"]
+
+
+def test_a_batch_can_remove_the_last_tag(owner, project):
+    photo = upload_photo(owner, project, tags=["draft"])
+
+    post_batch(owner, "tag", [photo], removedTags=["draft"])
+
+    assert get_tags(owner, photo) == []
 
 
 def test_concurrent_batches_lose_no_tag(owner, photo):

@@ -54,7 +54,6 @@ def render_renditions(content: bytes) -> dict[Rendition, bytes]:
         preview_size = _fit_size(image.size, PREVIEW_LONG_EDGE_PX)
         image.draft(None, preview_size)
         preview = _resize_image(image, preview_size)
-        preview.info = image.info
         preview = convert_to_srgb(apply_orientation(preview))
     thumbnail = _resize_image(preview, _fit_size(preview.size, THUMBNAIL_LONG_EDGE_PX))
     return {Rendition.PREVIEW: _encode_jpeg(preview), Rendition.THUMBNAIL: _encode_jpeg(thumbnail)}
@@ -87,6 +86,8 @@ def _resize_image(image: Image.Image, size: tuple[int, int]) -> Image.Image:
     if image.mode == "CMYK":
         return image.resize(size, Image.Resampling.BICUBIC)
     resized_image: Image.Image = pic_scale.resize(image, size, pic_scale.Resampling.CATMULL_ROM)
+    # It holds the EXIF and the ICC profile.
+    resized_image.info = image.info
     return resized_image
 
 
