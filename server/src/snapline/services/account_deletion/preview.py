@@ -42,7 +42,9 @@ def list_owned_projects(context: UserContext) -> list[Project]:
 
 def _list_teammates_by_project(context: UserContext) -> defaultdict[UUID, list[Teammate]]:
     rows = context.session.execute(
-        select(Membership.project_id, Membership.id.label("membership_id"), User.display_name, User.email, Membership.role)
+        select(
+            Membership.project_id, Membership.id.label("membership_id"), User.display_name, User.email, Membership.role
+        )
         .join(User, User.id == Membership.user_id)
         .join(Project, Project.id == Membership.project_id)
         .where(
