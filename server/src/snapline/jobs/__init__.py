@@ -8,6 +8,7 @@ from celery.schedules import crontab
 from snapline.adapters.job_queue import RUN_JOB_TASK_NAME
 from snapline.services import job_outbox, maintenance
 from snapline.services.context import Runtime
+from snapline.services.drives.backfill import BACKFILL_LINKS_JOB
 from snapline.services.drives.sync_job import SYNC_DRIVE_JOB, schedule_due_syncs
 from snapline.services.exports.generation import GENERATE_EXPORT_JOB
 from snapline.services.mail import SEND_MAIL_JOB
@@ -26,6 +27,7 @@ JOB_TYPES = {
         RENDER_REPORT_JOB,
         SEND_MAIL_JOB,
         SYNC_DRIVE_JOB,
+        BACKFILL_LINKS_JOB,
         REVOKE_APPLE_GRANT_JOB,
         DELETE_MEDIA_JOB,
         GENERATE_EXPORT_JOB,

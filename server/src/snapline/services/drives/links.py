@@ -13,9 +13,10 @@ from snapline.schemas.drives import DriveLinkResponse
 from snapline.schemas.permissions import Permission
 from snapline.services.access import find_project_access, require_permission, require_project_access
 from snapline.services.context import UserContext
+from snapline.services.drives.backfill import start_backfill
 from snapline.services.drives.conditions import IS_LINK_PERMITTED, select_pending_files
 from snapline.services.drives.connections import require_connection
-from snapline.services.drives.sync_queue import lock_project_sync, queue_photo_sync
+from snapline.services.drives.sync_queue import lock_project_sync
 from snapline.services.errors import NotFoundError
 from snapline.services.file_names import sanitize_file_name
 from snapline.services.live_events import publish_project_change
@@ -66,7 +67,7 @@ def set_link_enabled(context: UserContext, link_id: UUID, *, enabled: bool) -> D
             .where(DriveLinkFile.link_id == link.id, DriveLinkFile.synced_at.is_(None), DriveLinkFile.failure_count > 0)
             .values(failure_count=0, available_at=context.now)
         )
-        queue_photo_sync(context, link.project_id)
+        start_backfill(context, link.project_id)
     publish_project_change(context, link.project_id)
     return _fetch_link_responses(context, DriveLink.id == link.id)[0]
 

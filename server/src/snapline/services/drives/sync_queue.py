@@ -26,8 +26,8 @@ def lock_project_sync(context: Context, project_id: UUID) -> None:
     context.session.execute(_LOCK_PROJECT, {"project_id": project_id})
 
 
-def queue_photo_sync(context: Context, project_id: UUID, photo_ids: Collection[UUID] | None = None) -> None:
-    """Queues the original and the current version of `photo_ids`, or of all photos, for each enabled link.
+def queue_photo_sync(context: Context, project_id: UUID, photo_ids: Collection[UUID]) -> None:
+    """Queues the original and the current version of `photo_ids` for each enabled link.
 
     Locks the project's row until the commit, so call it after any slow work in the transaction.
     """
@@ -37,18 +37,17 @@ def queue_photo_sync(context: Context, project_id: UUID, photo_ids: Collection[U
         schedule_due_syncs(context, DriveConnection.id == link.connection_id)
 
 
-def _insert_files(context: Context, link: DriveLink, photo_ids: Collection[UUID] | None) -> None:
+def _insert_files(context: Context, link: DriveLink, photo_ids: Collection[UUID]) -> None:
     rows = (
         select(func.gen_random_uuid(), literal(link.id), PhotoVersion.id, literal(0), literal(context.now))
         .join(Photo, Photo.id == PhotoVersion.photo_id)
         .where(
+            Photo.id.in_(photo_ids),
             Photo.project_id == link.project_id,
             Photo.deleted_at.is_(None),
             PhotoVersion.id.in_([Photo.id, Photo.current_version_id]),
         )
     )
-    if photo_ids is not None:
-        rows = rows.where(Photo.id.in_(photo_ids))
     context.session.execute(
         insert(DriveLinkFile)
         .from_select(["id", "link_id", "version_id", "failure_count", "available_at"], rows)
