@@ -46,6 +46,9 @@ from tests.support.search import search_captions, search_photos, upload_captions
         ("level two", "Level 2, unit 5", "Level 5, unit 2"),
         ("level 3", "Level 03, unit 05", "Level 05, unit 03"),
         ("unit 1", "Unit 1", "Unit 5, one crack"),
+        ("unit no. 14", "Unit #14", "Unit 4"),
+        ("room number 14", "Room 14", "Room 4"),
+        ("no 5 rebar", "No 5 rebar", "Level 5 rebar"),
         ("second floor", "2nd floor", "3rd floor"),
         ("3rd floor", "Third floor", "Second floor"),
         ("6 inch pipe", '6" pipe', '4" pipe'),
@@ -92,6 +95,29 @@ def test_code_matches_the_project_name(owner):
     upload_captions(owner, create_project(owner, name="Unit 4-B Remodel"), "Tile")
 
     assert search_captions(owner, None, "4B tile") == {"Tile"}
+
+
+@pytest.mark.parametrize(
+    ("project_name", "query", "matching_caption", "other_caption"),
+    [
+        ("Maple Court Phase 2", "unit 2", "Unit 2", "Unit 5"),
+        ("Maple Court Apts, Bldg B", "apt B", "Apt B", "Apt C"),
+        ("Maple Court Bldg B", "unit 4 b", "Unit 4B", "Unit 4A"),
+    ],
+)
+def test_unit_number_does_not_match_another_number_in_the_project_name(
+    owner, project_name, query, matching_caption, other_caption
+):
+    upload_captions(owner, create_project(owner, name=project_name), matching_caption, other_caption)
+
+    assert search_captions(owner, None, query) == {matching_caption}
+
+
+@pytest.mark.parametrize("query", ["building 4 tile", "tile 418"])
+def test_number_matches_the_project_name(owner, query):
+    upload_captions(owner, create_project(owner, name="418 Maple, Bldg 4"), "Tile")
+
+    assert search_captions(owner, None, query) == {"Tile"}
 
 
 def test_edited_caption_replaces_the_searchable_words(owner, project):

@@ -14,7 +14,7 @@ from snapline.services.context import Context
 from snapline.services.search.criteria import Criterion
 from snapline.services.search.terms import list_project_terms
 from snapline.services.search.variants import list_singulars, list_variants
-from snapline.services.search.words import Word
+from snapline.services.search.words import LOCATION_NOUNS, Word
 
 _MIN_PREFIX_LENGTH = 3
 _INCH_TERMS = {"in", "inch", "inches"}
@@ -97,7 +97,7 @@ def _create_matcher(
         named_project_ids=[
             project_id
             for project_id, name_terms in name_terms_by_project_id.items()
-            if any(map(is_match, _add_compounds(name_terms)))
+            if any(map(is_match, _list_matchable_name_terms(name_terms, previous_term, term)))
         ],
     )
 
@@ -127,8 +127,12 @@ def _build_overlap(terms: Collection[str]) -> ColumnElement[bool]:
     return Photo.search_terms.bool_op("&&")(sorted(terms))
 
 
-def _add_compounds(terms: Sequence[str]) -> list[str]:
-    return [*terms, *(first + second for first, second in pairwise(terms))]
+def _list_matchable_name_terms(name_terms: Sequence[str], previous_term: str, term: str) -> list[str]:
+    """Keeps the 2 of "unit 2" from matching the name "Phase 2", and the B of "4 B" from matching "Building B"."""
+    is_labeled = previous_term in LOCATION_NOUNS or (previous_term.isdigit() and term.isalpha())
+    if is_labeled and (term.isdigit() or len(term) == 1):
+        return [second for first, second in pairwise(name_terms) if first in list_variants(previous_term)]
+    return [*name_terms, *(first + second for first, second in pairwise(name_terms))]
 
 
 def _list_word_prefixes(term: str) -> list[str]:

@@ -13,6 +13,11 @@ STOP_WORDS = PHOTO_NOUNS | {
     *("do", "does", "did", "have", "has", "got", "let", "let's", "could", "would", "take", "there", "those"),
     *("when", "who", "where's", "what's", "every", "everything", "anything"),
 }
+# Nouns that a number or a letter follows to name a part of a site.
+LOCATION_NOUNS = {
+    *("unit", "units", "apartment", "apt", "suite", "ste", "room", "rm", "level", "floor", "flr", "fl"),
+    *("building", "bldg", "block", "tower", "lot", "phase", "zone", "area", "bay", "grid", "stair"),
+}
 
 # "2 x 4", "6 inch" and "rough in" are one word each.
 _WORD_PATTERN = re.compile(
@@ -56,9 +61,11 @@ def is_stop_word(words: Sequence[Word], word: Word) -> bool:
     """Some words depend on their neighbors: "unit A", "I beam", "can light" and "to do" keep them."""
     if word.key == "do":
         return get_key(words, word.index - 1) != "to"
+    next_key = get_key(words, word.index + 1)
+    if word.key in {"no", "number"}:
+        return get_key(words, word.index - 1) in LOCATION_NOUNS and next_key[:1].isdigit()
     if word.key not in {"a", "i", "can"}:
         return word.key in STOP_WORDS
-    next_key = get_key(words, word.index + 1)
     if not next_key or (word.index > 0 and not is_stop_word(words, words[word.index - 1])):
         return False
     return word.text == "a" or next_key in STOP_WORDS or next_key == "i"
