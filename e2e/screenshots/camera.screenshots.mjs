@@ -1,8 +1,9 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { getButton, getField, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { createUserWithManyProjects, holdProjectList, LONGEST_PROJECT } from "../support/projects.mjs";
-import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { createUserWithManyProjects, LONGEST_PROJECT } from "../support/projects.mjs";
+import { DEMO_OWNER, emulatePhone } from "../support/screenshots.mjs";
+import { matchApiPath, saveWhenVisible } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
@@ -22,19 +23,16 @@ test("camera", async ({ page }) => {
   // Offline, the photo does not reach the demo project.
   await setDeviceState(page, { isOnline: false });
   await getButton(page, "Take photo").click();
-  await expect(getButton(page, /^Last photo/)).toBeVisible();
-  await saveScreenshots(page, "camera");
+  await saveWhenVisible(getButton(page, /^Last photo/), "camera");
 });
 
 test("camera with many projects, outside the site of the longest name", async ({ page }) => {
   await openCamera(page, await createUserWithManyProjects());
   await getButton(page, "Project: Alder Street Residence").click();
-  await expect(page.getByRole("radio", { checked: true })).toBeVisible();
-  await saveScreenshots(page, "camera-project-picker");
+  await saveWhenVisible(page.getByRole("radio", { checked: true }), "camera-project-picker");
   await page.getByRole("radio", { name: LONGEST_PROJECT.name }).click();
   await expect(page.getByRole("dialog")).toHaveCount(0);
-  await expect(getText(page, "You’re outside this project’s site.")).toBeVisible();
-  await saveScreenshots(page, "camera-off-site");
+  await saveWhenVisible(getText(page, "You’re outside this project’s site."), "camera-off-site");
 });
 
 test("camera without access to a sensor", async ({ page }) => {
@@ -47,20 +45,20 @@ test("camera without access to a sensor", async ({ page }) => {
   ]) {
     await setDeviceState(page, deviceState);
     await getTab(page, "Camera").click();
-    await expect(getText(page, expectedText)).toBeVisible();
-    await saveScreenshots(page, name);
+    await saveWhenVisible(getText(page, expectedText), name);
     await getButton(page, "Close camera").click();
   }
 });
 
-test("camera while loading, and without a project", async ({ page }) => {
-  const releaseRequests = await holdProjectList(page);
+test("camera while the projects load", async ({ page }) => {
+  await page.route(matchApiPath("/projects"), () => {});
+  await openCamera(page, DEMO_OWNER);
+  await saveWhenVisible(page.getByRole("progressbar", { name: "Starting the camera" }), "camera-loading");
+});
+
+test("camera without a project", async ({ page }) => {
   await openCamera(page, await createTestUser());
-  await expect(page.getByRole("progressbar", { name: "Starting the camera" })).toBeVisible();
-  await saveScreenshots(page, "camera-loading");
-  releaseRequests("continue");
-  await expect(getText(page, "Photos need a project")).toBeVisible();
-  await saveScreenshots(page, "camera-no-project");
+  await saveWhenVisible(getText(page, "Photos need a project"), "camera-no-project");
 });
 
 test("camera prompts", async ({ page }) => {
@@ -70,6 +68,5 @@ test("camera prompts", async ({ page }) => {
   await getButton(page, "Flash off").click();
   await getButton(page, "Zoom in").click();
   await getButton(page, "Take photo").click();
-  await expect(getButton(page, "Free up")).toBeVisible();
-  await saveScreenshots(page, "camera-prompts");
+  await saveWhenVisible(getButton(page, "Free up"), "camera-prompts");
 });

@@ -3,6 +3,7 @@ import { capturePhotos, getButton, getTab, getText, setDeviceState, signIn } fro
 import { expect, test } from "../support/fixtures.mjs";
 import { CURRENT_SITE_CENTER, LONGEST_PROJECT, submitNewProject } from "../support/projects.mjs";
 import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { saveWhenVisible } from "../support/stateScreenshots.mjs";
 
 let user;
 let project;
@@ -26,19 +27,16 @@ test.beforeEach(async ({ page }) => {
 
 test("uploads that wait and run", async ({ page }) => {
   await getTab(page, "Uploads").click();
-  await expect(getText(page, "Nothing waiting")).toBeVisible();
-  await saveScreenshots(page, "uploads-empty");
+  await saveWhenVisible(getText(page, "Nothing waiting"), "uploads-empty");
   await capturePhotos(page);
-  await expect(getText(page, "All photos are uploaded")).toBeVisible();
-  await saveScreenshots(page, "uploads-done");
+  await saveWhenVisible(getText(page, "All photos are uploaded"), "uploads-done");
 
   await captureOffline(page, 3);
   await saveScreenshots(page, "uploads-offline");
 
   await page.route("**/photos", () => {});
   await setDeviceState(page, { isOnline: true });
-  await expect(getText(page, "Uploading 3 photos")).toBeVisible();
-  await saveScreenshots(page, "uploads-uploading");
+  await saveWhenVisible(getText(page, "Uploading 3 photos"), "uploads-uploading");
 });
 
 test("uploads that the server does not answer", async ({ page }) => {
@@ -58,8 +56,7 @@ test("uploads that the server does not answer", async ({ page }) => {
 test("uploads to a deleted project", async ({ page }) => {
   await captureOffline(page, 2);
   await getTab(page, "Projects").click();
-  await expect(page.getByRole("img", { name: "2 photos not uploaded yet" })).toBeVisible();
-  await saveScreenshots(page, "projects-pending");
+  await saveWhenVisible(page.getByRole("img", { name: "2 photos not uploaded yet" }), "projects-pending");
 
   await getTab(page, "Uploads").click();
   await user.http.delete(`/projects/${project.id}`);
@@ -67,8 +64,7 @@ test("uploads to a deleted project", async ({ page }) => {
   await expect(getText(page, "No access to this project")).toHaveCount(2);
   await saveScreenshots(page, "uploads-refused");
   await getText(page, "No access to this project").first().click();
-  await expect(getButton(page, "Retry now")).toBeVisible();
-  await saveScreenshots(page, "uploads-options");
+  await saveWhenVisible(getButton(page, "Retry now"), "uploads-options");
   await getButton(page, "Delete from this phone").click();
   await expect(getButton(page, "Retry now")).toBeHidden();
   await saveScreenshots(page, "uploads-delete");
@@ -81,13 +77,11 @@ test("a project with the longest name that the plan refuses", async ({ page }) =
   await setDeviceState(page, { isOnline: true });
   await expect(getText(page, "No room for this project")).toHaveCount(2);
   await saveScreenshots(page, "uploads-refused-project");
-  await getButton(page, /^New project Providence/).click();
-  await expect(getButton(page, "Upgrade")).toBeVisible();
-  await saveScreenshots(page, "uploads-refused-project-options");
+  await getButton(page, /^New project ./).click();
+  await saveWhenVisible(getButton(page, "Upgrade"), "uploads-refused-project-options");
 });
 
 test("crash recovery", async ({ page }) => {
   await setDeviceState(page, { fatalErrorCount: 1 });
-  await expect(getText(page, "Snapline hit a problem")).toBeVisible();
-  await saveScreenshots(page, "crash-recovery");
+  await saveWhenVisible(getText(page, "Snapline hit a problem"), "crash-recovery");
 });

@@ -1,14 +1,14 @@
 import { getButton, getField, getText } from "./app.mjs";
 import { expect } from "./fixtures.mjs";
+import { LONGEST_PROJECT_NAME } from "./longestNames.mjs";
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { setPlan } from "../../dev/testing/plans.mjs";
 
 /** The default position of the simulated phone. */
 export const CURRENT_SITE_CENTER = { centerLat: 45.52306, centerLng: -122.67648 };
 
-/** Its name has the maximum of 80 characters. */
 export const LONGEST_PROJECT = {
-  name: "Providence St. Vincent Medical Center East Pavilion Seismic Upgrade, Phase Three",
+  name: LONGEST_PROJECT_NAME,
   address: "9205 Southwest Barnes Road, Portland, Oregon 97225",
   centerLat: 45.51,
   centerLng: -122.77,
@@ -31,14 +31,4 @@ export async function submitNewProject(page, name) {
   await getField(page, "Project name").fill(name);
   await getButton(page, "Create project").click();
   await expect(getText(page, "No photos yet")).toBeVisible();
-}
-
-/** Holds the requests for the project list. The result releases them, and later ones, with "continue" or "abort". */
-export async function holdProjectList(page) {
-  let releaseRequests;
-  const routeMethodPromise = new Promise((resolve) => (releaseRequests = resolve));
-  await page.route(`**:${new URL(process.env.TEST_API_URL).port}/projects`, async (route) =>
-    route[await routeMethodPromise](),
-  );
-  return releaseRequests;
 }

@@ -11,9 +11,9 @@ export function CameraNotice({ icon, message, action }) {
   const { className, color } = TONES.warning;
   const textProps = { variant: "secondary", color, maxFontSizeMultiplier: OVERLAY_MAX_FONT_SCALE };
   return (
-    <View role="alert" className={`flex-row items-center gap-2 rounded-lg px-3 ${className}`}>
+    <View role="alert" className={`max-w-full flex-row items-center gap-2 self-start rounded-lg px-3 ${className}`}>
       <Icon name={icon} size={16} color={color} />
-      <Text weight="medium" className="flex-1 py-2" {...textProps}>
+      <Text weight="medium" className="shrink py-2" {...textProps}>
         {message}
       </Text>
       {action && (

@@ -1,15 +1,20 @@
 import { useRouter } from "expo-router";
+import { View } from "react-native";
 
 import { useAdapters } from "../../hooks/useAdapters";
 import { JoinWithCodeButton } from "../invitations/JoinWithCodeButton";
+import { Button } from "../ui/Button";
 import { EmptyState } from "../ui/EmptyState";
 import { QueryFallback } from "../ui/QueryFallback";
-import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
+import { Skeleton } from "../ui/Skeleton";
 
 const CAMERA_SKELETON = (
-  <Skeleton label="Starting the camera">
-    <SkeletonBlock className="aspect-[3/4] w-full" />
-  </Skeleton>
+  <View className="flex-1 justify-end pb-4">
+    <Skeleton label="Starting the camera" className="items-center gap-3">
+      <View className="h-10 w-20 rounded-full bg-border" />
+      <View className="h-20 w-20 rounded-full bg-border" />
+    </Skeleton>
+  </View>
 );
 
 /** The next thing that the camera needs: a project, the camera permission, or an answer about location. */
@@ -30,17 +35,22 @@ export function CameraUnavailable({ projectsQuery, cameraPermission, locationAcc
     );
   }
   if (cameraPermission.isRefused) {
+    const canRequest = cameraPermission.status === "denied";
+    const requestAction = { label: "Allow the camera", onPress: cameraPermission.requestPermission };
+    const settingsAction = {
+      label: "Open Settings",
+      icon: "settings-outline",
+      onPress: systemSettings.openAppSettings,
+    };
     return (
       <EmptyState
         icon="camera-outline"
         title="Snapline needs the camera"
         message="It’s how stamped jobsite photos are taken. They go to your project, never to your camera roll."
-        action={
-          cameraPermission.status === "blocked"
-            ? { label: "Open Settings", icon: "settings-outline", onPress: systemSettings.openAppSettings }
-            : { label: "Allow the camera", onPress: cameraPermission.requestPermission }
-        }
-      />
+        action={canRequest ? requestAction : settingsAction}
+      >
+        {canRequest && <Button variant="link" isCompact {...settingsAction} />}
+      </EmptyState>
     );
   }
   if (cameraPermission.isGranted && locationAccess.permissionStatus === "undetermined") {
@@ -48,7 +58,7 @@ export function CameraUnavailable({ projectsQuery, cameraPermission, locationAcc
       <EmptyState
         icon="location-outline"
         title="Stamp where you are"
-        message="Your location adds coordinates, heading and elevation to each photo, and picks the site you’re on. It’s used only while Snapline is open, and the camera works without it."
+        message="Your location goes on each photo and picks the site you’re on. It’s optional, and used only while Snapline is open."
         action={{ label: "Continue", onPress: locationAccess.enableLocation }}
       />
     );

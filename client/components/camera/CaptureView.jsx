@@ -84,7 +84,7 @@ export function CaptureView({ projects, locationAccess }) {
           ) : (
             <CameraNotice
               icon="location-outline"
-              message="Location is off, so photos won’t say where they were taken."
+              message="Location is off."
               action={{ label: "Turn on", onPress: locationAccess.enableLocation }}
             />
           )}

@@ -7,8 +7,8 @@ import { Icon } from "../ui/Icon";
 export function ProjectCover({ photo, isLarge, className }) {
   if (!photo) {
     return (
-      <View className={`items-center justify-center bg-accent-tint ${className}`}>
-        <Icon name="business-outline" size={isLarge ? 40 : 28} color="accent-text" />
+      <View className={`items-center justify-center bg-border ${className}`}>
+        <Icon name="business-outline" size={isLarge ? 40 : 28} color="muted" />
       </View>
     );
   }

@@ -63,6 +63,7 @@ export function ProjectList({ projects, ...listProps }) {
         renderItem={renderProject}
         keyExtractor={(project) => project.id}
         contentContainerStyle={{ paddingVertical: 8 }}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         {...contentProps}

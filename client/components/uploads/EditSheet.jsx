@@ -16,6 +16,11 @@ export function EditSheet({ edit, isOpen, onClose }) {
   const { name, text } = describeEdit(edit);
   const isProject = edit.type === "createProject";
 
+  function handleRetry() {
+    onClose();
+    editQueue.retryAllEdits();
+  }
+
   async function handleDiscard() {
     onClose();
     await editQueue.discardEdit(edit);
@@ -28,7 +33,9 @@ export function EditSheet({ edit, isOpen, onClose }) {
         <Text selectable>{text}</Text>
       </Card>
       <FailureReason errorCode={edit.errorCode} onCloseSheet={onClose} />
-      {!edit.errorCode && (
+      {edit.errorCode ? (
+        <Button label="Retry now" icon="refresh" variant="secondary" onPress={handleRetry} />
+      ) : (
         <Text color="text-secondary">This is saved on your phone, and syncs when you have signal.</Text>
       )}
       {isProject && (

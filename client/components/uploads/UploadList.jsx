@@ -6,19 +6,23 @@ import { UploadRow } from "./UploadRow";
 import { UploadSummary } from "./UploadSummary";
 import { useProjects } from "../../hooks/projects/useProjects";
 import { useRetryUploads } from "../../hooks/uploads/useUploadActions";
+import { useIsOnline } from "../../hooks/useDeviceState";
 import { buildUploadListItems } from "../../utils/uploads/uploadListItems";
 import { Button } from "../ui/Button";
 import { SectionTitle } from "../ui/SectionTitle";
 
 const CenteredItem = ({ children }) => <View className="w-full max-w-content self-center px-4">{children}</View>;
 
-function SectionHeader({ item: { title, note, canRetryAll } }) {
+function SectionHeader({ item: { title, note, retryLabel } }) {
   const retryUploads = useRetryUploads();
+  const isOnline = useIsOnline();
   return (
     <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-3 pb-1 pt-2.5">
       <SectionTitle>{title}</SectionTitle>
       {note && <QueueRowDetail>{note}</QueueRowDetail>}
-      {canRetryAll && <Button label="Retry all" variant="link" isCompact onPress={() => retryUploads()} />}
+      {retryLabel && isOnline && (
+        <Button label={retryLabel} variant="link" isCompact className="-my-1" onPress={() => retryUploads()} />
+      )}
     </View>
   );
 }
@@ -40,6 +44,7 @@ export function UploadList({ rowGroups, onRowSelect }) {
       data={buildUploadListItems(rowGroups)}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
+      windowSize={5}
       ListHeaderComponent={
         <CenteredItem>
           <UploadSummary rowGroups={rowGroups} />

@@ -8,7 +8,7 @@ import { formatBytes } from "../../utils/byteSizes";
 import { joinDetails } from "../../utils/text";
 import { describeFailure } from "../../utils/uploads/uploadFailures";
 import { formatUploadTime, getUploadName } from "../../utils/uploads/uploadListItems";
-import { isStamped } from "../../utils/uploads/uploadRecords";
+import { isAwaitingRetry, isStamped } from "../../utils/uploads/uploadRecords";
 import { PhotoThumbnail } from "../photo/PhotoThumbnail";
 import { ProgressBar } from "../ui/ProgressBar";
 
@@ -24,7 +24,6 @@ export function UploadRow({ item, projects, onResolve }) {
   const router = useRouter();
   const retryUploads = useRetryUploads();
   const progress = useUploadProgress(record.id);
-  const isInBackoff = record.state === "queued" && record.attemptCount > 0;
 
   return (
     <QueueRow
@@ -37,7 +36,7 @@ export function UploadRow({ item, projects, onResolve }) {
     >
       <QueueRowDetail>{joinDetails(formatUploadTime(record), formatSize(record, progress))}</QueueRowDetail>
       {errorCode && <QueueRowDetail isError>{describeFailure(errorCode).summary}</QueueRowDetail>}
-      {isInBackoff && <QueueRowDetail>{describeFailure(record.errorCode).summary}</QueueRowDetail>}
+      {isAwaitingRetry(record) && <QueueRowDetail>{describeFailure(record.errorCode).summary}</QueueRowDetail>}
       {record.state === "uploading" && (
         <View className="mt-0.5">
           <ProgressBar label="Upload progress" progress={progress} />

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { useIsOnline } from "../../hooks/useDeviceState";
+import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { formatBytes } from "../../utils/byteSizes";
 import { formatCount } from "../../utils/text";
 import { Icon } from "../ui/Icon";
@@ -24,7 +25,7 @@ function getSummary({ failedRows, uploadingRows, waitingRows }, isOnline) {
     return {
       icon: "alert-circle-outline",
       label: `${formatCount(photoCount, "photo")} didn’t upload`,
-      description: "Still saved on this phone. Tap for options.",
+      description: "Tap a photo below to see what you can do.",
     };
   }
   if (!isOnline) {
@@ -43,10 +44,11 @@ function getSummary({ failedRows, uploadingRows, waitingRows }, isOnline) {
 /** `rowGroups` is the result of groupUploadRows. */
 export function UploadSummary({ rowGroups }) {
   const { icon, ...textProps } = getSummary(rowGroups, useIsOnline());
+  const isLargeText = useIsLargeText();
   return (
     <ThemeScope scheme="dark">
       <View accessible role="status" className="flex-row items-center gap-3 rounded-xl bg-surface p-4">
-        <Icon name={icon} size={30} color="accent-text" />
+        {!isLargeText && <Icon name={icon} size={30} color="accent-text" />}
         <RowText {...textProps} />
       </View>
     </ThemeScope>

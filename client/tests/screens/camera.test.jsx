@@ -3,7 +3,7 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
 import { setPlan } from "../../../dev/testing/plans.mjs";
 import { addMember } from "../../../dev/testing/teamData.mjs";
-import { waitUntil } from "../support/captures";
+import { freezeDate, waitUntil } from "../support/captures";
 import { fillFields, findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
 import { createTestPhone } from "../support/testPhone";
 
@@ -19,6 +19,7 @@ beforeEach(async () => {
   user = await createTestUser();
   project = await createProject(user, { centerLat: 45.52306, centerLng: -122.67648 });
 });
+afterEach(() => jest.useRealTimers());
 
 test("the preview shows the stamp", async () => {
   await renderApp({ user, url: "/camera" });
@@ -127,8 +128,8 @@ test("Retry starts a camera that another app has released", async () => {
   expect(await findButton("Take photo")).toBeOnTheScreen();
 });
 
-test("a blocked camera permission offers the system settings", async () => {
-  const phone = await renderApp({ user, url: "/camera", deviceState: { cameraPermission: "blocked" } });
+test.each(["denied", "blocked"])("a %s camera permission offers the system settings", async (cameraPermission) => {
+  const phone = await renderApp({ user, url: "/camera", deviceState: { cameraPermission } });
 
   await pressButton("Open Settings");
 
@@ -163,6 +164,8 @@ test("when no position ever arrives, the photo is saved with Location unavailabl
 });
 
 test("tags persist from shot to shot", async () => {
+  // The tags would end if midnight passed during the test.
+  freezeDate();
   await renderApp({ user, url: "/camera" });
   await pressButton("Tag the next photos");
   await fillFields({ "Add a tag": "Level 1, framing" });

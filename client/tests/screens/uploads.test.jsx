@@ -2,7 +2,13 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createProject, createTestUser, listPhotos } from "../../../dev/testing/apiData.mjs";
 import { fillStorage, setPlan } from "../../../dev/testing/plans.mjs";
-import { createResponseError, interceptUploads, startWithPhotos, waitUntil } from "../support/captures";
+import {
+  createResponseError,
+  interceptUploads,
+  loseFirstResponse,
+  startWithPhotos,
+  waitUntil,
+} from "../support/captures";
 import { fillFields, findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
 import { createTestPhone, terminateApp } from "../support/testPhone";
 
@@ -86,6 +92,22 @@ test("Retry all uploads the failed photos", async () => {
   expect(await screen.findByText("All photos are uploaded")).toBeOnTheScreen();
 });
 
+test("Try now ends the delay before the next attempt", async () => {
+  const phone = createTestPhone({ isOnline: false });
+  const [services, record] = await startWithPhotos({ phone, user, project }, 1);
+  // The delay after the fourth attempt is 10 minutes.
+  await services.uploadQueue.updateRecord(record.id, () => ({ attemptCount: 3 }));
+  terminateApp();
+  const requests = interceptUploads(phone, loseFirstResponse);
+  phone.deviceStore.setState({ isOnline: true });
+  await renderApp({ phone, url: "/uploads" });
+  await waitUntil(() => requests.length === 1);
+
+  await pressButton("Try now");
+
+  expect(await screen.findByText("All photos are uploaded")).toBeOnTheScreen();
+});
+
 test("the photos of a deleted project are moved together", async () => {
   const otherProject = await createProject(user, { name: "Cedar Court" });
   await openFailedPhoto(2);
@@ -143,7 +165,7 @@ test("the confirmation to delete a failed photo closes when the photo uploads", 
 
 test("a discarded change leaves the list", async () => {
   await openUploadsWithOfflineProject();
-  await pressButton(/New project.*Cedar Court/);
+  await pressButton("Cedar Court");
 
   await pressButton("Discard project");
 

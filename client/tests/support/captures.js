@@ -8,11 +8,19 @@ import { formatCapturedAt } from "../../utils/dates";
 export const READINGS = { lat: 45.52306, lng: -122.67648, accuracyM: 4, altitudeM: 52, headingDeg: 47 };
 
 const WAIT_TIMEOUT_MS = 90_000;
+const SCHEDULER_NAMES = ["hrtime", "nextTick", "performance", "queueMicrotask", "setImmediate"];
+const TIMER_NAMES = ["setTimeout", "clearTimeout", "setInterval", "clearInterval", "clearImmediate"];
+const FRAME_CALLBACK_NAMES = ["requestAnimationFrame", "cancelAnimationFrame"];
 const { setTimeout: setRealTimeout } = globalThis;
 
 /** Fakes only timers and the date, so that HTTP requests still work. */
 export function installFakeTimers() {
-  jest.useFakeTimers({ doNotFake: ["hrtime", "nextTick", "performance", "queueMicrotask", "setImmediate"] });
+  jest.useFakeTimers({ doNotFake: SCHEDULER_NAMES });
+}
+
+/** Stops the date, and leaves every timer real. jest.useRealTimers() restores it. */
+export function freezeDate() {
+  jest.useFakeTimers({ doNotFake: [...SCHEDULER_NAMES, ...TIMER_NAMES, ...FRAME_CALLBACK_NAMES] });
 }
 
 /** Polls on the real clock. With fake timers, it runs those that are due without advancing the time. */

@@ -3,7 +3,7 @@ import { isToday, parseISO, startOfDay } from "date-fns";
 import { formatShortDate, getLocalDate, getLocalTime } from "../dates";
 import { isVisibleEdit } from "./pendingEdits";
 import { getBlockingErrorCode } from "./uploadFailures";
-import { isOriginal, isPending, LOCAL_RETENTION_MS } from "./uploadRecords";
+import { isAwaitingRetry, isOriginal, isPending, LOCAL_RETENTION_MS } from "./uploadRecords";
 
 const VERSION_LABELS_BY_KIND = { markup: "Markup", edit: "Edit" };
 
@@ -57,10 +57,11 @@ function formatRetentionNote({ uploadedAtMs }) {
 
 /** Flattens the result of groupUploadRows to list items: a header for each group that has rows, then its rows. */
 export function buildUploadListItems({ failedRows, uploadingRows, waitingRows, uploadedRows }) {
+  const hasBackoff = waitingRows.some(({ record }) => record && isAwaitingRetry(record));
   const sections = [
-    { title: "Needs attention", rows: failedRows, canRetryAll: failedRows.length > 1 },
+    { title: "Needs attention", rows: failedRows, retryLabel: failedRows.length > 1 && "Retry all" },
     { title: "Uploading", rows: uploadingRows },
-    { title: "Waiting", rows: waitingRows },
+    { title: "Waiting", rows: waitingRows, retryLabel: hasBackoff && "Try now" },
     {
       title: "Uploaded today",
       rows: uploadedRows,

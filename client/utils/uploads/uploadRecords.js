@@ -28,6 +28,7 @@ export const LOCAL_RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
 export const isOriginal = (record) => record.kind === "original";
 export const isPending = (record) => record.state !== "uploaded";
 export const isStamped = (record) => record.sha256 !== null;
+export const isAwaitingRetry = (record) => record.state === "queued" && record.attemptCount > 0;
 
 /** The file that holds the record's pixels now. */
 export const getCurrentPath = (record) => (isStamped(record) ? record.localPath : getFramePath(record.localPath));
