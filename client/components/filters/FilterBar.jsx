@@ -5,6 +5,7 @@ import { LayoutSwitch } from "./LayoutSwitch";
 import { TagFilter } from "./TagFilter";
 import { UploaderFilter } from "./UploaderFilter";
 import { useGalleryView } from "../../hooks/gallery/useGalleryView";
+import { isFilterEmpty } from "../../utils/gallery/photoFilter";
 
 /** The chips wrap, so that an active filter is never out of view. */
 export function FilterBar({ project }) {
@@ -20,7 +21,7 @@ export function FilterBar({ project }) {
         />
         <TagFilter projectId={project.id} tags={filter.tags} onChange={(tags) => changeFilter({ tags })} />
       </View>
-      <LayoutSwitch layout={layout} onChange={setLayout} />
+      <LayoutSwitch layout={layout} isFiltered={!isFilterEmpty(filter)} onChange={setLayout} />
     </View>
   );
 }

@@ -7,13 +7,14 @@ const LAYOUT_OPTIONS = [
   { value: "grid", label: "Grid", icon: "grid-outline" },
   { value: "map", label: "Map", icon: "map-outline" },
 ];
-// In a narrower window, two segments would push the last filter chip out of view.
-const MIN_SEGMENTED_WIDTH = 380;
+// In a narrower window, two segments would push the last filter chip to a second line. An active chip is wider.
+const MIN_SEGMENTED_WIDTH = 388;
+const MIN_FILTERED_SEGMENTED_WIDTH = 520;
 
-export function LayoutSwitch({ layout, onChange }) {
-  const { width } = useWindowDimensions();
+export function LayoutSwitch({ layout, isFiltered, onChange }) {
+  const { width, fontScale } = useWindowDimensions();
 
-  if (width >= MIN_SEGMENTED_WIDTH) {
+  if (width / fontScale >= (isFiltered ? MIN_FILTERED_SEGMENTED_WIDTH : MIN_SEGMENTED_WIDTH)) {
     return <SegmentedControl label="Show photos as" options={LAYOUT_OPTIONS} value={layout} onChange={onChange} />;
   }
   const { value, label, icon } = LAYOUT_OPTIONS.find((option) => option.value !== layout);

@@ -1,6 +1,7 @@
 import { useCaptureAction } from "../../hooks/gallery/useCaptureAction";
 import { useGalleryView } from "../../hooks/gallery/useGalleryView";
 import { isFilterEmpty } from "../../utils/gallery/photoFilter";
+import { RecentlyDeletedButton } from "../deletedPhotos/RecentlyDeletedLinks";
 import { EmptyState } from "../ui/EmptyState";
 
 export function EmptyGallery({ project }) {
@@ -26,6 +27,6 @@ export function EmptyGallery({ project }) {
       title="No photos yet"
       message="Each one is stamped and filed by day."
       action={captureAction}
-    />
+    ><RecentlyDeletedButton project={project} /></EmptyState>
   );
 }

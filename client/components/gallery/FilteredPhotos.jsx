@@ -66,7 +66,6 @@ export function FilteredPhotos({ project, filter, header, footer, emptyState, sc
         />
       )}
       {isEmpty && emptyState}
-      {isEmpty && footer}
       {photos.length === 0 && !isEmpty && (
         <QueryFallback query={query} subject="the photos" skeleton={<GallerySkeleton />} />
       )}

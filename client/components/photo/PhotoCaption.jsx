@@ -21,13 +21,13 @@ export function PhotoCaption({ photo }) {
     <>
       <Touchable
         aria-label={photo.caption ? `Edit caption: ${photo.caption}` : "Add a caption"}
-        className="-my-2 min-h-12 flex-row items-center gap-3 py-2"
+        className="-my-2 min-h-12 flex-row gap-3 py-[13px]"
         onPress={() => setIsEditing(true)}
       >
         <Text variant="cardTitle" weight="regular" color={photo.caption ? "text" : "muted"} className="flex-1">
           {photo.caption ?? "Add a caption"}
         </Text>
-        <Icon name="pencil" size={18} color="muted" />
+        <Icon name="pencil" size={20} color="muted" />
       </Touchable>
       <FormSheet
         isOpen={isEditing}
