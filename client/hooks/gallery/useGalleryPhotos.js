@@ -33,12 +33,12 @@ function filterPages(pages, filter) {
  * The loaded photos of a project that match `filter`, newest first, including those that are only on this phone.
  * With `isOfflineResult`, the server could not be asked, and the filter was applied to the cached gallery.
  */
-export function useGalleryPhotos(projectId, { filter = EMPTY_FILTER, isEnabled = true } = {}) {
+export function useGalleryPhotos(projectId, { filter = EMPTY_FILTER, pageSize, isEnabled = true } = {}) {
   const { http, queryClient } = useUserServices();
   const isProjectPending = Boolean(useProject(projectId).data?.isPending);
   const localPhotos = useLocalPhotos(projectId, filter);
   const query = useInfiniteQuery({
-    ...getGalleryQueryOptions(http, projectId, filter),
+    ...getGalleryQueryOptions(http, projectId, filter, pageSize),
     enabled: isEnabled && !isProjectPending,
   });
   const { loadNextPage } = usePagedItems(query);

@@ -18,11 +18,13 @@ export async function sendTimedRequest(sendRequest) {
   return { ...(await sendRequest()), requestedAtMs };
 }
 
-export function getGalleryQueryOptions(http, projectId, filter = EMPTY_FILTER) {
+/** `limit` is the number of photos in a page. The server has a default. */
+export function getGalleryQueryOptions(http, projectId, filter = EMPTY_FILTER, limit) {
   return {
     ...(!isFilterEmpty(filter) && SHORT_LIVED_QUERY_OPTIONS),
     queryKey: getGalleryKey(projectId, filter),
-    queryFn: ({ pageParam: cursor }) => sendTimedRequest(() => listPhotos(http, projectId, { ...filter, cursor })),
+    queryFn: ({ pageParam: cursor }) =>
+      sendTimedRequest(() => listPhotos(http, projectId, { ...filter, cursor, limit })),
     initialPageParam: null,
     getNextPageParam: (page) => page.nextCursor,
   };
