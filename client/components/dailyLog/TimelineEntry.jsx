@@ -39,7 +39,7 @@ export function TimelineEntry({ photos, isLast, selection, onPhotoPress }) {
             <Text role="heading" variant="cardTitle">
               {formatTimeSpan(capturedAt, photos.at(-1).capturedAt)}
             </Text>
-            <Text variant="secondary" color="muted" className="shrink">
+            <Text variant="secondary" color="muted" numberOfLines={1} className="shrink">
               {uploaderName}
             </Text>
           </View>

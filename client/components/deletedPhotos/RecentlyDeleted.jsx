@@ -27,7 +27,7 @@ function ListHeader({ selection: { isAllSelected, isSelectingAll, selectAll, cle
   const isLargeText = useIsLargeText();
   return (
     <View
-      className={`w-full max-w-content self-center px-4 pb-2 ${isLargeText ? "items-start" : "flex-row items-center gap-4"}`}
+      className={`w-full max-w-content self-center px-4 py-2 ${isLargeText ? "items-start" : "flex-row items-center gap-4"}`}
     >
       <Text variant="secondary" color="muted" className={isLargeText ? "" : "flex-1"}>
         {RETENTION_TEXT}
@@ -83,7 +83,7 @@ export function RecentlyDeleted({ project }) {
         />
         <BottomBar>
           <Button
-            label={selectedCount > 0 ? `Restore ${formatCount(selectedCount, "photo")}` : "Select photos to restore"}
+            label={selectedCount > 0 ? `Restore ${formatCount(selectedCount, "photo")}` : "Select photos"}
             icon="arrow-undo-outline"
             isDisabled={selectedCount === 0}
             isLoading={restoration.isPending}

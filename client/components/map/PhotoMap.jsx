@@ -6,7 +6,7 @@ import { PhotoPin } from "./PhotoPin";
 import { RAISED_SHADOW } from "../../config/theme";
 import { usePhotoMap } from "../../hooks/gallery/usePhotoMap";
 import { useAdapters } from "../../hooks/useAdapters";
-import { formatCount } from "../../utils/text";
+import { formatCount, joinDetails } from "../../utils/text";
 import { EmptyGallery } from "../gallery/EmptyGallery";
 import { NoticeCard } from "../gallery/NoticeCard";
 import { QueryFallback } from "../ui/QueryFallback";
@@ -45,6 +45,10 @@ export function PhotoMap({ project, filter, onOpenList }) {
   if (!isLoaded) return <QueryFallback query={query} subject="the map" skeleton={MAP_SKELETON} />;
   if (isEmpty) return <EmptyGallery project={project} />;
 
+  const notice = joinDetails(
+    isOfflineResult && "Only the photos on this phone",
+    unlocatedCount > 0 && formatUnlocatedMessage(unlocatedCount),
+  );
   return (
     <View className="flex-1 border-t border-border">
       <MapView
@@ -62,19 +66,12 @@ export function PhotoMap({ project, filter, onOpenList }) {
         onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
       >
         {selectedPoint && <MapPhotoCard pinPhoto={selectedPoint.photo} />}
-        {!selectedPoint && isOfflineResult && (
+        {!selectedPoint && notice !== "" && (
           <NoticeCard
-            icon="phone-portrait-outline"
-            message="Only the photos on this phone"
+            icon={isOfflineResult ? "phone-portrait-outline" : "location-outline"}
+            message={notice}
             style={{ boxShadow: RAISED_SHADOW }}
-          />
-        )}
-        {!selectedPoint && unlocatedCount > 0 && (
-          <NoticeCard
-            icon="location-outline"
-            message={formatUnlocatedMessage(unlocatedCount)}
-            style={{ boxShadow: RAISED_SHADOW }}
-            onPress={() => openList("No location", { hasLocation: false })}
+            onPress={unlocatedCount > 0 ? () => openList("No location", { hasLocation: false }) : undefined}
           />
         )}
       </View>
