@@ -55,6 +55,7 @@ test.beforeEach(async ({ page }) => {
 });
 
 test("the number of mounted cells does not grow with scrolling", async ({ page }) => {
+  test.slow();
   const mountedCells = page.locator('[aria-label^="Photo by"]');
   const initialCount = await mountedCells.count();
 

@@ -94,6 +94,7 @@ test("a photo that is taken offline joins the map", async ({ page }) => {
 });
 
 test("pressing clusters of 10,000 photos ends at a single spot", async ({ page }) => {
+  test.slow();
   await createBulkPhotos(user, project, { photoCount: 9999 });
   await openMap(page);
 

@@ -27,6 +27,8 @@ export function EmptyGallery({ project }) {
       title="No photos yet"
       message="Each one is stamped and filed by day."
       action={captureAction}
-    ><RecentlyDeletedButton project={project} /></EmptyState>
+    >
+      <RecentlyDeletedButton project={project} />
+    </EmptyState>
   );
 }

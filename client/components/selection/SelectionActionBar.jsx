@@ -30,7 +30,12 @@ export function SelectionActionBar({ selection: { photos, clear } }) {
   return (
     <>
       {canEdit && !canDelete && (
-        <Text variant="secondary" color="text-secondary" maxFontSizeMultiplier={1.3} className="bg-control px-4 py-1.5 text-center">
+        <Text
+          variant="secondary"
+          color="text-secondary"
+          maxFontSizeMultiplier={1.3}
+          className="bg-control px-4 py-1.5 text-center"
+        >
           You can move or delete only your own photos.
         </Text>
       )}
