@@ -48,6 +48,7 @@ def test_worker_finishes_a_job_in_progress(deployment, owner):
     with lock_projects_table(deployment):
         worker = deployment.start_worker()
         send_sigterm_when_blocked(deployment, worker)
+        wait_until(lambda: "Warm shutdown" in worker.log_path.read_text())
     worker.wait_for_exit()
 
     assert list_exports(owner)[0]["status"] == "ready"
