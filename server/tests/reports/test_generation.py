@@ -1,13 +1,12 @@
 from contextlib import contextmanager
 
 import pytest
-from sqlalchemy import select
 
-from snapline.models.media_deletion import MediaDeletion
 from snapline.services.reports import generation, snapshot
 from tests.support.companies import put_logo, set_company
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import list_jobs, retry_jobs, run_jobs
+from tests.support.maintenance import run_jobs_by_name
 from tests.support.outages import STORAGE_OUTAGES, simulate_unmounted_volume
 from tests.support.photos import compute_sha256, create_jpeg, decode_image, list_media_files, upload_photo
 from tests.support.projects import add_member, create_project
@@ -31,13 +30,6 @@ ESSENTIAL_REPORT_COUNT = 10
 
 def get_remaining_report_count(user, project):
     return user.get(f"/projects/{project['id']}/entitlements").json()["remainingReportCount"]
-
-
-def run_media_deletions(runtime):
-    with runtime.begin_transaction() as context:
-        deletion_ids = context.session.scalars(select(MediaDeletion.id)).all()
-    for deletion_id in deletion_ids:
-        run_jobs(runtime, deletion_id)
 
 
 def list_pdf_files(settings, report):
@@ -242,7 +234,7 @@ def test_regenerating_replaces_the_stored_file(runtime, settings, owner, report)
     previous_files = list_pdf_files(settings, report)
 
     generate_pdf(owner, report)
-    run_media_deletions(runtime)
+    run_jobs_by_name(runtime, "delete_media")
 
     (current_file,) = list_pdf_files(settings, report)
     assert current_file not in previous_files
@@ -250,7 +242,7 @@ def test_regenerating_replaces_the_stored_file(runtime, settings, owner, report)
 
 def test_deleting_removes_the_stored_file(runtime, settings, owner, report):
     owner.delete(f"/reports/{report['id']}")
-    run_media_deletions(runtime)
+    run_jobs_by_name(runtime, "delete_media")
 
     assert list_pdf_files(settings, report) == []
 

@@ -20,10 +20,10 @@ UPLOADS_PER_PHASE = 130
 VOLUME_BYTES = 640 * MEGABYTE
 # Covers the lease of a killed worker's job and several retry delays.
 TIMEOUT_SECONDS = 300
-# A retry delay is shorter than the lease that these jobs have while they run.
-FAILED_FILE_JOBS_STATEMENT = """
+# Those that are queued or running. Their lease is longer than a minute, and their first retry delays are not.
+ACTIVE_FILE_JOBS_STATEMENT = """
     SELECT id FROM jobs
-    WHERE name IN ('render_report', 'generate_export') AND attempt_count > 0 AND available_at < now() + '1 minute'
+    WHERE name IN ('render_report', 'generate_export') AND (attempt_count = 0 OR available_at > now() + '1 minute')
 """
 
 
@@ -94,7 +94,7 @@ def inject_full_volume(load, deployment, volume_path):
     with fill_volume(volume_path):
         wait_for_outcomes(load, "volume full", "storage_unavailable", 2 * CLIENT_COUNT)
         request_pdf_and_export(load.acknowledged_uploads[0])
-        wait_until(lambda: len(deployment.query_rows(FAILED_FILE_JOBS_STATEMENT)) == 2, TIMEOUT_SECONDS)
+        wait_until(lambda: not deployment.query_rows(ACTIVE_FILE_JOBS_STATEMENT), TIMEOUT_SECONDS)
     wait_for_uploads(load, "volume freed")
 
 

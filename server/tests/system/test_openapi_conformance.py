@@ -8,8 +8,8 @@ import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings, strategies
 from schemathesis import GenerationMode
 
+from tests.access.operations import ACCESS_ROWS
 from tests.access.table import Scene
-from tests.access.test_access import ACCESS_ROWS
 
 EXAMPLE_COUNT = int(os.environ.get("OPENAPI_EXAMPLE_COUNT", 4))
 CHECK_NAMES = [

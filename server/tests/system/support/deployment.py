@@ -146,7 +146,9 @@ class Deployment:
 
     def _start_smtp_server(self, port):
         handler = Mailbox(self.directory / "mail")
-        controller = Controller(handler, hostname="127.0.0.1", port=port, server_hostname="localhost")
+        controller = Controller(
+            handler, hostname="127.0.0.1", port=port, server_hostname="localhost", ready_timeout=TIMEOUT_SECONDS
+        )
         controller.start()
         self._exit_stack.callback(controller.stop)
         return handler.mailbox
