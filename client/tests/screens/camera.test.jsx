@@ -218,7 +218,10 @@ test("after a photo, a project without a center offers to take its position", as
   await pressButton("Yes, it is");
 
   await screen.findByText("Site saved");
-  expect((await user.http.get(`/projects/${id}`)).data).toMatchObject({ centerLat: 45.52306, centerLng: -122.67648 });
+  await waitFor(async () => {
+    const { data } = await user.http.get(`/projects/${id}`);
+    expect(data).toMatchObject({ centerLat: 45.52306, centerLng: -122.67648 });
+  });
 });
 
 test("the card of the current site opens the camera for that project", async () => {

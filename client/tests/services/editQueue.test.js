@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { createProject, createTestUser, listPhotos, uploadPhoto } from "../../../dev/testing/apiData.mjs";
-import { queuePhotos, waitForState, waitUntil } from "../support/captures";
+import { installFakeTimers, queuePhotos, waitForState, waitUntil } from "../support/captures";
 import { createTestPhone, startServices, terminateApp } from "../support/testPhone";
 
 let user;
@@ -56,9 +56,12 @@ test("the last of several offline edits to an uploaded photo wins", async () => 
 
 test("online, a project over the plan's limit is rejected at once and not kept", async () => {
   await fillFreePlan();
+  // With real timers, the submission stops waiting for a slow response.
+  installFakeTimers();
 
-  await expect(services.editQueue.submitNewProject(buildNewProject())).rejects.toMatchObject({ status: 402 });
+  const submission = services.editQueue.submitNewProject(buildNewProject()).finally(() => jest.useRealTimers());
 
+  await expect(submission).rejects.toMatchObject({ status: 402 });
   expect(listEdits()).toEqual([]);
 });
 
