@@ -1,9 +1,10 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { getButton, getField, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
+import { holdRequests } from "../support/gallery.mjs";
 import { createUserWithManyProjects, LONGEST_PROJECT } from "../support/projects.mjs";
 import { DEMO_OWNER, emulatePhone } from "../support/screenshots.mjs";
-import { matchApiPath, saveWhenVisible } from "../support/stateScreenshots.mjs";
+import { saveWhenVisible } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
@@ -51,7 +52,7 @@ test("camera without access to a sensor", async ({ page }) => {
 });
 
 test("camera while the projects load", async ({ page }) => {
-  await page.route(matchApiPath("/projects"), () => {});
+  await holdRequests(page, "/projects");
   await openCamera(page, DEMO_OWNER);
   await saveWhenVisible(page.getByRole("progressbar", { name: "Starting the camera" }), "camera-loading");
 });
