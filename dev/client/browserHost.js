@@ -10,11 +10,13 @@ import { createFakeAdapters } from "./fakes";
 const DEVICE_STATE_KEY = "deviceState";
 // Noto Sans JP stands in for the system fonts of a phone.
 const IMAGE_FONTS = [Inter_500Medium, NotoSansJP_500Medium];
-// Unlike a phone, a browser scrolls a view with hidden overflow to show a focused field, and does not shrink a text
-// below the width of its longest word.
 const PHONE_LAYOUT_CSS = `
+  /* Focusing a field in a sheet that is sliding in must not scroll the sheet's container. */
   [style*="overflow: hidden;"] { overflow: clip !important; }
+  /* A text may be narrower than its longest word. */
   :where(.flex-1, .shrink) { min-width: 0; }
+  /* A covered screen keeps its layout. Otherwise a FlashList measures its rows as empty, and mounts them all. */
+  [aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden; }
 `;
 
 // Skia's LoadSkiaWeb imports Node modules, which breaks the bundle that the same server builds for phones.
