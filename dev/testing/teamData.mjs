@@ -5,14 +5,15 @@ import { create as createAxios } from "axios";
 
 import { createTestUser, generateEmail } from "./apiData.mjs";
 
-const MAIL_TIMEOUT_MS = 30_000;
+// Longer than the 40 s within which the server dispatches a job again after its message was dropped.
+const MAIL_TIMEOUT_MS = 100_000;
 const POLL_INTERVAL_MS = 50;
 
 /** Resolves to the newest mail to `to` whose subject matches `subjectPattern`. */
 export async function waitForMail(to, subjectPattern) {
   const http = createAxios({ baseURL: process.env.TEST_API_URL });
-  const deadlineMs = Date.now() + MAIL_TIMEOUT_MS;
-  while (Date.now() < deadlineMs) {
+  const deadlineMs = performance.now() + MAIL_TIMEOUT_MS;
+  while (performance.now() < deadlineMs) {
     const { items } = (await http.get("/dev/mail", { params: { to } })).data;
     const mail = items.find(({ subject }) => subjectPattern.test(subject));
     if (mail) return mail;

@@ -1,25 +1,23 @@
 """The tests share one migrated database. Each test creates its own accounts, so none sees another's rows."""
 
-from uuid import uuid4
-
+import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 
 from snapline_dev.app import create_dev_app
-from snapline_dev.databases import drop_database, prepare_database
-from snapline_dev.settings import load_settings
 from tests.support.accounts import create_test_user
+from tests.support.databases import create_test_database
 from tests.support.photos import upload_photo
 from tests.support.projects import create_project
+
+# This built-in profile generates the same examples in every run, and has no time limits.
+hypothesis.settings.load_profile("ci")
 
 
 @pytest.fixture(scope="session")
 def settings(tmp_path_factory):
-    overrides = {"bcrypt_rounds": 4, "media_directory": tmp_path_factory.mktemp("media")}
-    settings = load_settings(f"snapline_test_{uuid4().hex[:12]}").model_copy(update=overrides)
-    prepare_database(settings)
-    yield settings
-    drop_database(settings)
+    with create_test_database(media_directory=tmp_path_factory.mktemp("media")) as settings:
+        yield settings
 
 
 @pytest.fixture(scope="session")

@@ -1,7 +1,7 @@
 import re
 
 import pytest
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from snapline.services.file_names import sanitize_file_name
@@ -26,7 +26,6 @@ def test_sanitize_file_name(text, expected_name):
 
 
 @given(st.text(max_size=300))
-@settings(deadline=None, database=None)
 def test_any_text_becomes_one_valid_path_segment(text):
     name = sanitize_file_name(text, "Untitled")
 

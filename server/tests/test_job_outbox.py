@@ -11,6 +11,7 @@ from snapline.services.job_outbox import JobType, dispatch_overdue_jobs, enqueue
 from tests.support.concurrency import run_concurrently, wait_until
 from tests.support.jobs import list_jobs
 from tests.support.photos import list_media_files, upload_photo
+from tests.support.processes import TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -38,7 +39,7 @@ def test_worker_creates_the_renditions_of_an_upload(runtime, settings, owner, pr
     celery_app = create_worker(runtime)
     celery_app.control.purge()
 
-    with start_worker(celery_app, perform_ping_check=False):
+    with start_worker(celery_app, perform_ping_check=False, shutdown_timeout=TIMEOUT_SECONDS):
         photo = upload_photo(owner, project)
         wait_until(lambda: not list_jobs(runtime, photo["id"]))
 

@@ -31,5 +31,6 @@ test("the bounds of a point select its photo", () => {
 
       expect(matchesFilter(photo, buildMapPoints(EMPTY_MAP, [photo])[0].bounds)).toBe(true);
     }),
+    { seed: 1 },
   );
 });

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from hypothesis import HealthCheck, given, settings
+from hypothesis import given, settings
 from hypothesis import strategies as st
 
 from snapline.services.search.dates.extraction import find_date
@@ -25,7 +25,7 @@ REFERENCE_DATES = st.dates(date(1969, 1, 1), date(2200, 12, 31))
 def test_no_query_causes_a_server_error(owner, project):
     upload_captions(owner, project, "Unit 12 foundation, ¾ pipe", tags=["2×4s"])
 
-    @settings(max_examples=300, deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow])
+    @settings(max_examples=300)
     @given(
         text=GRAMMAR_QUERIES | st.text(max_size=220),
         reference_date=REFERENCE_DATES,
@@ -40,7 +40,7 @@ def test_no_query_causes_a_server_error(owner, project):
     check_query()
 
 
-@settings(max_examples=1000, deadline=None, database=None, suppress_health_check=[HealthCheck.too_slow])
+@settings(max_examples=1000)
 @given(text=GRAMMAR_QUERIES, today=REFERENCE_DATES, is_month_first=st.booleans())
 def test_no_date_range_ends_before_it_starts(text, today, is_month_first):
     match = find_date(split_words(text), DateContext(today, is_month_first))
