@@ -18,8 +18,7 @@ import { isOriginal } from "../utils/uploads/uploadRecords";
 export function createUserServices({ adapters, user, http, tokenManager }) {
   const { files, keyValueStorage } = adapters;
   const userId = user.id;
-  const storeOptions = { keyValueStorage, userId };
-  const preferencesStore = createPreferencesStore(storeOptions);
+  const preferencesStore = createPreferencesStore({ keyValueStorage, userId });
   const reportDraftStore = createReportDraftStore({ files, userId });
   const queryClient = createQueryClient();
   const queryRefresher = createQueryRefresher(queryClient);

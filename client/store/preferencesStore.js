@@ -1,6 +1,8 @@
 import { createStore } from "zustand";
 import { persist } from "zustand/middleware";
 
+import { getUserDirectory } from "../utils/storagePaths";
+
 const DEFAULT_PREFERENCES = {
   lastProjectId: null,
   captureTags: null,
@@ -14,7 +16,7 @@ const DEFAULT_PREFERENCES = {
 export function createPreferencesStore({ keyValueStorage, userId }) {
   return createStore(
     persist(() => DEFAULT_PREFERENCES, {
-      name: `users/${userId}/preferences`,
+      name: `${getUserDirectory(userId)}/preferences`,
       storage: {
         getItem: keyValueStorage.getValue,
         setItem: keyValueStorage.setValue,

@@ -3,7 +3,7 @@ import { existsSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
 
-export const ROOT_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
+const ROOT_DIRECTORY = fileURLToPath(new URL("../..", import.meta.url));
 export const resolveFromRoot = (...segments) => path.join(ROOT_DIRECTORY, ...segments);
 
 export const SERVER_ENVIRONMENT = { PYTHONPATH: resolveFromRoot("dev/server") };

@@ -7,6 +7,8 @@ const PASSWORD = "correct horse battery";
 
 export const generateEmail = () => `user-${randomUUID()}@example.com`;
 
+export const computeSha256 = (bytes) => createHash("sha256").update(bytes).digest("hex");
+
 /** The result's `http` is an axios instance that is authenticated as the new user. */
 export async function createTestUser({ displayName = "Maria Reyes", email = generateEmail() } = {}) {
   const baseURL = process.env.TEST_API_URL;
@@ -26,11 +28,10 @@ export async function createProject(user, fields) {
 export async function uploadPhoto(user, project, { bytes, ...fields } = {}) {
   bytes ??= await downloadBytes(user, "/dev/camera-frames/0");
   const formData = new FormData();
-  const sha256 = createHash("sha256").update(bytes).digest("hex");
   const allFields = {
     id: randomUUID(),
     projectId: project.id,
-    sha256,
+    sha256: computeSha256(bytes),
     capturedAt: new Date().toISOString(),
     ...fields,
   };

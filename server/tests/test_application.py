@@ -8,19 +8,8 @@ from snapline.app import create_app
 from snapline.config.limits import MAX_JSON_BODY_BYTES
 from snapline.config.settings import Settings
 from snapline.models.base import Base
-from snapline_dev.settings import get_database_url
 from tests.support.concurrency import run_concurrently
 from tests.support.responses import get_error
-
-
-def test_health_returns_200(anonymous_client):
-    assert anonymous_client.get("/health").status_code == 200
-
-
-def test_health_returns_503_without_a_database(settings, runtime):
-    app = create_app(settings.model_copy(update={"database_url": get_database_url("absent")}), runtime.adapters)
-
-    assert get_error(TestClient(app).get("/health")) == (503, "database_unavailable")
 
 
 def test_migrations_produce_the_schema_of_the_models(runtime):

@@ -1,27 +1,14 @@
-from datetime import UTC, datetime, timedelta
-
 import pytest
 
+from tests.support.gallery import list_photo_ids, post_batch
 from tests.support.photos import create_jpeg, post_photo, upload_photo
-from tests.support.plans import set_storage_bytes
+from tests.support.plans import format_time_from_now, set_storage_bytes
 from tests.support.projects import add_member, create_project
-
-
-def format_device_time(**offset):
-    return (datetime.now(UTC) + timedelta(**offset)).isoformat()
-
-
-def list_photo_ids(user, project):
-    return [photo["id"] for photo in user.get(f"/projects/{project['id']}/photos").json()["items"]]
-
-
-def move_photo(user, photo, project):
-    user.post("/photo-batches/move", json={"photoIds": [photo["id"]], "projectId": project["id"]}).raise_for_status()
 
 
 @pytest.mark.parametrize("day_count", [2, -2])
 def test_clock_that_is_two_days_off_is_accepted_and_flagged(owner, project, day_count):
-    device_time = format_device_time(days=day_count)
+    device_time = format_time_from_now(days=day_count)
 
     photo = upload_photo(owner, project, capturedAt=device_time, sentAt=device_time)
 
@@ -30,19 +17,19 @@ def test_clock_that_is_two_days_off_is_accepted_and_flagged(owner, project, day_
 
 
 def test_photo_uploaded_days_after_its_capture_is_not_flagged(owner, project):
-    photo = upload_photo(owner, project, capturedAt=format_device_time(days=-3), sentAt=format_device_time())
+    photo = upload_photo(owner, project, capturedAt=format_time_from_now(days=-3), sentAt=format_time_from_now())
 
     assert not photo["isClockWrong"]
 
 
 def test_slow_upload_is_not_flagged(owner, project):
-    photo = upload_photo(owner, project, create_jpeg().ljust(5_000_000), sentAt=format_device_time(minutes=-10))
+    photo = upload_photo(owner, project, create_jpeg().ljust(5_000_000), sentAt=format_time_from_now(minutes=-10))
 
     assert photo["clockSkewSeconds"] == 0
 
 
 def test_future_capture_time_is_flagged_after_the_clock_was_corrected(owner, project):
-    photo = upload_photo(owner, project, capturedAt=format_device_time(days=2), sentAt=format_device_time())
+    photo = upload_photo(owner, project, capturedAt=format_time_from_now(days=2), sentAt=format_time_from_now())
 
     assert photo["isClockWrong"]
 
@@ -77,7 +64,7 @@ def test_replay_of_a_deleted_photo_succeeds_and_does_not_restore_it(owner, proje
 def test_replay_of_a_moved_photo_succeeds_and_does_not_move_it_back(owner, project):
     content, destination = create_jpeg(), create_project(owner)
     photo = upload_photo(owner, project, content)
-    move_photo(owner, photo, destination)
+    post_batch(owner, "move", [photo], projectId=destination["id"]).raise_for_status()
 
     response = post_photo(owner, project, content, id=photo["id"])
 
@@ -87,7 +74,7 @@ def test_replay_of_a_moved_photo_succeeds_and_does_not_move_it_back(owner, proje
 def test_replay_does_not_reveal_changes_made_in_a_project_that_the_uploader_is_not_in(app, owner, project):
     content, editor = create_jpeg(), add_member(app, project, "editor")
     photo = upload_photo(editor, project, content)
-    move_photo(owner, photo, create_project(owner))
+    post_batch(owner, "move", [photo], projectId=create_project(owner)["id"]).raise_for_status()
     owner.patch(f"/photos/{photo['id']}", json={"caption": "Disputed", "tags": ["Disputed"]}).raise_for_status()
 
     response = post_photo(editor, project, content, id=photo["id"])

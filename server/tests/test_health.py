@@ -33,6 +33,14 @@ def delayed_job(runtime):
         context.session.execute(delete(Job).filter_by(id=job.id))
 
 
+def test_health_returns_200(anonymous_client):
+    assert anonymous_client.get("/health").status_code == 200
+
+
+def test_health_returns_503_without_a_database(client_without_database):
+    assert get_error(client_without_database.get("/health")) == (503, "database_unavailable")
+
+
 def test_liveness_returns_200_without_a_database(client_without_database):
     assert client_without_database.get("/health/live").status_code == 200
 

@@ -2,15 +2,21 @@ from datetime import datetime, timedelta
 from functools import partial
 
 import pytest
-from sqlalchemy import select
 
-from snapline.models.media_deletion import MediaDeletion
 from snapline.models.membership import Role
 from snapline.models.photo import Photo
 from snapline.services.photos.deletion import purge_expired_photos
 from tests.support.concurrency import run_concurrently
-from tests.support.gallery import get_totals, list_photo_ids, list_tags, post_batch, post_restore, set_deletion_age
-from tests.support.jobs import run_jobs
+from tests.support.gallery import (
+    get_history,
+    get_totals,
+    list_photo_ids,
+    list_tags,
+    post_batch,
+    post_restore,
+    set_deletion_age,
+)
+from tests.support.maintenance import run_jobs_by_name
 from tests.support.photos import compute_sha256, decode_image, list_media_files, upload_photo
 from tests.support.plans import set_storage_bytes
 from tests.support.projects import add_member, create_project
@@ -36,9 +42,7 @@ def get_deleted_file(user, project, photo):
 def run_purge(runtime):
     with runtime.begin_transaction() as context:
         purge_expired_photos(context)
-        deletion_ids = context.session.scalars(select(MediaDeletion.id)).all()
-    for deletion_id in deletion_ids:
-        run_jobs(runtime, deletion_id)
+    run_jobs_by_name(runtime, "delete_media")
 
 
 def test_a_deleted_photo_leaves_the_gallery_and_its_tags(owner, project, deleted_photo):
@@ -124,7 +128,7 @@ def test_a_repeated_restore_adds_the_totals_once(runtime, owner, project, delete
 def test_history_records_the_deletion_and_the_restore(owner, project, deleted_photo):
     post_restore(owner, project, [deleted_photo])
 
-    events = owner.get(f"/photos/{deleted_photo['id']}/history").json()["items"]
+    events = get_history(owner, deleted_photo)
 
     assert [event["kind"] for event in events[-2:]] == ["deleted", "restored"]
 

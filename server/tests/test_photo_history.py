@@ -5,15 +5,12 @@ from sqlalchemy import delete, update
 from sqlalchemy.exc import IntegrityError
 
 from snapline.models.photo_event import PhotoEvent
+from tests.support.gallery import get_history, get_last_event
 from tests.support.photos import create_jpeg, upload_photo
 from tests.support.projects import add_member
 from tests.support.versions import upload_version
 
 UPLOAD_EVENT_COUNT = 2
-
-
-def get_history(user, photo):
-    return user.get(f"/photos/{photo['id']}/history").raise_for_status().json()["items"]
 
 
 def list_events_after_upload(user, photo):
@@ -48,7 +45,7 @@ def test_each_different_caption_is_recorded(owner, photo):
 def test_event_names_the_member_who_acted(app, owner, project, photo):
     upload_version(add_member(app, project, "editor", display_name="Linh Nguyen"), photo, kind="edit")
 
-    event = get_history(owner, photo)[-1]
+    event = get_last_event(owner, photo)
 
     assert (event["kind"], event["actorName"]) == ("edited", "Linh Nguyen")
 

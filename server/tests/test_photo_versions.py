@@ -3,8 +3,8 @@ from uuid import uuid4
 
 import pytest
 
-from snapline.models.project import Project
 from tests.support.concurrency import run_concurrently
+from tests.support.gallery import get_totals
 from tests.support.photos import compute_sha256, create_jpeg, download_rendition, post_photo, upload_photo
 from tests.support.plans import set_storage_bytes
 from tests.support.projects import add_member
@@ -18,11 +18,6 @@ def download_file(user, photo, **params):
 
 def get_current_version_id(user, photo):
     return user.get(f"/photos/{photo['id']}").json()["currentVersionId"]
-
-
-def get_storage_bytes(runtime, project):
-    with runtime.begin_transaction() as context:
-        return context.session.get_one(Project, project["id"]).storage_bytes
 
 
 def test_new_version_is_the_default_file(owner, photo):
@@ -80,7 +75,7 @@ def test_concurrent_replays_count_once_toward_storage(runtime, owner, project, p
     responses = run_concurrently([partial(post_version, owner, photo, content, id=str(uuid4()))] * 4)
 
     assert sorted(response.status_code for response in responses) == [200, 200, 200, 201]
-    assert get_storage_bytes(runtime, project) == photo["sizeBytes"] + len(content)
+    assert get_totals(runtime, project) == (1, photo["sizeBytes"] + len(content))
 
 
 def test_version_over_the_storage_limit_returns_402(runtime, owner, project, photo):

@@ -1,9 +1,14 @@
 import { resolveObjectURL } from "node:buffer";
-import { createHash } from "node:crypto";
 
 import { unzipSync } from "fflate";
 
-import { createProject, createTestUser, listPhotos, uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import {
+  computeSha256,
+  createProject,
+  createTestUser,
+  listPhotos,
+  uploadPhoto,
+} from "../../../dev/testing/apiData.mjs";
 import { deletePhotos, movePhotos, tagPhotos } from "../../services/photos/photoActions";
 import { sharePhotos } from "../../services/photos/photoSharing";
 import { toLocalPhoto } from "../../utils/gallery/galleryItems";
@@ -21,7 +26,6 @@ let services;
 const setOnline = (isOnline) => phone.deviceStore.setState({ isOnline });
 const listIds = async (listedProject) => (await listPhotos(user, listedProject)).map((photo) => photo.id);
 const listTags = async () => (await listPhotos(user, project)).map((photo) => photo.tags);
-const computeSha256 = (bytes) => createHash("sha256").update(bytes).digest("hex");
 
 async function createUploadedPhoto(fields) {
   const bytes = await createTestImage({ width: 64, height: 48 });

@@ -29,8 +29,12 @@ def get_totals(runtime, project):
         return row.photo_count, row.storage_bytes
 
 
+def get_history(user, photo):
+    return user.get(f"/photos/{photo['id']}/history").raise_for_status().json()["items"]
+
+
 def get_last_event(user, photo):
-    return user.get(f"/photos/{photo['id']}/history").raise_for_status().json()["items"][-1]
+    return get_history(user, photo)[-1]
 
 
 def set_deletion_age(runtime, photo, age):

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Form, Request
 from fastapi.responses import HTMLResponse
-from pydantic import TypeAdapter, ValidationError
+from pydantic import ValidationError
 
 from snapline.routes.dependencies import AnonymousTransaction, ClientAddress, UserTransaction, get_runtime
 from snapline.routes.error_handlers import PAGE_ERROR_RESPONSES
@@ -11,12 +11,11 @@ from snapline.routes.pages import render_page
 from snapline.routes.route_classes import JsonRoute
 from snapline.schemas.auth import IdentityProof
 from snapline.schemas.deletion import AccountDeletionPreview
-from snapline.schemas.fields import Email
+from snapline.schemas.fields import EMAIL_ADAPTER
 from snapline.services.account_deletion import deletion, links, preview
 from snapline.services.errors import ConflictError, NotFoundError, PlanLimitError, RateLimitError
 from snapline.services.identity_confirmation import confirm_identity
 
-EMAIL_ADAPTER = TypeAdapter[str](Email)
 REQUEST_TEMPLATE = "pages/deletion_request.html"
 
 router = APIRouter(tags=["account deletion"], route_class=JsonRoute)

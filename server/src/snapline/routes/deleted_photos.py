@@ -4,6 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Path, Query, Response
 
 from snapline.routes.dependencies import PathId, UserTransaction
+from snapline.routes.downloads import JPEG_RESPONSES
 from snapline.routes.route_classes import JsonRoute
 from snapline.schemas.base import Page
 from snapline.schemas.deleted_photos import DeletedPhotoResponse
@@ -34,11 +35,7 @@ def restore_photos(project_id: PathId, body: PhotoBatch, transaction: UserTransa
         deletion.restore_photos(context, project_id, body.photo_ids)
 
 
-@router.get(
-    "/projects/{id}/deleted-photos/{photoId}/file",
-    response_class=Response,
-    responses={200: {"content": {"image/jpeg": {}}}},
-)
+@router.get("/projects/{id}/deleted-photos/{photoId}/file", response_class=Response, responses=JPEG_RESPONSES)
 def get_deleted_photo_file(
     project_id: PathId,
     photo_id: Annotated[UUID, Path(alias="photoId")],

@@ -3,7 +3,7 @@
 import unicodedata
 from typing import Annotated
 
-from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
+from pydantic import AfterValidator, BeforeValidator, EmailStr, Field, TypeAdapter
 
 
 def normalize_text(value: object) -> object:
@@ -29,3 +29,6 @@ Email = Annotated[EmailStr, AfterValidator(str.lower), SINGLE_LINE]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 Sha256 = Annotated[str, Field(pattern="^[0-9a-fA-F]{64}$"), AfterValidator(str.lower)]
+
+# Validates an address that is not a field of a schema.
+EMAIL_ADAPTER = TypeAdapter[str](Email)

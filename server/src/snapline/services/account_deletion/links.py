@@ -23,12 +23,12 @@ from snapline.services.users import find_user_by_email
 LINK_AUDIENCE = "snapline:account-deletion"
 LINK_TTL = timedelta(hours=1)
 LINKS_PER_EMAIL = RateLimit("deletion_links_per_email", "3/hour; 10/day")
-LINKS_PER_CLIENT = RateLimit("deletion_links_per_client", "60/hour")
+LINKS_PER_ADDRESS = RateLimit("deletion_links_per_address", "60/hour")
 
 
 def send_deletion_link(context: Context, email: str, client_address: str) -> None:
     """Does nothing for an `email` without an account, so that the response does not reveal which accounts exist."""
-    consume_rate_limit(context, LINKS_PER_CLIENT, client_address)
+    consume_rate_limit(context, LINKS_PER_ADDRESS, client_address)
     consume_rate_limit(context, LINKS_PER_EMAIL, email)
     user = find_user_by_email(context, email)
     if user is None:

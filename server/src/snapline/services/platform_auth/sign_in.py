@@ -1,12 +1,12 @@
 """Signing in, signing up and linking accounts with Apple and Google."""
 
-from pydantic import TypeAdapter, ValidationError
+from pydantic import ValidationError
 from sqlalchemy import select
 
 from snapline.adapters.identity.verifier import VerifiedIdentity
 from snapline.models.platform_identity import PlatformIdentity, PlatformProvider
 from snapline.schemas.auth import AuthResponse, PlatformSignInRequest
-from snapline.schemas.fields import Email
+from snapline.schemas.fields import EMAIL_ADAPTER
 from snapline.services.auth_sessions import start_session
 from snapline.services.context import Context
 from snapline.services.credentials import claim_account
@@ -16,8 +16,6 @@ from snapline.services.mail import MailContent, queue_mail
 from snapline.services.platform_auth.apple_grants import store_apple_grant
 from snapline.services.platform_auth.verification import verify_credential
 from snapline.services.users import create_user, find_user_by_email, lock_user
-
-EMAIL_ADAPTER: TypeAdapter[str] = TypeAdapter(Email)
 
 
 def sign_in_with_platform(context: Context, request: PlatformSignInRequest) -> AuthResponse:
