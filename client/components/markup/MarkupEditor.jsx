@@ -15,10 +15,10 @@ import { Text } from "../ui/Text";
 
 const TOOLS = {
   pen: { label: "Pen", icon: "pencil", hint: "Drag to draw." },
-  arrow: { label: "Arrow", icon: "arrow-forward", hint: "Drag toward the spot." },
+  arrow: { label: "Arrow", icon: "arrow-forward", hint: "Drag to point." },
   text: { label: "Text", icon: "text", hint: "Tap to add a note." },
-  rectangle: { label: "Rectangle", icon: "square-outline", hint: "Drag to draw a box." },
-  ellipse: { label: "Ellipse", icon: "ellipse-outline", hint: "Drag to circle a spot." },
+  rectangle: { label: "Rectangle", icon: "square-outline", hint: "Drag out a box." },
+  ellipse: { label: "Ellipse", icon: "ellipse-outline", hint: "Drag to circle." },
 };
 
 function SelectionActions({ editor }) {

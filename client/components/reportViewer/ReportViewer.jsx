@@ -22,7 +22,7 @@ function LoadedReport({ project, report }) {
       <ScreenHeader title={report.title} subtitle={formatSubtitle(report)}>
         {hasPermission(project, "buildReports") && <ReportMenu report={report} onGenerate={handleGenerate} />}
       </ScreenHeader>
-      <OfflineBanner message="You’re offline. Sharing needs a connection." />
+      <OfflineBanner message="You’re offline. Sharing needs signal." />
       <ReportBody project={project} report={report} isRequesting={isPending} onGenerate={handleGenerate} />
     </>
   );
