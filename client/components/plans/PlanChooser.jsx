@@ -6,16 +6,18 @@ import { SeatCountField } from "./SeatCountField";
 import { TierCard } from "./TierCard";
 import { usePlan, usePriceList } from "../../hooks/plans/usePlan";
 import { getPaywallHeading } from "../../utils/plans/paywallText";
-import { getSuggestedTier, SEAT_CHANGE_REASON } from "../../utils/plans/planLimits";
+import { getSuggestedTier, isTrialOffer, SEAT_CHANGE_REASON } from "../../utils/plans/planLimits";
 import { OfflineBanner } from "../app/OfflineBanner";
 import { CardsSkeleton } from "../ui/CardsSkeleton";
 import { QueryFallback } from "../ui/QueryFallback";
 import { ScreenIntro } from "../ui/ScreenIntro";
 import { ScrollContent } from "../ui/ScrollContent";
 
-function getBadge(tier, plan, { trialTier, trialDayCount }) {
+function getBadge(tier, plan, priceList) {
   if (tier === plan.tier) return { label: plan.source === "trial" ? "On trial" : "Current" };
-  return tier === trialTier && plan.isTrialAvailable ? { label: `${trialDayCount} days free`, tone: "solid" } : null;
+  return isTrialOffer({ plan, priceList, tier })
+    ? { label: `${priceList.trialDayCount} days free`, tone: "solid" }
+    : null;
 }
 
 /** The body of the Paywall. `reason` is that of `openPaywall`. */

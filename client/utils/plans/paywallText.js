@@ -2,7 +2,7 @@ import { addDays, formatISO } from "date-fns";
 
 import { formatBytes } from "../byteSizes";
 import { formatShortDate } from "../dates";
-import { canUpgradeResolve, SEAT_CHANGE_REASON, UPGRADE_REASONS } from "./planLimits";
+import { canUpgradeResolve, isTrialOffer, SEAT_CHANGE_REASON, UPGRADE_REASONS } from "./planLimits";
 import { BILLING_ERROR_MESSAGES, TIER_NAMES } from "./planText";
 import { formatCount, formatNumber } from "../text";
 
@@ -59,8 +59,8 @@ export function getPaywallHeading(reason, plan) {
 
 /** The Paywall's main button for the selected `offer`. `kind` is "trial", "purchase", or null when it is disabled. */
 export function getPaywallAction({ plan, priceList, offer, canPurchase }) {
-  const { seatCount, trialTier, trialDayCount } = priceList;
-  if (plan.isTrialAvailable && offer.tier === trialTier && seatCount === 1) {
+  const { seatCount, trialDayCount } = priceList;
+  if (isTrialOffer({ plan, priceList, tier: offer.tier })) {
     const endDate = formatShortDate(formatISO(addDays(new Date(), trialDayCount)));
     const note = `No payment now. Returns to Free on ${endDate}.`;
     return { kind: "trial", label: `Start ${trialDayCount}-day free trial`, note };

@@ -42,6 +42,10 @@ export const canUpgradeResolve = (code) => Object.hasOwn(UPGRADE_REASONS, code);
 
 export const isStorageLimit = (code) => code === "storage_limit" || code === "owner_storage_limit";
 
+/** Whether choosing `tier` starts the trial, which covers one seat. */
+export const isTrialOffer = ({ plan, priceList, tier }) =>
+  plan.isTrialAvailable && tier === priceList.trialTier && priceList.seatCount === 1;
+
 /** The tier that the Paywall preselects. Essential must be an upgrade, and have room for what `reason` refused. */
 export function getSuggestedTier({ plan: { tier, source, subscription, usage }, offers, reason }) {
   if (reason === SEAT_CHANGE_REASON && subscription) return subscription.tier;
