@@ -1,4 +1,4 @@
-import { openFromAccount, openProjectWithoutReports, submitNewProject } from "./support/account.mjs";
+import { openFromAccount, openProjectWithoutReports, signInAndSubmitProject } from "./support/account.mjs";
 import { capturePhotos, getButton, getPhotoCells, getTab, getText, setDeviceState, signIn } from "./support/app.mjs";
 import { expect, test } from "./support/fixtures.mjs";
 import { pressAndHold } from "./support/gallery.mjs";
@@ -25,8 +25,7 @@ test.describe("a Free account with two projects", () => {
   test.beforeEach(async ({ page }) => {
     await createProject(user);
     await createProject(user);
-    await signIn(page, user);
-    await submitNewProject(page, "Cedar Court");
+    await signInAndSubmitProject(page, user, "Cedar Court");
   });
 
   test("acceptance 10: creating a third project shows the Paywall", async ({ page }) => {

@@ -3,7 +3,7 @@ import { addHours } from "date-fns";
 import { createProject, createTestUser, uploadPhoto } from "../../dev/testing/apiData.mjs";
 import { setPlan } from "../../dev/testing/plans.mjs";
 import { verifyEmail } from "../../dev/testing/teamData.mjs";
-import { openProjectWithoutReports, signInAndOpen, submitNewProject } from "../support/account.mjs";
+import { openProjectWithoutReports, signInAndOpen, signInAndSubmitProject } from "../support/account.mjs";
 import { getButton, getPhotoCells, getText, setDeviceState, signIn } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
 import { DEMO_OWNER, emulatePhone } from "../support/screenshots.mjs";
@@ -20,8 +20,7 @@ test.beforeEach(async () => {
 
 test("Paywall at the project limit", async ({ page }) => {
   await createProject(user, { name: "Harbor Point Tower" });
-  await signIn(page, user);
-  await submitNewProject(page, "Cedar Court");
+  await signInAndSubmitProject(page, user, "Cedar Court");
   await saveWhenVisible(getText(page, "Room for your next job"), "paywall");
   await getButton(page, "More seats").click();
   await getButton(page, "More seats").click();

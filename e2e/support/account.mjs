@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { addMinutes } from "date-fns";
 
 import { getButton, getField, getTab, openProject, signIn } from "./app.mjs";
 import { waitForMail } from "../../dev/testing/teamData.mjs";
@@ -39,8 +40,16 @@ export async function openDeletionLink(page, email) {
   await page.goto((await waitForMail(email, /delete your/)).text.match(/http\S+/)[0]);
 }
 
-export async function submitNewProject(page, name) {
+/** The page's clock is paused during the request, because the app queues a project whose response is slow. */
+export async function signInAndSubmitProject(page, user, name) {
+  await page.clock.install();
+  await signIn(page, user);
   await getButton(page, "New project").click();
   await getField(page, "Project name").fill(name);
-  await getButton(page, "Create project").click();
+  await page.clock.pauseAt(addMinutes(new Date(), 1));
+  await Promise.all([
+    page.waitForResponse((response) => response.url().endsWith("/projects") && response.request().method() === "POST"),
+    getButton(page, "Create project").click(),
+  ]);
+  await page.clock.resume();
 }
