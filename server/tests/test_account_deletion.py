@@ -5,7 +5,7 @@ import pytest
 
 from snapline.services.account_deletion import links
 from tests.support.account_deletion import post_deletion, request_deletion_token
-from tests.support.accounts import PASSWORD, UserClient, create_test_user, generate_email, post_refresh
+from tests.support.accounts import UserClient, create_test_user, generate_email, post_refresh
 from tests.support.concurrency import run_concurrently
 from tests.support.drives import connect_drive
 from tests.support.mail import read_mail, verify_email
@@ -14,6 +14,7 @@ from tests.support.plans import assign_seat, create_purchase_token, get_plan, po
 from tests.support.projects import add_member, create_project
 from tests.support.reports import create_gallery_link
 from tests.support.responses import get_error
+from tests.support.sign_in import post_login
 
 
 @pytest.fixture
@@ -36,10 +37,6 @@ def seat_holder(owner, outsider):
 
 def list_seat_emails(payer):
     return [seat["email"] for seat in payer.get("/billing/seats").raise_for_status().json()["items"]]
-
-
-def post_login(client, user):
-    return client.post("/auth/login", json={"email": user.email, "password": PASSWORD})
 
 
 def list_roles(user):
@@ -65,7 +62,7 @@ def test_owner_of_a_shared_project_gets_409(owner, admin):
 
 
 def test_deletion_signs_out_other_devices_at_once(app, anonymous_client, owner):
-    other_device = UserClient(app, post_login(anonymous_client, owner).json())
+    other_device = UserClient(app, post_login(anonymous_client, owner.email).json())
 
     post_deletion(owner)
 
@@ -115,7 +112,7 @@ def test_link_frees_the_seat_of_an_unverified_account(anonymous_client, owner, s
 def test_deleted_account_cannot_sign_in(anonymous_client, owner):
     post_deletion(owner)
 
-    assert get_error(post_login(anonymous_client, owner)) == (401, "invalid_credentials")
+    assert get_error(post_login(anonymous_client, owner.email)) == (401, "invalid_credentials")
 
 
 def test_new_account_with_the_same_email_inherits_nothing(app, owner, project):
