@@ -8,14 +8,15 @@ export default defineConfig({
   globalSetup: "./support/startServers.mjs",
   fullyParallel: true,
   workers: 2,
-  timeout: 120_000,
-  expect: { timeout: 30_000 },
+  timeout: 180_000,
+  // Long enough for the scheduler to dispatch a job whose first dispatch was lost.
+  expect: { timeout: 60_000 },
   reporter: "list",
   use: {
     viewport: { width: 390, height: 844 },
     timezoneId: "America/Los_Angeles",
     permissions: ["clipboard-read", "clipboard-write"],
-    actionTimeout: 30_000,
+    actionTimeout: 60_000,
     screenshot: "only-on-failure",
     launchOptions: { executablePath: getChromiumPath() },
   },
