@@ -53,8 +53,8 @@ def render_renditions(content: bytes) -> dict[Rendition, bytes]:
     with Image.open(BytesIO(content), formats=["JPEG"]) as image:
         preview_size = _fit_size(image.size, PREVIEW_LONG_EDGE_PX)
         image.draft(None, preview_size)
-        preview = _resize_image(image, preview_size)
-        preview = convert_to_srgb(apply_orientation(preview))
+        image.load()
+    preview = convert_to_srgb(apply_orientation(_resize_image(image, preview_size)))
     thumbnail = _resize_image(preview, _fit_size(preview.size, THUMBNAIL_LONG_EDGE_PX))
     return {Rendition.PREVIEW: _encode_jpeg(preview), Rendition.THUMBNAIL: _encode_jpeg(thumbnail)}
 
@@ -94,7 +94,9 @@ def _resize_image(image: Image.Image, size: tuple[int, int]) -> Image.Image:
 def convert_to_srgb(image: Image.Image) -> Image.Image:
     icc_profile = image.info.get("icc_profile")
     transform = _build_srgb_transform(icc_profile, image.mode) if icc_profile else None
-    return transform.apply(image) if transform else image.convert("RGB")
+    if transform:
+        return transform.apply(image)
+    return image if image.mode == "RGB" else image.convert("RGB")
 
 
 @lru_cache(maxsize=8)
