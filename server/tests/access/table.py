@@ -58,14 +58,11 @@ class AccessRow:
     operation: str
     audience: Audience
     build_call: Callable[[Scene], Call] = lambda _scene: Call()
-    # The status that callers in the audience get, when it is not a success.
-    allowed_status: int | str = OK
     # Expected statuses by caller name, where they differ from those of `audience`.
     overrides: dict[str, int | str] = field(default_factory=dict)
 
     def get_expected_status(self, caller_name):
-        status = self.audience.value[CALLER_NAMES.index(caller_name)]
-        return self.overrides.get(caller_name, self.allowed_status if status == OK else status)
+        return self.overrides.get(caller_name, self.audience.value[CALLER_NAMES.index(caller_name)])
 
 
 @dataclass(frozen=True)
