@@ -3,19 +3,22 @@ import { expect, test } from "./support/fixtures.mjs";
 import { createProject, createTestUser, uploadPhoto } from "../dev/testing/apiData.mjs";
 import { setPlan } from "../dev/testing/plans.mjs";
 
-/** The same time of day `dayCount` days ago, in the phone's time zone. */
-const getPastTime = (page, dayCount) =>
-  page.evaluate((count) => new Date(new Date().setDate(new Date().getDate() - count)).toISOString(), dayCount);
+const PHONE_TIME = "2024-06-12T12:00:00-07:00";
+const CAPTURE_TIMES_BY_TAG = {
+  Garage: "2024-06-12T09:00:00-07:00",
+  Basement: "2024-06-05T09:00:00-07:00",
+  Porch: "2024-04-12T09:00:00-07:00",
+};
 
 test("acceptance 9: a date search returns only last week's photos", async ({ page }) => {
   const user = await createTestUser();
   await setPlan(user, "essential");
   const project = await createProject(user);
-  for (const [tag, dayCount] of Object.entries({ Garage: 0, Basement: 7, Porch: 61 })) {
-    const capturedAt = await getPastTime(page, dayCount);
+  for (const [tag, capturedAt] of Object.entries(CAPTURE_TIMES_BY_TAG)) {
     await uploadPhoto(user, project, { caption: "foundation", tags: [tag], capturedAt });
   }
   await signIn(page, user);
+  await page.clock.setSystemTime(PHONE_TIME);
 
   await getTab(page, "Search").click();
   await getField(page, "Search photos").fill("last week's foundation photos");
