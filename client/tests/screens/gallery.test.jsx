@@ -15,6 +15,7 @@ let roofPhoto;
 const openGallery = (user = owner) => renderApp({ user, url: `/projects/${project.id}` });
 const pressRole = async (role, name) => fireEvent.press((await screen.findAllByRole(role, { name }))[0]);
 const selectPhoto = async (name) => fireEvent(await findButton(name), "longPress");
+const showMap = async () => fireEvent.press(await screen.findByLabelText(/^Map( view)?$/));
 const queryButton = (name) => screen.queryByRole("button", { name });
 const listCaptions = async (listedProject) => (await listPhotos(owner, listedProject)).map((photo) => photo.caption);
 
@@ -181,7 +182,7 @@ test("Recently Deleted restores the selected photo", async () => {
 describe("map", () => {
   test("photos without a location are counted and can be listed", async () => {
     await openGallery();
-    await pressRole("radio", "Map");
+    await showMap();
 
     await pressButton("1 photo has no location");
 
@@ -194,7 +195,7 @@ describe("map", () => {
     await openGallery();
     await pressButton(/^Tagged/);
     await pressRole("checkbox", "roof");
-    await pressRole("radio", "Map");
+    await showMap();
 
     await pressButton("2 photos at one spot");
 
