@@ -6,9 +6,10 @@ import { createReportAuthor } from "../../dev/testing/reportData.mjs";
 import { verifyEmail } from "../../dev/testing/teamData.mjs";
 import { openAccount, signInAndOpen } from "../support/account.mjs";
 import { capturePhotos, getButton, getField, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
+import { DEMO_OWNER } from "../support/demoData.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestNames.mjs";
-import { DEMO_OWNER, emulatePhone } from "../support/screenshots.mjs";
+import { emulatePhone } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
 import { saveQueryStates, saveScrolledTo, saveWhenVisible } from "../support/stateScreenshots.mjs";
 

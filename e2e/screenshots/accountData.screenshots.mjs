@@ -5,9 +5,10 @@ import { openDeletionLink, openFromAccount, requestDeletionLink, signInAndOpen }
 import { capturePhotos, getButton, getText, openProject, setDeviceState, signIn } from "../support/app.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestNames.mjs";
+import { transformResponses } from "../support/requests.mjs";
 import { emulatePhone, saveWebPageScreenshots } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
-import { saveQueryStates, saveScrolledTo, saveWhenVisible, transformResponses } from "../support/stateScreenshots.mjs";
+import { saveQueryStates, saveScrolledTo, saveWhenVisible } from "../support/stateScreenshots.mjs";
 
 let user, project;
 

@@ -1,9 +1,10 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { getButton, getField, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
+import { DEMO_OWNER } from "../support/demoData.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { holdRequests } from "../support/gallery.mjs";
 import { createUserWithManyProjects, LONGEST_PROJECT } from "../support/projects.mjs";
-import { DEMO_OWNER, emulatePhone } from "../support/screenshots.mjs";
+import { holdRequests } from "../support/requests.mjs";
+import { emulatePhone } from "../support/screenshots.mjs";
 import { saveWhenVisible } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);

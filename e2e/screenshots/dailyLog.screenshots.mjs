@@ -10,10 +10,11 @@ import {
   setDeviceState,
   signIn,
 } from "../support/app.mjs";
+import { openDemoGallery } from "../support/demoData.mjs";
 import { test } from "../support/fixtures.mjs";
 import { createLongestTextPhoto } from "../support/galleryData.mjs";
-import { openDemoGallery, saveRequestStates } from "../support/galleryScreenshots.mjs";
 import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { saveLoadingAndErrorStates } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
@@ -49,7 +50,7 @@ test("Daily Log, loading, failing and empty", async ({ page }) => {
   const user = await createTestUser();
   const project = await createProject(user);
   await signIn(page, user);
-  await saveRequestStates(page, "daily-log", "/daily-log", () =>
+  await saveLoadingAndErrorStates(page, "daily-log", "/daily-log", () =>
     openApp(page, `/projects/${project.id}?tab=daily-log`),
   );
   await page.unrouteAll();
@@ -62,7 +63,7 @@ test("a day's timeline, loading, failing and empty", async ({ page }) => {
   const user = await createTestUser();
   const project = await createProject(user);
   await signIn(page, user);
-  await saveRequestStates(page, "daily-log-timeline", "/photos", () =>
+  await saveLoadingAndErrorStates(page, "daily-log-timeline", "/photos", () =>
     openApp(page, `/projects/${project.id}/days/2025-09-24`),
   );
   await page.unrouteAll();

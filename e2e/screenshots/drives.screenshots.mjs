@@ -7,9 +7,10 @@ import { signInAndOpen } from "../support/account.mjs";
 import { getButton, getTab, getText, openApp, openProject, setDeviceState, signIn } from "../support/app.mjs";
 import { test } from "../support/fixtures.mjs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestNames.mjs";
+import { transformResponses } from "../support/requests.mjs";
 import { emulatePhone } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
-import { saveQueryStates, saveScrolledTo, saveWhenVisible, transformResponses } from "../support/stateScreenshots.mjs";
+import { saveQueryStates, saveScrolledTo, saveWhenVisible } from "../support/stateScreenshots.mjs";
 
 let user, project;
 

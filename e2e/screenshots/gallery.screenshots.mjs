@@ -10,9 +10,10 @@ import {
   setDeviceState,
   signIn,
 } from "../support/app.mjs";
+import { DEMO_OWNER, openDemoGallery } from "../support/demoData.mjs";
 import { expect, test } from "../support/fixtures.mjs";
-import { openDemoGallery, saveRequestStates } from "../support/galleryScreenshots.mjs";
-import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { saveLoadingAndErrorStates } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
@@ -27,7 +28,7 @@ test("gallery, online and offline", async ({ page }) => {
 
 test("gallery, loading and failing", async ({ page }) => {
   await signIn(page, DEMO_OWNER);
-  await saveRequestStates(page, "gallery", "/photos", () => openProject(page, "Alder Street Residence"));
+  await saveLoadingAndErrorStates(page, "gallery", "/photos", () => openProject(page, "Alder Street Residence"));
 });
 
 test("empty gallery", async ({ page }) => {

@@ -1,8 +1,8 @@
 import { getButton, getPhotoCells, getText, openProject, signIn } from "../support/app.mjs";
+import { DEMO_EDITOR, openDemoGallery } from "../support/demoData.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { getCheckbox, pressAndHold } from "../support/gallery.mjs";
 import { createLongestTextPhoto } from "../support/galleryData.mjs";
-import { DEMO_EDITOR, openDemoGallery } from "../support/galleryScreenshots.mjs";
 import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { openSheet, saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
 

@@ -1,9 +1,10 @@
 import { getButton, getPhotoCells, getText, openProject, setDeviceState, signIn } from "../support/app.mjs";
+import { openDemoGallery } from "../support/demoData.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { getPins, getScaleBar, showLayout, zoomMap } from "../support/gallery.mjs";
 import { createLongestTextPhoto } from "../support/galleryData.mjs";
-import { openDemoGallery, saveRequestStates } from "../support/galleryScreenshots.mjs";
 import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { saveLoadingAndErrorStates } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
@@ -44,5 +45,5 @@ test("map, offline", async ({ page }) => {
 
 test("map, loading and failing", async ({ page }) => {
   await openDemoGallery(page);
-  await saveRequestStates(page, "map", "/map", () => showLayout(page, "Map"));
+  await saveLoadingAndErrorStates(page, "map", "/map", () => showLayout(page, "Map"));
 });

@@ -25,8 +25,8 @@ import {
   tapCanvas,
 } from "../support/editor.mjs";
 import { test } from "../support/fixtures.mjs";
-import { holdRequests } from "../support/gallery.mjs";
 import { LONGEST_DISPLAY_NAME } from "../support/longestNames.mjs";
+import { holdRequests } from "../support/requests.mjs";
 import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { openSheet } from "../support/sheetScreenshots.mjs";
 import { saveScrolledTo, saveWhenVisible } from "../support/stateScreenshots.mjs";

@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import { createProject, createTestUser, uploadPhoto } from "../../dev/testing/apiData.mjs";
 import { capturePhotos, getButton, getPhotoCells, getText, openApp, setDeviceState, signIn } from "../support/app.mjs";
+import { DEMO_OWNER, DEMO_VIEWER, openDemoGallery } from "../support/demoData.mjs";
 import { test } from "../support/fixtures.mjs";
 import { createLongestTextPhoto } from "../support/galleryData.mjs";
-import { openDemoGallery, saveRequestStates } from "../support/galleryScreenshots.mjs";
-import { DEMO_OWNER, DEMO_VIEWER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
+import { saveLoadingAndErrorStates } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
@@ -62,7 +63,7 @@ test("Photo Detail with the longest texts", async ({ page }) => {
 test("Photo Detail, loading, failing and missing", async ({ page }) => {
   const photoPath = `/photos/${randomUUID()}`;
   await signIn(page, DEMO_OWNER);
-  await saveRequestStates(page, "photo-detail", photoPath, () => openApp(page, photoPath));
+  await saveLoadingAndErrorStates(page, "photo-detail", photoPath, () => openApp(page, photoPath));
   await page.unrouteAll();
   await getButton(page, "Retry").click();
   await getText(page, "No longer available").waitFor();

@@ -5,8 +5,9 @@ import { setPlan } from "../../dev/testing/plans.mjs";
 import { verifyEmail } from "../../dev/testing/teamData.mjs";
 import { openProjectWithoutReports, signInAndOpen, signInAndSubmitProject } from "../support/account.mjs";
 import { getButton, getPhotoCells, getText, setDeviceState, signIn } from "../support/app.mjs";
+import { DEMO_OWNER } from "../support/demoData.mjs";
 import { test } from "../support/fixtures.mjs";
-import { DEMO_OWNER, emulatePhone } from "../support/screenshots.mjs";
+import { emulatePhone } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
 import { saveQueryStates, saveWhenVisible } from "../support/stateScreenshots.mjs";
 

@@ -1,9 +1,10 @@
 import { createProject, createTestUser, uploadPhoto } from "../../dev/testing/apiData.mjs";
 import { addMember } from "../../dev/testing/teamData.mjs";
 import { getButton, getField, getText, setDeviceState, signIn } from "../support/app.mjs";
+import { DEMO_OWNER } from "../support/demoData.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { createUserWithManyProjects, LONGEST_PROJECT } from "../support/projects.mjs";
-import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { saveQueryStates, saveWhenVisible } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);

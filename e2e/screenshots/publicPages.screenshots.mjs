@@ -1,7 +1,7 @@
 import { createProject, downloadBytes, downloadPhoto, uploadPhoto } from "../../dev/testing/apiData.mjs";
 import { createGalleryLink, createReportAuthor, generateReport } from "../../dev/testing/reportData.mjs";
 import { getText } from "../support/app.mjs";
-import { copyDemoPhotos } from "../support/demoPhotos.mjs";
+import { copyDemoPhotos } from "../support/demoData.mjs";
 import { test } from "../support/fixtures.mjs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestNames.mjs";
 import { LONGEST_DESCRIPTION, LONGEST_TITLE } from "../support/reports.mjs";

@@ -3,9 +3,9 @@ import { getButton, getText, openApp, openProject, setDeviceState, signIn } from
 import { test } from "../support/fixtures.mjs";
 import { getCheckbox } from "../support/gallery.mjs";
 import { createLongestTextPhoto, uploadFrame } from "../support/galleryData.mjs";
-import { saveRequestStates } from "../support/galleryScreenshots.mjs";
 import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
+import { saveLoadingAndErrorStates } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
@@ -45,7 +45,7 @@ test("Recently Deleted, loading and failing", async ({ page }) => {
   const user = await createTestUser();
   const project = await createProject(user);
   await signIn(page, user);
-  await saveRequestStates(page, "deleted-photos", "/deleted-photos", () =>
+  await saveLoadingAndErrorStates(page, "deleted-photos", "/deleted-photos", () =>
     openApp(page, `/recently-deleted/${project.id}`),
   );
 });

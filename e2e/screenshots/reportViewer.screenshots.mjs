@@ -1,10 +1,10 @@
 import { createReportAuthor } from "../../dev/testing/reportData.mjs";
 import { getButton, getText, setDeviceState } from "../support/app.mjs";
-import { copyDemoPhotos, DEMO_PROJECT_NAME } from "../support/demoPhotos.mjs";
+import { copyDemoPhotos, DEMO_OWNER, DEMO_PROJECT_NAME, DEMO_VIEWER } from "../support/demoData.mjs";
 import { test } from "../support/fixtures.mjs";
-import { holdRequests } from "../support/gallery.mjs";
 import { expectFirstPageToLoad, openReportsTab, startDayReport } from "../support/reports.mjs";
-import { DEMO_OWNER, DEMO_VIEWER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { holdRequests } from "../support/requests.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
 import { saveWhenVisible } from "../support/stateScreenshots.mjs";
 

@@ -12,7 +12,7 @@ import {
   setDeviceState,
   signIn,
 } from "../support/app.mjs";
-import { copyDemoPhotos, DEMO_PROJECT_NAME } from "../support/demoPhotos.mjs";
+import { copyDemoPhotos, DEMO_OWNER, DEMO_PROJECT_NAME, DEMO_VIEWER } from "../support/demoData.mjs";
 import { test } from "../support/fixtures.mjs";
 import { getCheckbox } from "../support/gallery.mjs";
 import {
@@ -22,7 +22,7 @@ import {
   openReportsTab,
   startDayReport,
 } from "../support/reports.mjs";
-import { DEMO_OWNER, DEMO_VIEWER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
 import { saveQueryStates, saveWhenVisible } from "../support/stateScreenshots.mjs";
 

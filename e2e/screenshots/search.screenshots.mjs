@@ -1,11 +1,12 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { getButton, getField, getPhotoCells, getTab, getText, setDeviceState, signIn } from "../support/app.mjs";
+import { DEMO_EDITOR, DEMO_OWNER, openDemoGallery } from "../support/demoData.mjs";
 import { test } from "../support/fixtures.mjs";
 import { pressAndHold } from "../support/gallery.mjs";
 import { createLongestTextPhoto } from "../support/galleryData.mjs";
-import { DEMO_EDITOR, openDemoGallery, saveRequestStates } from "../support/galleryScreenshots.mjs";
-import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
+import { saveLoadingAndErrorStates } from "../support/stateScreenshots.mjs";
 
 test.beforeEach(emulatePhone);
 
@@ -72,7 +73,7 @@ test("search with the longest texts", async ({ page }) => {
 
 test("search, loading and failing", async ({ page }) => {
   await openSearch(page, DEMO_OWNER);
-  await saveRequestStates(page, "search", "/search", () =>
+  await saveLoadingAndErrorStates(page, "search", "/search", () =>
     getField(page, "Search photos").fill("unit 12 before drywall"),
   );
 });

@@ -1,9 +1,10 @@
 import { createProject, createTestUser } from "../../dev/testing/apiData.mjs";
 import { addMember, inviteMember } from "../../dev/testing/teamData.mjs";
 import { getButton, getField, getTab, getText, openApp, openProject, setDeviceState, signIn } from "../support/app.mjs";
+import { DEMO_OWNER } from "../support/demoData.mjs";
 import { expect, test } from "../support/fixtures.mjs";
 import { LONGEST_DISPLAY_NAME, LONGEST_PROJECT_NAME } from "../support/longestNames.mjs";
-import { DEMO_OWNER, emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
+import { emulatePhone, saveScreenshots } from "../support/screenshots.mjs";
 import { openSheet, saveSheetScreenshots } from "../support/sheetScreenshots.mjs";
 
 test.beforeEach(emulatePhone);

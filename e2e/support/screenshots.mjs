@@ -4,9 +4,6 @@ import { findSeriousViolations } from "./accessibility.mjs";
 import { setDeviceState } from "./app.mjs";
 import { resolveFromRoot } from "../../dev/scripts/processes.mjs";
 
-export const DEMO_OWNER = { email: "maria@example.com", password: "snapline-demo" };
-export const DEMO_VIEWER = { email: "jordan@example.com", password: "snapline-demo" };
-
 const DEVICES = {
   phone: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 }, fontScale: 1 },
   small: { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 }, fontScale: 1 },

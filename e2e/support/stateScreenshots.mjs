@@ -1,7 +1,7 @@
 import { expect } from "@playwright/test";
 
 import { getButton, getText, setDeviceState } from "./app.mjs";
-import { holdRequests } from "./gallery.mjs";
+import { holdRequests } from "./requests.mjs";
 import { saveScreenshots } from "./screenshots.mjs";
 
 /** Waits for `locator`, then calls saveScreenshots. */
@@ -13,24 +13,18 @@ export async function saveWhenVisible(locator, name, options) {
 /** Like saveWhenVisible, with `locator` at the top of its scroll view on each device. */
 export const saveScrolledTo = (locator, name) => saveWhenVisible(locator, name, { scrollTo: locator });
 
-// The app reaches the API under another host name than the tests do.
-const matchApiPath = (pathname) => (url) =>
-  url.port === new URL(process.env.TEST_API_URL).port && url.pathname === pathname;
-
-/** Passes each response body of the API's `pathname` through `transformBody`. */
-export const transformResponses = (page, pathname, transformBody) =>
-  page.route(matchApiPath(pathname), async (route) => {
-    const response = await route.fetch();
-    await route.fulfill({ response, json: transformBody(await response.json()) });
-  });
-
-/** Saves `<name>-loading`, `-error` and `-offline` of the screen that `openScreen()` shows, which requests `pathname`. */
-export async function saveQueryStates(page, name, pathname, openScreen) {
-  const failRequests = await holdRequests(page, pathname);
+/** Saves `<name>-loading` and `<name>-error` of the screen that `openScreen()` shows, which requests `pathSuffix`. */
+export async function saveLoadingAndErrorStates(page, name, pathSuffix, openScreen) {
+  const failRequests = await holdRequests(page, pathSuffix);
   await openScreen();
-  await saveWhenVisible(page.getByRole("progressbar", { name: /^Loading/ }), `${name}-loading`);
+  await saveWhenVisible(page.getByRole("progressbar", { name: /^Loading/ }).first(), `${name}-loading`);
   failRequests();
   await saveWhenVisible(getButton(page, "Retry"), `${name}-error`);
+}
+
+/** Like saveLoadingAndErrorStates, and then saves `<name>-offline`. */
+export async function saveQueryStates(page, name, pathSuffix, openScreen) {
+  await saveLoadingAndErrorStates(page, name, pathSuffix, openScreen);
   await setDeviceState(page, { isOnline: false });
   await getButton(page, "Retry").click();
   await saveWhenVisible(getText(page, "will load when you have signal"), `${name}-offline`);

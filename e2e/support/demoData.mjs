@@ -1,11 +1,20 @@
 import { create as createAxios } from "axios";
 
-import { DEMO_OWNER } from "./screenshots.mjs";
+import { getPhotoCells, openProject, signIn } from "./app.mjs";
 import { downloadPhoto, listPhotos, uploadPhoto } from "../../dev/testing/apiData.mjs";
 
+export const DEMO_OWNER = { email: "maria@example.com", password: "snapline-demo" };
+export const DEMO_EDITOR = { ...DEMO_OWNER, email: "linh@example.com" };
+export const DEMO_VIEWER = { ...DEMO_OWNER, email: "jordan@example.com" };
 export const DEMO_PROJECT_NAME = "Alder Street Residence";
 
 const COPIED_FIELDS = ["capturedAt", "lat", "lng", "accuracyM", "headingDeg", "altitudeM", "caption", "tags"];
+
+export async function openDemoGallery(page, user = DEMO_OWNER) {
+  await signIn(page, user);
+  await openProject(page, DEMO_PROJECT_NAME);
+  await getPhotoCells(page).first().waitFor();
+}
 
 async function signInToApi(credentials) {
   const baseURL = process.env.TEST_API_URL;
