@@ -44,3 +44,15 @@ def test_job_queues_nothing_for_a_link_that_was_switched_off(runtime, owner, lar
     run_jobs(runtime, large_project["id"])
 
     assert list_links(owner, large_project)[0]["pendingCount"] == BATCH_SIZE
+
+
+def test_resumed_link_has_pending_files_before_the_job(runtime, owner, large_project, drive):
+    link = drive.link_project(large_project)
+    run_jobs(runtime, large_project["id"])
+    drive.run_sync()
+    owner.patch(f"/drive-links/{link['id']}", json={"enabled": False}).raise_for_status()
+    upload_photo(owner, large_project, capturedAt="2100-01-01T09:00:00Z")
+
+    response = owner.patch(f"/drive-links/{link['id']}", json={"enabled": True})
+
+    assert response.json()["pendingCount"] == 1

@@ -36,7 +36,10 @@ def backfill_links(runtime: Runtime, project_id: UUID) -> None:
 
 
 def _select_photo_ids(project_id: UUID) -> Select[UUID]:
-    return select(Photo.id).where(build_photo_condition([project_id])).order_by(Photo.captured_at, Photo.id)
+    """Newest first, because a link that is enabled again usually lacks only the newest photos."""
+    return (
+        select(Photo.id).where(build_photo_condition([project_id])).order_by(Photo.captured_at.desc(), Photo.id.desc())
+    )
 
 
 BACKFILL_LINKS_JOB = JobType("backfill_links", backfill_links, queue_name=DRIVE_QUEUE_NAME)
