@@ -33,7 +33,7 @@ export async function waitUntil(isSatisfied) {
   }
 }
 
-export const toFrameUri = (bytes) => `data:image/jpeg;base64,${Buffer.from(bytes).toString("base64")}`;
+const toFrameUri = (bytes) => `data:image/jpeg;base64,${Buffer.from(bytes).toString("base64")}`;
 
 export const getRecord = (services, id) => services.uploadQueueStore.getState().records[id];
 

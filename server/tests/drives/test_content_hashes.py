@@ -1,7 +1,7 @@
 import hashlib
 from base64 import b64encode
 
-from hypothesis import given, settings
+from hypothesis import given
 from hypothesis import strategies as st
 
 from snapline.adapters.drives.content_hashes import compute_dropbox_content_hash, compute_quick_xor_hash
@@ -20,7 +20,6 @@ def test_quick_xor_hash_matches_the_published_vector():
 
 
 @given(st.binary(min_size=150, max_size=700))
-@settings(deadline=None, database=None)
 def test_quick_xor_hash_matches_its_bitwise_definition(content):
     assert compute_quick_xor_hash(content) == compute_quick_xor_hash_bitwise(content)
 

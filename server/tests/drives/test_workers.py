@@ -10,7 +10,6 @@ from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from datetime import UTC, datetime, timedelta
 from threading import Thread
-from uuid import uuid4
 
 import httpx
 import pytest
@@ -19,10 +18,9 @@ import uvicorn
 from snapline.config.drive_providers import DriveProvider
 from snapline.routes.drives import PROVIDER_THREAD_COUNT
 from snapline_dev.app import create_dev_app
-from snapline_dev.databases import drop_database, prepare_database
 from snapline_dev.drives.store import FakeBehavior, Fault
-from snapline_dev.settings import load_settings
 from tests.support.concurrency import wait_until
+from tests.support.databases import create_test_database
 from tests.support.drives import connect_drive, list_links
 from tests.support.jobs import list_jobs
 from tests.support.photos import compute_sha256, upload_photo
@@ -41,18 +39,15 @@ TIMEOUT_SECONDS = 300 + 2 * PHOTO_COUNT
 def app():
     """Listens on a loopback port, and has a database of its own so that the workers find no other test's jobs."""
     listener = socket.create_server(("127.0.0.1", 0))
-    overrides = {"bcrypt_rounds": 4, "api_port": listener.getsockname()[1]}
-    settings = load_settings(f"snapline_test_{uuid4().hex[:12]}").model_copy(update=overrides)
-    prepare_database(settings)
-    app = create_dev_app(settings)
-    server = uvicorn.Server(uvicorn.Config(app, log_config=None, timeout_graceful_shutdown=1))
-    thread = Thread(target=server.run, args=([listener],))
-    thread.start()
-    with run_worker_process(app, "worker"):
-        yield app
-    server.should_exit = True
-    thread.join()
-    drop_database(settings)
+    with create_test_database(api_port=listener.getsockname()[1]) as settings:
+        app = create_dev_app(settings)
+        server = uvicorn.Server(uvicorn.Config(app, log_config=None, timeout_graceful_shutdown=1))
+        thread = Thread(target=server.run, args=([listener],))
+        thread.start()
+        with run_worker_process(app, "worker"):
+            yield app
+        server.should_exit = True
+        thread.join()
 
 
 @pytest.fixture

@@ -1,14 +1,12 @@
 """An installation with every kind of media, for the commands that process all of storage."""
 
 from contextlib import contextmanager
-from uuid import uuid4
 
 from snapline.services.storage.references import iter_references
 from snapline_dev.app import create_dev_app
-from snapline_dev.databases import drop_database, prepare_database
-from snapline_dev.settings import load_settings
 from tests.support.commands import run_command
 from tests.support.companies import put_logo
+from tests.support.databases import create_test_database
 from tests.support.drives import connect_drive
 from tests.support.exports import generate_export
 from tests.support.photos import download_rendition, upload_photo
@@ -62,9 +60,5 @@ def flip_last_bit(path):
 
 @contextmanager
 def create_installation():
-    settings = load_settings(f"snapline_test_{uuid4().hex[:12]}")
-    prepare_database(settings)
-    try:
+    with create_test_database() as settings:
         yield Installation(settings)
-    finally:
-        drop_database(settings)
