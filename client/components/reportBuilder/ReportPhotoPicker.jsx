@@ -104,7 +104,7 @@ export function ReportPhotoPicker({ draft }) {
         <Button
           label={selectedCount > 0 ? `Add ${formatCount(selectedCount, "photo")}` : "Select photos"}
           isDisabled={selectedCount === 0 || selectedCount > freeCount}
-          isLoading={selection.isLoading}
+          isLoading={selection.loadingDate !== null}
           onPress={handleAdd}
         />
       </BottomBar>

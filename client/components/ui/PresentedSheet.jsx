@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SheetContent } from "./SheetContent";
 import { SheetBackdrop } from "./SheetProvider";
+import { SheetScrollView } from "./SheetScrollView";
 import { MAX_CONTENT_WIDTH } from "../../config/theme";
 import { useThemeColors, useThemeScheme } from "../../hooks/useTheme";
 
@@ -70,9 +71,11 @@ export function PresentedSheet({ isOpen, onClose, title, hasUnsavedInput, childr
         onAnimate={(_fromIndex, toIndex) => setIsClosing(toIndex === CLOSED_INDEX)}
         onClose={() => setHasClosed(true)}
       >
-        <SheetContent isOpen={isOpen} scheme={scheme} title={title} onClose={onClose}>
-          {children}
-        </SheetContent>
+        <SheetScrollView isDisabled={!isOpen}>
+          <SheetContent isOpen={isOpen} scheme={scheme} title={title} onClose={onClose}>
+            {children}
+          </SheetContent>
+        </SheetScrollView>
       </BottomSheet>
     </Portal>
   );

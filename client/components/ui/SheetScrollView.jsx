@@ -6,7 +6,7 @@ import { TextInput, View } from "react-native";
 const KEYBOARD_CLEARANCE = 56;
 
 /** The scrolling content of a sheet. When the keyboard reduces its height, it scrolls the focused field into view. */
-export function SheetScrollView({ children }) {
+export function SheetScrollView({ isDisabled, children }) {
   const scrollViewRef = useRef(null);
   const contentRef = useRef(null);
 
@@ -19,7 +19,7 @@ export function SheetScrollView({ children }) {
 
   return (
     <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" onLayout={handleLayout}>
-      <View ref={contentRef} collapsable={false}>
+      <View ref={contentRef} collapsable={false} style={isDisabled && { pointerEvents: "none" }}>
         {children}
       </View>
     </BottomSheetScrollView>

@@ -8,7 +8,7 @@ import { getErrorMessage } from "../../utils/errorMessages";
 import { mergeGalleryPhotos, toLocalPhoto } from "../../utils/gallery/galleryItems";
 import { MAX_ITEM_COUNT } from "../../utils/reports/reportItems";
 import { formatCount } from "../../utils/text";
-import { isOriginal, isStamped } from "../../utils/uploads/uploadRecords";
+import { isOriginal } from "../../utils/uploads/uploadRecords";
 import { useUserServices } from "../useSession";
 import { useToast } from "../useToast";
 
@@ -23,7 +23,7 @@ export function useStartDayReport(projectId) {
   return useMutation({
     async mutationFn(date) {
       const localPhotos = Object.values(uploadQueueStore.getState().records)
-        .filter((record) => record.projectId === projectId && isOriginal(record) && isStamped(record))
+        .filter((record) => record.projectId === projectId && isOriginal(record))
         .map((record) => toLocalPhoto(record, user))
         .filter((photo) => photo.localDate === date);
       const params = { startDate: date, endDate: date, limit: MAX_ITEM_COUNT };

@@ -1,11 +1,12 @@
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { uploadPhoto } from "../../../dev/testing/apiData.mjs";
+import { createBulkPhotos } from "../../../dev/testing/bulkPhotos.mjs";
 import { setPlan } from "../../../dev/testing/plans.mjs";
 import { createReportAuthor, generateReport, getReport, listReports } from "../../../dev/testing/reportData.mjs";
 import { addMember } from "../../../dev/testing/teamData.mjs";
 import { uploadVersion } from "../../../dev/testing/versionData.mjs";
-import { queuePhotos } from "../support/captures";
+import { capturePhoto, queuePhotos, waitForState } from "../support/captures";
 import { fillFields, findButton, pressButton, pressTab, renderApp } from "../support/renderApp";
 import {
   createNetworkError,
@@ -65,6 +66,23 @@ describe("Report Builder", () => {
     expect(await screen.findByText("1. Rebar mat")).toBeOnTheScreen();
   });
 
+  test("disables Add while Select all loads the remaining pages", async () => {
+    await createBulkPhotos(user, project, { photoCount: 131 });
+    const phone = createTestPhone();
+    interceptRequests(phone, (config, sendRequest) =>
+      config.params?.cursor ? new Promise(() => {}) : sendRequest(config),
+    );
+    await renderApp({ user, phone, url: `/projects/${project.id}?tab=reports` });
+    await pressButton("New report");
+    await pressButton("Add photos");
+    fireEvent.press((await screen.findAllByRole("checkbox", { name: /^Photo by/ }))[0]);
+
+    await pressButton("Select all");
+
+    await screen.findByRole("button", { name: "Select all", busy: true });
+    expect(screen.getByRole("button", { name: /^Add \d+ photos/ })).toBeDisabled();
+  });
+
   test("pins the version that Photo Detail shows", async () => {
     await uploadVersion(user, photo);
     await renderApp({ user, url: `/photos/${photo.id}` });
@@ -100,6 +118,23 @@ describe("Report Builder", () => {
 
     expect(await screen.findByLabelText("Report title")).toHaveDisplayValue("Pour day");
     expect(screen.getByText(/^\d\. /)).toHaveTextContent("1. Rebar mat");
+  });
+
+  test("includes an unstamped photo in a day's report", async () => {
+    const phone = createTestPhone({ isOnline: false });
+    const services = await startServices(phone, user);
+    // A frame that cannot be decoded stays unstamped.
+    const captureOptions = { frameBytes: new Uint8Array(100), capturedAt: photo.capturedAt, tags: ["Unit 2"] };
+    await waitForState(services, await capturePhoto(services, project, captureOptions), "failed");
+    terminateApp();
+    phone.deviceStore.setState({ isOnline: true });
+    await renderApp({ user, phone, url: `/projects/${project.id}` });
+    await pressTab("Daily Log");
+
+    await pressButton(/^Make report/);
+
+    await screen.findByText(/^\d\. Footing forms/);
+    expect(screen.getByText(/^\d\. Unit 2/)).toBeOnTheScreen();
   });
 
   test("waits for a pending photo", async () => {
