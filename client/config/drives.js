@@ -6,7 +6,7 @@ export const DRIVE_PROVIDERS = {
   gdrive: {
     icon: "logo-google",
     rootHint:
-      "Google shows Snapline only the folders it made. Create one here, then move it anywhere in Drive: sync follows it.",
+      "Only folders made in Snapline show here. Create one, then move it anywhere in Google Drive: sync follows it.",
   },
   dropbox: { icon: "logo-dropbox" },
   onedrive: { icon: "cloud" },

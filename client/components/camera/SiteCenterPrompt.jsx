@@ -34,7 +34,7 @@ export function SiteCenterPrompt({ project, lastPhoto }) {
         Is this the site?
       </Text>
       <Text variant="secondary" color="text-secondary" maxFontSizeMultiplier={OVERLAY_MAX_FONT_SCALE}>
-        Your crew’s photos here will go to this project.
+        Photos taken here will go to this project.
       </Text>
       <View className="mt-1 flex-row flex-wrap gap-x-2">
         <Button label="Yes, it is" isCompact onPress={handleConfirm} />

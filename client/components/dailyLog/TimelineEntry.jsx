@@ -49,7 +49,14 @@ export function TimelineEntry({ photos, isLast, selection, onPhotoPress }) {
         <View className="flex-row flex-wrap" style={{ gap: GRID_CELL_GAP }}>
           {photos.map((photo, index) => (
             // With the index as the key, the list can recycle an entry's cells for other photos.
-            <PhotoCell key={index} photo={photo} size={cellSize} selection={selection} onPress={onPhotoPress} />
+            <PhotoCell
+              key={index}
+              photo={photo}
+              size={cellSize}
+              selection={selection}
+              isAvatarHidden
+              onPress={onPhotoPress}
+            />
           ))}
         </View>
       </View>

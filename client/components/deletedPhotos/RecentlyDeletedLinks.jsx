@@ -40,7 +40,7 @@ export function RecentlyDeletedSection({ project }) {
   return (
     <RowGroup title="Photos">
       <SettingsRow
-        icon="trash"
+        icon="arrow-undo-outline"
         label="Recently Deleted"
         description="Restore a photo within 30 days"
         onPress={openRecentlyDeleted}

@@ -58,7 +58,7 @@ export function AccountDeletion({ preview }) {
           <Banner
             tone="warning"
             icon="card"
-            message="The store keeps billing you until you cancel there."
+            message="Your subscription renews until you cancel it in the app store."
             action={{ label: "Manage", onPress: appStore.openSubscriptionSettings }}
           />
         )}

@@ -36,7 +36,7 @@ export function SharedProjectCard({ project }) {
       <ConfirmRequestSheet
         isOpen={openSheetName === "delete"}
         title={`Delete ${project.name}?`}
-        message={`The whole team loses its ${photoCountText} and its reports. Once your account is deleted, nobody can restore it.`}
+        message={`The whole team loses ${photoCountText} and every report. Once your account is deleted, nobody can restore the project.`}
         confirmLabel="Yes, delete it"
         isDestructive
         onConfirm={deleteProject.mutateAsync}

@@ -19,8 +19,8 @@ export function RemoveLinkButton({ link }) {
       <ConfirmRequestSheet
         isOpen={isConfirming}
         title={`Stop syncing to ${link.providerName}?`}
-        message="New photos from this project won’t be copied there. Files that are already in the drive stay."
-        confirmLabel="Yes, remove"
+        message="New photos from this project won’t be copied there. Files that are already in the drive stay there."
+        confirmLabel="Yes, stop syncing"
         isDestructive
         onConfirm={deleteLink.mutateAsync}
         onClose={() => setIsConfirming(false)}

@@ -16,6 +16,7 @@ export function FilterChip({ title, emptyLabel, valueLabels, children }) {
         label={label}
         aria-label={`${title}: ${[firstLabel, ...otherLabels].join(", ")}`}
         isSelected={valueLabels.length > 0}
+        maxFontSizeMultiplier={1.3}
         onPress={() => setIsOpen(true)}
       />
       <Sheet isOpen={isOpen} title={title} onClose={closeSheet}>

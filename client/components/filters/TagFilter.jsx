@@ -65,7 +65,7 @@ export function TagFilter({ projectId, tags = [], onChange }) {
       {(closeSheet) => (
         <>
           <TagOptions query={query} projectTags={projectTags} tags={tags} onChange={onChange} />
-          <FilterButtons clearLabel="Any tag" onClear={() => onChange([])} onClose={closeSheet} />
+          <FilterButtons clearLabel="Clear tags" onClear={() => onChange([])} onClose={closeSheet} />
         </>
       )}
     </FilterChip>

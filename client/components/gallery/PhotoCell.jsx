@@ -17,7 +17,7 @@ function formatCellLabel({ uploaderName, capturedAt, state, caption }) {
 }
 
 /** A long press toggles the photo in `selection`. In selection mode the cell is a checkbox. */
-export function PhotoCell({ photo, size, selection, onPress }) {
+export function PhotoCell({ photo, size, selection, isAvatarHidden, onPress }) {
   const state = useUploadState(photo);
   const isSelected = selection.isSelected(photo);
   const togglePhoto = () => selection.togglePhoto(photo);
@@ -40,8 +40,8 @@ export function PhotoCell({ photo, size, selection, onPress }) {
         <View className="items-end">
           <UploadBadge state={state} {...(state === "uploaded" && { tone: "overlay", isLabelHidden: true })} />
         </View>
-        <View className="flex-row justify-between">
-          <Avatar name={photo.uploaderName} size={24} />
+        <View className={`flex-row ${isAvatarHidden ? "justify-end" : "justify-between"}`}>
+          {!isAvatarHidden && <Avatar name={photo.uploaderName} size={24} />}
           {selection.isActive && <SelectionMark isSelected={isSelected} className="border-on-media bg-scrim" />}
         </View>
       </View>

@@ -23,7 +23,9 @@ const ERROR_MESSAGES = {
 function MoveForm({ photos, onMoved, onClose }) {
   const services = useUserServices();
   const showToast = useToast();
-  const destinations = listMoveDestinations(photos, useProjects().data ?? []);
+  const projects = useProjects().data ?? [];
+  const isOwner = photos.every(({ projectId }) => projects.find(({ id }) => id === projectId)?.role === "owner");
+  const destinations = listMoveDestinations(photos, projects);
   const [destinationId, setDestinationId] = useState(destinations.length === 1 ? destinations[0].id : null);
   const destination = destinations.find(({ id }) => id === destinationId);
   const move = useMutation({
@@ -39,7 +41,7 @@ function MoveForm({ photos, onMoved, onClose }) {
     return (
       <>
         <Text color="text-secondary">
-          There’s no project to move to. It has to be one where you can take photos. {OWNER_RULE}
+          There’s no project to move to. It has to be one where you can take photos. {!isOwner && OWNER_RULE}
         </Text>
         <Button label="OK" variant="secondary" onPress={onClose} />
       </>

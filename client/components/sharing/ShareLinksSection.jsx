@@ -29,7 +29,7 @@ export function ShareLinksSection({ project }) {
     <View className="gap-2">
       <RowGroup title="Shared links">
         <SettingsRow
-          icon="add"
+          icon="link-outline"
           label="Share a gallery link"
           description="A web page that needs no account"
           onPress={() => setOpenSheet("create")}

@@ -10,7 +10,7 @@ const NAMED_ADDRESS_PATTERN = /(?:"[^"]*"\s*|[^,;<>"@]*)<([^<>]*)>/g;
 
 export const INVITATION_ERROR_MESSAGES = {
   invitation_not_found: "We can’t find that invitation. Check the code in the newest email, or ask for a new one.",
-  invitation_used: "This invitation has been used. If the project isn’t in your list, ask for a new one.",
+  invitation_used: "This invitation has been used. If you didn’t accept it yourself, ask for a new one.",
   invitation_expired: "This invitation has expired. Ask the person who invited you to send it again.",
   already_member: "You’re already on this project.",
 };

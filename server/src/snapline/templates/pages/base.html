@@ -122,6 +122,9 @@
         text-decoration: none;
         cursor: pointer;
       }
+      .empty-state .button {
+        margin-top: 24px;
+      }
       .button.secondary {
         border: 1px solid var(--input-border);
         background: none;
