@@ -7,7 +7,7 @@ import { Banner } from "../ui/Banner";
 function formatClockWarning({ clockSkewSeconds, receivedAt }) {
   const difference = formatDistanceStrict(0, clockSkewSeconds * 1000);
   const receivedTime = formatOffsetTime(formatCapturedAt(new Date(receivedAt)));
-  return `The phone’s clock was ${difference} ${clockSkewSeconds > 0 ? "ahead" : "behind"}, so the stamped time may be wrong. Snapline received this photo ${receivedTime}.`;
+  return `The phone’s clock was ${difference} ${clockSkewSeconds > 0 ? "ahead" : "behind"}, so the stamped time may be wrong. Snapline received this photo on ${receivedTime}.`;
 }
 
 /** The known reasons to doubt a photo's stamp. */

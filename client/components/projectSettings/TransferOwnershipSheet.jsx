@@ -33,7 +33,7 @@ function NoCandidates({ project, onClose }) {
   return (
     <>
       <Text color="text-secondary">
-        Only a member can become the Owner. Invite them, and come back once they’ve joined.
+        Only a member can become the Owner. Invite someone, and come back once they’ve joined.
       </Text>
       <Button label="Go to Members" icon="people-outline" onPress={handlePress} />
     </>

@@ -1,7 +1,7 @@
 import { useRef, useState } from "react";
 import { TextInput, View } from "react-native";
 
-import { MAX_FONT_SCALE } from "../../config/theme";
+import { MAX_CONTROL_FONT_SCALE } from "../../config/theme";
 import { useIsLargeText } from "../../hooks/useIsLargeText";
 import { useThemeColors } from "../../hooks/useTheme";
 import { Icon } from "../ui/Icon";
@@ -34,7 +34,7 @@ export function SearchBox({ label, placeholder, value, autoFocus, onChangeText, 
           placeholderTextColor={colors.muted}
           selectionColor={colors.accent}
           style={[INPUT_STYLE, { color: colors.text }]}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           enterKeyHint="search"
           // Autocorrection rewrites trade terms, and the server corrects typos.
           autoCorrect={false}

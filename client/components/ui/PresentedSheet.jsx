@@ -11,8 +11,8 @@ import { MAX_CONTENT_WIDTH } from "../../config/theme";
 import { useThemeColors, useThemeScheme } from "../../hooks/useTheme";
 
 const CLOSED_INDEX = -1;
-// Not part of topInset: after a window resize, BottomSheet does not move a sheet whose new position is 0.
-const TOP_MARGIN = 12;
+// Not a fixed margin: during a window resize, BottomSheet ignores a new position that is 0 or equals the current one.
+const MAX_HEIGHT_RATIO = 0.985;
 // BottomSheet does not call onClose when it closes before it has opened, or when the keyboard interrupts its animation.
 const CLOSE_TIMEOUT_MS = 600;
 
@@ -60,7 +60,7 @@ export function PresentedSheet({ isOpen, onClose, title, hasUnsavedInput, childr
         accessibilityRole="none"
         accessibilityLabel={null}
         topInset={insets.top}
-        maxDynamicContentSize={height - insets.top - TOP_MARGIN}
+        maxDynamicContentSize={(height - insets.top) * MAX_HEIGHT_RATIO}
         style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
         backgroundStyle={{ backgroundColor: colors.background }}
         backgroundComponent={SheetBackground}

@@ -26,7 +26,7 @@ function VersionRow({ photo, version, onPress }) {
         <Text variant="secondary" color="text-secondary">
           {joinDetails(version.authorName, formatTimestamp(version.createdAt))}
         </Text>
-        <Text variant="badge" weight="regular" color="muted" maxFontSizeMultiplier={1.3}>
+        <Text variant="badge" weight="regular" color="muted" maxFontSizeMultiplier={1.15}>
           SHA-256 {abbreviateSha256(version.sha256)}
         </Text>
       </View>

@@ -8,8 +8,9 @@ import { useToast } from "../../hooks/useToast";
 import { formatBytes } from "../../utils/byteSizes";
 import { formatTimestamp } from "../../utils/dates";
 import { joinDetails } from "../../utils/text";
-import { isOriginal } from "../../utils/uploads/uploadRecords";
+import { isOriginal, isPending } from "../../utils/uploads/uploadRecords";
 import { PhotoImage } from "../photo/PhotoImage";
+import { UploadBadge } from "../photo/UploadBadge";
 import { Button } from "../ui/Button";
 import { Card } from "../ui/Card";
 import { ConfirmSheet } from "../ui/ConfirmSheet";
@@ -55,6 +56,7 @@ export function VersionSheet({ isOpen, version, versionView, onClose }) {
           <RowText
             label={authorName}
             description={joinDetails(formatTimestamp(createdAt), `${width} × ${height}`, formatBytes(sizeBytes))}
+            accessory={isPending(version) && <UploadBadge state={state} />}
           />
         </View>
         <Card className="flex-row items-center gap-1 py-3 pl-3 pr-1">

@@ -38,7 +38,7 @@ test("a wrong clock is reported with the server's time", async () => {
 
   await openPhoto();
 
-  expect(await screen.findByText(/clock was 2 days behind.*Snapline received this photo \d/)).toBeOnTheScreen();
+  expect(await screen.findByText(/clock was 2 days behind.*Snapline received this photo on \d/)).toBeOnTheScreen();
 });
 
 test("a mocked location is reported", async () => {

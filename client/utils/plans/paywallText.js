@@ -15,7 +15,7 @@ const DEFAULT_HEADING = {
 const SEAT_CHANGE_HEADING = {
   icon: "people",
   title: "Seats for your crew",
-  message: "Each gives one person the plan for their own projects.",
+  message: "Each seat gives one person the plan for their own projects.",
 };
 
 /** "$12" or "$1,030.60". */

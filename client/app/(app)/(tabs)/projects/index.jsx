@@ -32,7 +32,7 @@ export default function ProjectsScreen() {
 
   return (
     <Screen hasTabBar>
-      <OfflineBanner />
+      {projects && <OfflineBanner />}
       <PageHeader title="Projects">{!isEmpty && newProjectButton}</PageHeader>
       {!projects && (
         <QueryFallback query={query} subject="your projects" skeleton={<ListSkeleton label="Loading projects" />} />

@@ -9,8 +9,8 @@ import { Skeleton, SkeletonBlock } from "../../../../components/ui/Skeleton";
 import { usePhoto } from "../../../../hooks/photos/usePhoto";
 
 const PHOTO_SKELETON = (
-  <Skeleton label="Loading the photo" className="gap-3 px-4">
-    <SkeletonBlock className="h-64" />
+  <Skeleton label="Loading the photo" className="w-full max-w-content gap-3 self-center px-4">
+    <SkeletonBlock className="aspect-[4/3]" />
     <SkeletonBlock className="h-5 w-2/3" />
     <SkeletonBlock className="h-28" />
     <SkeletonBlock className="h-16" />

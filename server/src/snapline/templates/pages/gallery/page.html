@@ -109,7 +109,9 @@
   Show older photos
 </a>
 {% endif %}
+{% if gallery.days %}
 <p class="muted footnote">Downloaded a photo? <a href="/verify">Check that it is unchanged.</a></p>
+{% endif %}
 
 <dialog id="lightbox" aria-label="Photo">
   <button id="close-lightbox" aria-label="Close">{{ render_icon("M6 6l12 12M18 6 6 18") }}</button>

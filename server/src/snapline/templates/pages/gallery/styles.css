@@ -161,8 +161,11 @@ body:has(#lightbox[open]) {
   cursor: pointer;
 }
 #lightbox > button[aria-disabled="true"] {
-  opacity: 0.3;
+  opacity: 0;
   cursor: default;
+}
+#lightbox > button[aria-disabled="true"]:focus-visible {
+  opacity: 0.5;
 }
 #lightbox > #close-lightbox {
   top: 8px;
