@@ -125,11 +125,11 @@ test("exporting a report", async ({ page }) => {
   await getButton(page, /^Dropbox office/).click();
   await saveWhenVisible(getButton(page, "Jobs"), "drive-export-folders");
   await getButton(page, "Export to this folder").click();
-  await saveWhenVisible(getButton(page, "Try again"), "drive-export-failed");
+  await saveWhenVisible(getButton(page, "Retry"), "drive-export-failed");
   await setDriveBehavior(user, drive, {});
   // The screen shows the export as pending until it can read the status.
   await page.route("**/drive-exports/*", (route) => route.abort());
-  await getButton(page, "Try again").click();
+  await getButton(page, "Retry").click();
   await saveWhenVisible(getText(page, "Saving to Dropbox"), "drive-export-pending");
   await page.unrouteAll();
   await saveWhenVisible(getText(page, "Foundation inspection.pdf"), "drive-export-done");

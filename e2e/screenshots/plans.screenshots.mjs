@@ -67,7 +67,7 @@ test("Team seats", async ({ page }) => {
   await saveSheetScreenshots(page, "Give it to someone else", "seats-reassign");
   await getButton(page, "Change").click();
   await getButton(page, "Fewer seats").click();
-  await saveWhenVisible(getButton(page, "Subscribe for $73.95 / month"), "paywall-seats");
+  await saveWhenVisible(getButton(page, "Change to $73.95 / month"), "paywall-seats");
 });
 
 test("Team seats without their data", async ({ page }) => {

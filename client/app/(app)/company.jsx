@@ -10,7 +10,7 @@ export default function CompanyScreen() {
   const query = useCompany();
   return (
     <Screen>
-      <ScreenHeader title="Company Settings" />
+      <ScreenHeader title="Company settings" />
       {query.data && <OfflineBanner message="You’re offline. Saving needs a connection." />}
       {query.data ? (
         <CompanyForm company={query.data} />

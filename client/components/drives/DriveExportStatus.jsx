@@ -13,7 +13,7 @@ export function DriveExportStatus({ driveExport: { status, fileName, errorCode }
   const drive = useDrives().data?.items.find(({ id }) => id === driveId);
   const reconnectAction = useReconnectAction({ provider: drive?.provider, driveId }, { onReconnected: onRetry });
   const driveName = drive?.providerName ?? "your drive";
-  const retryAction = { label: "Try again", icon: "refresh", onPress: onRetry };
+  const retryAction = { label: "Retry", icon: "refresh", onPress: onRetry };
   const propsByStatus = {
     pending: {
       icon: "cloud-upload-outline",

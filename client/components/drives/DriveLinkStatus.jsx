@@ -22,7 +22,7 @@ export function DriveLinkStatus({ link, onChooseFolder }) {
   const actionsByRemedy = {
     reconnect: useReconnectAction(link),
     chooseFolder: { label: "Choose another folder", icon: "folder-open-outline", onPress: onChooseFolder },
-    retry: { label: "Try again", icon: "refresh", isLoading: retry.isPending, onPress: () => retry.mutate(true) },
+    retry: { label: "Retry", icon: "refresh", isLoading: retry.isPending, onPress: () => retry.mutate(true) },
   };
 
   return (

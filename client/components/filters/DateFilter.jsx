@@ -1,5 +1,6 @@
 import { useState } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
+import { ScrollView } from "react-native-gesture-handler";
 
 import { FilterButtons } from "./FilterButtons";
 import { FilterChip } from "./FilterChip";
@@ -10,11 +11,27 @@ import { Chip } from "../ui/Chip";
 import { Text } from "../ui/Text";
 
 const ANY_DATE = { startDate: undefined, endDate: undefined };
+// In a shorter window, wrapped presets push the buttons out of view.
+const MIN_WRAPPING_WINDOW_HEIGHT = 700;
 
 function formatCalendarHint({ startDate, endDate }) {
   if (!startDate) return "Tap the first day, then the last.";
   if (!endDate) return `${formatShortDate(startDate)}. Tap another day for a range.`;
   return formatDateRange({ startDate, endDate });
+}
+
+function PresetRow({ children }) {
+  const { height, fontScale } = useWindowDimensions();
+  if (height / fontScale >= MIN_WRAPPING_WINDOW_HEIGHT) {
+    return <View className="flex-row flex-wrap gap-x-2">{children}</View>;
+  }
+  return (
+    <View className="-mx-5">
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        <View className="flex-row gap-2 px-5">{children}</View>
+      </ScrollView>
+    </View>
+  );
 }
 
 function DateFilterForm({ range, onChange, onClose }) {
@@ -28,7 +45,7 @@ function DateFilterForm({ range, onChange, onClose }) {
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2">
+      <PresetRow>
         {listDatePresets().map((preset) => (
           <Chip
             key={preset.label}
@@ -37,7 +54,7 @@ function DateFilterForm({ range, onChange, onClose }) {
             onPress={() => handlePresetPress(preset)}
           />
         ))}
-      </View>
+      </PresetRow>
       <View className="-mt-2">
         <RangeCalendar range={draftRange} onChange={setDraftRange} />
         <Text aria-live="polite" variant="label" color="text-secondary" className="text-center">

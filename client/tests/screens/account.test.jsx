@@ -64,7 +64,7 @@ test("Add seats offers more seats of the subscribed tier", async () => {
   await pressButton("Add seats");
   await pressButton("More seats");
 
-  expect(await findButton("Subscribe for $24 / month")).toBeOnTheScreen();
+  expect(await findButton("Change to $24 / month")).toBeOnTheScreen();
 });
 
 test("Save stores the company", async () => {

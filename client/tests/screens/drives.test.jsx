@@ -131,7 +131,7 @@ test("Try again resumes sync after a full drive has space again", async () => {
   await screen.findByText(/^The drive is full/);
   await setDriveBehavior(user, drive, { isFull: false });
 
-  await pressButton("Try again");
+  await pressButton("Retry");
 
   expect(await screen.findByText("1 file copied")).toBeOnTheScreen();
 });

@@ -71,7 +71,7 @@ export function getPaywallAction({ plan, priceList, offer, canPurchase }) {
   if (plan.source === "seat" && plan.tier === offer.tier && seatCount === 1) {
     return { kind: null, label: "Your current plan", note: `${plan.payerName} pays for your seat.` };
   }
-  const label = `Subscribe for ${formatPrice(offer.totalPriceCents)} / month`;
+  const label = `${plan.subscription ? "Change to" : "Subscribe for"} ${formatPrice(offer.totalPriceCents)} / month`;
   if (!canPurchase) return { kind: null, label, note: BILLING_ERROR_MESSAGES.billing_unavailable };
   const seats = seatCount > 1 ? `${seatCount} seats at ${formatPrice(offer.seatPriceCents)}` : "1 seat";
   const note = `${TIER_NAMES[offer.tier]}, ${seats}. Renews monthly until you cancel in your store account.`;
