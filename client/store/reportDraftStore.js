@@ -11,7 +11,7 @@ import { getUserDirectory } from "../utils/storagePaths";
  * @property {string} title
  * @property {"letter" | "a4"} pageSize
  * @property {{ key: string, photoId: string, versionId: string, title: string, description: string }[]} items
- * @property {{ date: string, photoIds: string[] }} [day] For a day's report: its date, and every photo that was ever added.
+ * @property {{ date: string, photoIds: string[] }} [day] For a day's report: its date, and that day's known photos.
  * @property {?string} updatedAt Null until the first change. Until then the draft is neither stored nor listed.
  */
 

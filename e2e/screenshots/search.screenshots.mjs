@@ -67,7 +67,9 @@ test("search with the longest texts", async ({ page }) => {
   await openSearch(page, user);
   await getButton(page, "Search in: All projects").click();
   await page.getByRole("radio", { name: project.name }).click();
-  await submitQuery(page, `${photo.tags[0]} ${photo.caption}`.slice(0, 200), /^Level/);
+  const photoText = `${photo.tags[0]} ${photo.caption}`;
+  await submitQuery(page, photoText.slice(0, photoText.lastIndexOf(" ", 200)), /^Level/);
+  await getPhotoCells(page).waitFor();
   await saveScreenshots(page, "search-longest");
 });
 

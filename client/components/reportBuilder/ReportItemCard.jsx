@@ -36,7 +36,7 @@ export const ReportItemCard = memo(function ReportItemCard({ item, index, isUnav
           versionId={item.versionId}
           className="h-[68px] w-[68px] rounded-lg"
         />
-        <View className="flex-1 items-start gap-0.5">
+        <View className="flex-1 items-start gap-1">
           <Text weight="semibold" color={item.title ? "text" : "muted"} {...TEXT_PROPS}>
             {index + 1}. {item.title || "Add a title"}
           </Text>

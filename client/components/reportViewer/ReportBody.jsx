@@ -12,14 +12,14 @@ const TEXTS_BY_STATUS = {
     title: "No PDF yet",
     message: "This report is saved, but its PDF hasn’t been generated.",
     outdatedPdfMessage: "This PDF is out of date.",
-    actionLabel: "Generate PDF",
+    actionProps: { label: "Generate PDF", icon: "document-text" },
   },
   failed: {
     icon: "alert-circle-outline",
     title: "Couldn’t generate the PDF",
     message: "The report is saved, and this didn’t count toward the plan’s reports.",
     outdatedPdfMessage: "The new PDF failed. This is the previous one.",
-    actionLabel: "Retry",
+    actionProps: { label: "Retry", icon: "refresh" },
   },
 };
 
@@ -31,8 +31,8 @@ export function ReportBody({ project, report, isRequesting, onGenerate }) {
     return <GenerationProgress itemCount={report.itemCount} renderedItemCount={renderedItemCount} />;
   }
 
-  const { outdatedPdfMessage, actionLabel, ...emptyStateProps } = TEXTS_BY_STATUS[report.status] ?? {};
-  const action = report.canManage ? { label: actionLabel, onPress: onGenerate } : undefined;
+  const { outdatedPdfMessage, actionProps, ...emptyStateProps } = TEXTS_BY_STATUS[report.status] ?? {};
+  const action = report.canManage ? { ...actionProps, onPress: onGenerate } : undefined;
   if (!report.pdf) return <EmptyState {...emptyStateProps} action={action} />;
   return (
     <>

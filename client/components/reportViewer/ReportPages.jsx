@@ -8,7 +8,7 @@ import { Skeleton, SkeletonBlock } from "../ui/Skeleton";
 
 export function ReportPageSkeleton() {
   return (
-    <Skeleton label="Loading the report" className="w-full max-w-content self-center p-3">
+    <Skeleton label="Loading the report" className="w-full max-w-[844px] self-center p-3">
       <SkeletonBlock className="aspect-[3/4] w-full" />
     </Skeleton>
   );

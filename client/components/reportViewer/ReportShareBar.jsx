@@ -26,6 +26,7 @@ export function ReportShareBar({ project, report }) {
   const onError = (error) => showToast({ message: getErrorMessage(error), isError: true });
   const sendLinkTo = (handleUrl) =>
     shareReport.mutate(null, { onSuccess: (link) => handleUrl(link.shareUrl), onError });
+  const pdfAction = { icon: "share-outline", label: "Share PDF", onPress: () => sharePdf.mutate(null, { onError }) };
 
   return (
     <BottomBar>
@@ -34,22 +35,19 @@ export function ReportShareBar({ project, report }) {
         {report.canManage && (
           <ActionBarItem icon="copy-outline" label="Copy link" onPress={() => sendLinkTo(copyLink)} />
         )}
-        <ActionBarItem
-          icon="share-outline"
-          label="Share PDF"
-          isDisabled={sharePdf.isPending}
-          onPress={() => sharePdf.mutate(null, { onError })}
-        />
+        {report.canManage && <ActionBarItem {...pdfAction} isDisabled={sharePdf.isPending} />}
         <ExportToDriveAction report={report} />
         {report.canManage && <RevokeLinkAction report={report} />}
       </View>
-      {report.canManage && (
+      {report.canManage ? (
         <Button
           label="Share link"
           icon="link"
           isLoading={shareReport.isPending}
           onPress={() => sendLinkTo((url) => sharing.shareLink(url, shareTitle))}
         />
+      ) : (
+        <Button {...pdfAction} isLoading={sharePdf.isPending} />
       )}
       {report.canManage && report.isShared && (
         <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} className="text-center">

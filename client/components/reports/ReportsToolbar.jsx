@@ -1,9 +1,9 @@
-import { format } from "date-fns";
 import { View } from "react-native";
 
 import { useEntitlements } from "../../hooks/plans/useEntitlements";
 import { useStartDayReport } from "../../hooks/reports/useStartDayReport";
 import { useStartReport } from "../../hooks/reports/useStartReport";
+import { formatIsoDate } from "../../utils/gallery/dateRanges";
 import { formatCount } from "../../utils/text";
 import { Button } from "../ui/Button";
 import { ButtonRow } from "../ui/ButtonRow";
@@ -22,7 +22,7 @@ export function ReportsToolbar({ project }) {
           variant="secondary"
           isCompact
           isLoading={startDayReport.isPending}
-          onPress={() => startDayReport.mutate(format(new Date(), "yyyy-MM-dd"))}
+          onPress={() => startDayReport.mutate(formatIsoDate(new Date()))}
         />
         <Button label="New report" icon="add" isCompact onPress={() => startReport()} />
       </ButtonRow>

@@ -15,7 +15,7 @@ export function SearchSummary({ summary, isUpdating }) {
   return (
     <View className="w-full max-w-content gap-2 self-center px-4">
       <SummaryBar accessible role="status" aria-live="polite">
-        <SummaryText numberOfLines={3} className="my-2 flex-1">
+        <SummaryText numberOfLines={4} className="my-2 flex-1">
           {summary.interpretation.label}
         </SummaryText>
         {isUpdating ? (

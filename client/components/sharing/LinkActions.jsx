@@ -23,7 +23,7 @@ export function LinkActions({ project, link, children }) {
         </Text>
       </Card>
       <View className="gap-2">
-        <Button label="Share link" icon="share-outline" onPress={handleShare} />
+        <Button label="Share link" icon="link" onPress={handleShare} />
         <Button label="Copy link" icon="copy-outline" variant="secondary" onPress={() => copyLink(link.shareUrl)} />
         {children}
       </View>

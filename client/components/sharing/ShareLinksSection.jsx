@@ -50,7 +50,7 @@ export function ShareLinksSection({ project }) {
         <>
           <Sheet title={formatLinkTitle(selectedLink)} {...getSheetProps("link")}>
             <LinkActions project={project} link={selectedLink}>
-              <Button label="Revoke" icon="unlink-outline" variant="outline" onPress={() => setOpenSheet("revoke")} />
+              <Button label="Revoke" icon="unlink-outline" variant="secondary" onPress={() => setOpenSheet("revoke")} />
             </LinkActions>
           </Sheet>
           <RevokeLinkSheet projectId={project.id} link={selectedLink} {...getSheetProps("revoke")} />

@@ -5,8 +5,8 @@ import { Text } from "./Text";
 import { MAX_FONT_SCALE, TEXT_VARIANTS } from "../../config/theme";
 
 /** Lines of text, each after the same icon. */
-export function IconList({ lines, icon = "checkmark", iconColor = "accent-text" }) {
-  const lineHeight = TEXT_VARIANTS.label.lineHeight * Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+export function IconList({ lines, icon = "checkmark", iconColor = "accent-text", maxFontScale = MAX_FONT_SCALE }) {
+  const lineHeight = TEXT_VARIANTS.label.lineHeight * Math.min(useWindowDimensions().fontScale, maxFontScale);
   return (
     <View className="gap-1">
       {lines.map((line, index) => (
@@ -14,7 +14,13 @@ export function IconList({ lines, icon = "checkmark", iconColor = "accent-text" 
           <View className="justify-center" style={{ height: lineHeight }}>
             <Icon name={icon} size={18} color={iconColor} />
           </View>
-          <Text variant="label" weight="regular" color="text-secondary" className="flex-1">
+          <Text
+            variant="label"
+            weight="regular"
+            color="text-secondary"
+            maxFontSizeMultiplier={maxFontScale}
+            className="flex-1"
+          >
             {line}
           </Text>
         </View>

@@ -45,7 +45,7 @@ export function UnconfirmedProjectCard({ project }) {
       {audience.length > 0 && (
         <View className="gap-1">
           <Text variant="label">Who else can see it</Text>
-          <IconList icon="eye-outline" lines={audience} />
+          <IconList icon="eye-outline" lines={audience} maxFontScale={1.35} />
         </View>
       )}
       {confirmation.error && <Banner message={getErrorMessage(confirmation.error)} />}

@@ -11,7 +11,7 @@ import { Touchable } from "../ui/Touchable";
 // The window width, at the default font scale, from which a label fits beside the title.
 const LABEL_MIN_WIDTH = 375;
 // Above this scale, one long word is wider than the space between the picture and the badge.
-const MAX_FONT_SCALE = 1.5;
+const ROW_MAX_FONT_SCALE = 1.5;
 
 function RetryButton({ isLabelHidden, onPress }) {
   return isLabelHidden ? (
@@ -37,7 +37,7 @@ export function QueueRow({ item, picture, title, state, onPress, onRetry, childr
       <Touchable className="flex-1 flex-row items-center gap-2.5 p-2.5" onPress={onPress}>
         {picture}
         <View className="flex-1 gap-0.5">
-          <Text weight="semibold" numberOfLines={2} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          <Text weight="semibold" numberOfLines={2} maxFontSizeMultiplier={ROW_MAX_FONT_SCALE}>
             {title}
           </Text>
           {children}
@@ -56,7 +56,7 @@ export function QueueRowDetail({ isError, children }) {
       variant="secondary"
       color={isError ? "danger-text" : "muted"}
       numberOfLines={2}
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={ROW_MAX_FONT_SCALE}
     >
       {children}
     </Text>

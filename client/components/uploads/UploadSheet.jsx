@@ -62,7 +62,7 @@ export function UploadSheet({ record, errorCode, isOpen, onClose }) {
           <SettingsRow icon="refresh" label="Retry now" onPress={handleRetry} />
           {isOriginal(record) && (
             <SettingsRow
-              icon="arrow-redo-outline"
+              icon="folder-open-outline"
               label="Move to another project"
               onPress={() => handleMove([record])}
             />

@@ -25,7 +25,7 @@ function getSummary({ failedRows, uploadingRows, waitingRows }, isOnline) {
     return {
       icon: "alert-circle-outline",
       label: `${formatCount(photoCount, "photo")} didn’t upload`,
-      description: "Tap a photo below to see what you can do.",
+      description: "Still saved on this phone. Tap a photo for options.",
     };
   }
   if (!isOnline) {

@@ -23,7 +23,7 @@ export const UPGRADE_REASONS = {
   search_not_included: {
     icon: "search",
     title: "Find any photo in seconds",
-    message: "Search in your own words comes with Essential and Pro.",
+    message: "Essential and Pro let you search in your own words.",
   },
 };
 
