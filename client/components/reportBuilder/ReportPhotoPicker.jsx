@@ -1,8 +1,10 @@
 import { useEffect, useMemo, useReducer, useState } from "react";
 import { View } from "react-native";
 
+import { useCaptureAction } from "../../hooks/gallery/useCaptureAction";
 import { useGalleryPhotos } from "../../hooks/gallery/useGalleryPhotos";
 import { usePhotoSelection } from "../../hooks/gallery/usePhotoSelection";
+import { useProject } from "../../hooks/projects/useProjects";
 import { useDraftActions } from "../../hooks/reports/useReportDrafts";
 import { useGoBack } from "../../hooks/useGoBack";
 import { EMPTY_FILTER, isFilterEmpty, updateFilter } from "../../utils/gallery/photoFilter";
@@ -22,13 +24,21 @@ import { EmptyState } from "../ui/EmptyState";
 import { PagedListFooter } from "../ui/PagedListFooter";
 import { QueryFallback } from "../ui/QueryFallback";
 
-function getEmptyMessage(gallery, filter) {
-  if (!isFilterEmpty(filter)) return "Try another date or tag. Photos that are already in the report aren’t shown.";
-  if (gallery.photos.length > 0) return "Every photo in this project is already in the report.";
-  return "Take some photos for this project, then come back.";
+function NoPhotosToAdd({ projectId, gallery, filter }) {
+  const captureAction = useCaptureAction(useProject(projectId).data);
+  const emptyStateProps = { icon: "images-outline", title: "No photos to add" };
+  if (!isFilterEmpty(filter)) {
+    const message = "Try another date or tag. Photos that are already in the report aren’t shown.";
+    return <EmptyState {...emptyStateProps} message={message} />;
+  }
+  const message =
+    gallery.photos.length > 0
+      ? "Every photo in this project is already in the report."
+      : "This project has no photos yet.";
+  return <EmptyState {...emptyStateProps} message={message} action={captureAction} />;
 }
 
-function PickerGrid({ gallery, filter, photos, selection }) {
+function PickerGrid({ projectId, gallery, filter, photos, selection }) {
   const { query, dayCounts, loadNextPage } = gallery;
   // Every loaded photo can be in the draft already, which leaves no list end to scroll to.
   const needsNextPage = photos.length === 0 && query.hasNextPage && query.fetchStatus === "idle" && !query.isError;
@@ -51,7 +61,7 @@ function PickerGrid({ gallery, filter, photos, selection }) {
   }
   if (!query.data || query.hasNextPage)
     return <QueryFallback query={query} subject="the photos" skeleton={<GallerySkeleton />} />;
-  return <EmptyState icon="images-outline" title="No photos to add" message={getEmptyMessage(gallery, filter)} />;
+  return <NoPhotosToAdd projectId={projectId} gallery={gallery} filter={filter} />;
 }
 
 /** The project's photos that `draft` does not have yet, to choose from. */
@@ -91,6 +101,7 @@ export function ReportPhotoPicker({ draft }) {
       <View className="flex-1">
         <PickerGrid
           key={JSON.stringify(filter)}
+          projectId={draft.projectId}
           gallery={gallery}
           filter={filter}
           photos={photos}

@@ -15,11 +15,12 @@ const formatSubtitle = ({ pdf, authorName }) =>
 
 function LoadedReport({ project, report }) {
   const { mutate: generateReport, isPending } = useGenerateReport(report);
+  const isGenerating = isPending || report.status === "generating";
   const handleGenerate = () => generateReport();
 
   return (
     <>
-      <ScreenHeader title={report.title} subtitle={formatSubtitle(report)}>
+      <ScreenHeader title={report.title} subtitle={isGenerating ? report.authorName : formatSubtitle(report)}>
         {hasPermission(project, "buildReports") && <ReportMenu report={report} onGenerate={handleGenerate} />}
       </ScreenHeader>
       <OfflineBanner message="You’re offline. Sharing needs signal." />

@@ -3,10 +3,11 @@ import { View } from "react-native";
 import { RowGroup } from "./RowGroup";
 import { Skeleton, SkeletonBlock } from "./Skeleton";
 
-/** The loading state of a RowGroup whose rows each have an icon, or an avatar, and two lines of text. */
+/** The loading state of a heading and a RowGroup whose rows each have an icon, or an avatar, and two lines of text. */
 export function RowsSkeleton({ label, hasAvatars }) {
   return (
-    <Skeleton label={label} className="w-full max-w-content self-center p-4">
+    <Skeleton label={label} className="w-full max-w-content gap-2 self-center px-4 pt-2">
+      <SkeletonBlock className="my-4 h-4 w-28" />
       <RowGroup>
         {Array.from({ length: 4 }, (_, index) => (
           <View key={index} className="flex-row items-center gap-3 p-3">

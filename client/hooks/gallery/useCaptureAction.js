@@ -5,7 +5,7 @@ import { hasPermission } from "../../utils/permissions";
 /** The `action` of an EmptyState that opens the camera for `project`. It is null when the user's role cannot capture. */
 export function useCaptureAction(project) {
   const router = useRouter();
-  if (!hasPermission(project, "capture")) return null;
+  if (!project || !hasPermission(project, "capture")) return null;
   return {
     label: "Take a photo",
     icon: "camera",

@@ -13,6 +13,7 @@ import { ListSkeleton } from "../../../../components/ui/ListSkeleton";
 import { PageHeader } from "../../../../components/ui/PageHeader";
 import { QueryFallback } from "../../../../components/ui/QueryFallback";
 import { UnconfirmedProjects } from "../../../../components/unconfirmedProjects/UnconfirmedProjects";
+import { useUnconfirmedProjects } from "../../../../hooks/members/useUnconfirmedProjects";
 import { useProjects } from "../../../../hooks/projects/useProjects";
 import { useIsLargeText } from "../../../../hooks/useIsLargeText";
 import { usePullToRefresh } from "../../../../hooks/usePullToRefresh";
@@ -23,6 +24,7 @@ export default function ProjectsScreen() {
   const refreshProps = usePullToRefresh(query.refetch);
   const projects = query.data;
   const isEmpty = projects?.length === 0;
+  const hasUnconfirmedProjects = useUnconfirmedProjects().length > 0;
   const newProjectAction = { label: "New project", icon: "add", onPress: () => router.navigate("/new-project") };
   const newProjectButton = useIsLargeText() ? (
     <IconButton color="on-accent" size={28} className="bg-accent" {...newProjectAction} />
@@ -43,7 +45,7 @@ export default function ProjectsScreen() {
           <OwnInvitations />
           <EmptyState
             icon="business-outline"
-            title="Create your first project"
+            title={hasUnconfirmedProjects ? "Or start a new project" : "Create your first project"}
             message="A project holds the photos of one job, for the whole crew."
             action={newProjectAction}
           >
