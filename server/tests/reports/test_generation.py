@@ -2,7 +2,7 @@ from contextlib import contextmanager
 
 import pytest
 
-from snapline.services.reports import generation, snapshot
+from snapline.services.reports import generation
 from tests.support.companies import put_logo, set_company
 from tests.support.concurrency import run_concurrently
 from tests.support.jobs import list_jobs, retry_jobs, run_jobs
@@ -45,13 +45,15 @@ def hide_photo_file(settings, photo):
 
 
 def call_during_rendering(monkeypatch, callback):
-    """Calls `callback` after the job has read the photos and before it stores the PDF."""
+    """Calls `callback` after the job has rendered the PDF, and before it stores it."""
+    render_report_pdf = generation.render_report_pdf
 
-    def build_content(*arguments):
+    def render_and_call(*arguments):
+        document = render_report_pdf(*arguments)
         callback()
-        return snapshot.build_content(*arguments)
+        return document
 
-    monkeypatch.setattr(generation, "build_content", build_content)
+    monkeypatch.setattr(generation, "render_report_pdf", render_and_call)
 
 
 @pytest.fixture

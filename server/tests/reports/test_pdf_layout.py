@@ -9,7 +9,8 @@ from pypdfium2 import PdfDocument, PdfImage
 
 from snapline.models.report import PageSize
 from snapline.services.reports.pdf.content import ItemContent, Letterhead, ReportContent
-from snapline.services.reports.pdf.document import write_report_pdf
+from snapline.services.reports.pdf.document import render_report_pdf
+from snapline.services.reports.pdf.output import write_pdf
 from tests.support.photos import create_jpeg, encode_image
 from tests.support.reports import extract_text, parse_pdf
 
@@ -44,7 +45,8 @@ def render_items(items, jpegs=None, **fields):
     )
     jpegs = jpegs or [create_jpeg((round(120 * item.aspect_ratio), 120)) for item in items]
     output = BytesIO()
-    write_report_pdf(replace(content, **fields), jpegs, output.write)
+    with render_report_pdf(replace(content, **fields), jpegs) as document:
+        write_pdf(document, output)
     return output.getvalue()
 
 

@@ -1,12 +1,10 @@
 import errno
 import os
-from threading import current_thread
 
 import pytest
 
 from snapline.adapters.directory_object_store import DirectoryObjectStore
 from snapline.adapters.object_store import StorageUnavailableError
-from snapline.adapters.syncing_file import SYNC_INTERVAL_BYTES
 
 
 def test_write_syncs_the_file_and_then_its_directory(tmp_path, monkeypatch):
@@ -19,16 +17,13 @@ def test_write_syncs_the_file_and_then_its_directory(tmp_path, monkeypatch):
     assert synced_inodes == [(tmp_path / "key").stat().st_ino, tmp_path.stat().st_ino]
 
 
-def test_failed_background_sync_stores_nothing(tmp_path, monkeypatch):
-    test_thread = current_thread()
+def test_failed_sync_stores_nothing(tmp_path, monkeypatch):
+    def fail_sync(_descriptor):
+        raise OSError(errno.EIO, "Input/output error")
 
-    def fail_in_background(_descriptor):
-        if current_thread() is not test_thread:
-            raise OSError(errno.EIO, "Input/output error")
-
-    monkeypatch.setattr(os, "fsync", fail_in_background)
+    monkeypatch.setattr(os, "fsync", fail_sync)
 
     with pytest.raises(StorageUnavailableError), DirectoryObjectStore(tmp_path).open_writer("key") as stream:
-        stream.write(bytes(SYNC_INTERVAL_BYTES))
+        stream.write(b"content")
 
     assert list(tmp_path.iterdir()) == []

@@ -9,7 +9,6 @@ from typing import BinaryIO
 from uuid import uuid4
 
 from snapline.adapters.object_store import ObjectStore, StorageUnavailableError, StoredObject, convert_errors
-from snapline.adapters.syncing_file import SyncingFile
 
 
 class DirectoryObjectStore(ObjectStore):
@@ -40,9 +39,10 @@ class DirectoryObjectStore(ObjectStore):
             self._create_directory(path.parent)
             descriptor = os.open(temporary_path, os.O_WRONLY | os.O_CREAT | os.O_EXCL, 0o600)
             try:
-                with SyncingFile(descriptor) as stream:
+                with os.fdopen(descriptor, "wb") as stream:
                     yield stream
-                    stream.sync_to_disk()
+                    stream.flush()
+                    os.fsync(descriptor)
                 temporary_path.replace(path)
                 _sync_directory(path.parent)
             finally:

@@ -3,10 +3,10 @@
 import logging
 import time
 from collections.abc import Callable
-from contextlib import closing
 from datetime import timedelta
 from uuid import UUID, uuid4
 
+from pikepdf import Pdf
 from sqlalchemy import select
 
 from snapline.models.report import Report, ReportPdf, ReportStatus
@@ -19,12 +19,11 @@ from snapline.services.media_deletion import schedule_media_deletion
 from snapline.services.outages import OUTAGE_ERRORS
 from snapline.services.plans.entitlements import release_report_quota, reserve_report_quota
 from snapline.services.reports.access import lock_managed_report
-from snapline.services.reports.hashing_writer import HashingWriter
-from snapline.services.reports.images import read_report_images
+from snapline.services.reports.images import iter_report_images
 from snapline.services.reports.items import require_project_photos
 from snapline.services.reports.listing import get_report
-from snapline.services.reports.pdf.content import ReportContent
-from snapline.services.reports.pdf.document import write_report_pdf
+from snapline.services.reports.pdf.document import render_report_pdf
+from snapline.services.reports.pdf.output import write_pdf
 from snapline.services.reports.snapshot import build_content, load_snapshot
 
 PROGRESS_INTERVAL_SECONDS = 0.25
@@ -61,11 +60,11 @@ def render_report(runtime: Runtime, report_id: UUID) -> None:
         snapshot = load_snapshot(context, report)
     try:
         versions = [item.version for item in snapshot.items]
-        jpegs = read_report_images(runtime.adapters.media_storage, versions, _create_progress_recorder(runtime, report))
+        jpegs = iter_report_images(runtime.adapters.media_storage, versions, _create_progress_recorder(runtime, report))
         content = build_content(runtime, snapshot)
-        with runtime.begin_transaction() as context:
+        with render_report_pdf(content, jpegs) as document, runtime.begin_transaction() as context:
             if current_report := _lock_unchanged_report(context, report):
-                _store_pdf(context, current_report, content, jpegs)
+                _store_pdf(context, current_report, document)
     except OUTAGE_ERRORS:
         raise
     except Exception:
@@ -104,22 +103,22 @@ def _create_progress_recorder(runtime: Runtime, report: Report) -> Callable[[int
     return record_progress
 
 
-def _store_pdf(context: Context, report: Report, content: ReportContent, jpegs: list[bytes]) -> None:
+def _store_pdf(context: Context, report: Report, document: Pdf) -> None:
     if report.pdf:
         report.pdf.superseded_at = context.now
         schedule_media_deletion(context, [report.pdf.remote_key])
         context.session.flush()
     # A job that runs again after a crash overwrites the file of its earlier attempt.
     remote_key = f"reports/{report.id.hex[:2]}/{report.id}.{report.generation_id}"
-    with context.adapters.media_storage.open_writer(remote_key) as stream, closing(HashingWriter(stream)) as writer:
-        page_count = write_report_pdf(content, jpegs, writer.write)
+    with context.adapters.media_storage.open_writer(remote_key) as stream:
+        digest = write_pdf(document, stream)
     context.session.add(
         ReportPdf(
             report_id=report.id,
             remote_key=remote_key,
-            sha256=writer.sha256.hexdigest(),
-            size_bytes=writer.size_bytes,
-            page_count=page_count,
+            sha256=digest.sha256,
+            size_bytes=digest.size_bytes,
+            page_count=len(document.pages),
             created_at=context.now,
         )
     )

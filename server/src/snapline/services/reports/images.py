@@ -1,6 +1,6 @@
 """The images that a PDF embeds: each version's preview, recompressed only when the file would be too large."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from io import BytesIO
@@ -19,16 +19,18 @@ COMPRESSION_LEVELS = [(1280, 50), (900, 45), (640, 35)]
 RECOMPRESSION_BATCH_SIZE = 4
 
 
-def read_report_images(
+def iter_report_images(
     storage: MediaStorage, versions: Sequence[PhotoVersion], on_progress: Callable[[int], None]
-) -> list[bytes]:
+) -> Iterator[bytes]:
     """`on_progress` receives the number of images that have been read."""
     images = []
     for version in versions:
         images.append(read_rendition(storage, version, Rendition.PREVIEW))
         on_progress(len(images))
     limit_total_size(images, MAX_TOTAL_IMAGE_BYTES)
-    return images
+    # The PDF copies each image, so the list releases it.
+    while images:
+        yield images.pop(0)
 
 
 def limit_total_size(images: list[bytes], max_total_bytes: int) -> None:

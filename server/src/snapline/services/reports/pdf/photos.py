@@ -1,8 +1,8 @@
-"""The photos, which ReportLab's pages refer to only by name."""
+"""Embedding the photos with pikepdf. ReportLab would hold three copies of each one in memory while it writes."""
 
 from io import BytesIO
 
-from pikepdf import Name, Page, Pdf, Stream
+from pikepdf import Name, Page, Pdf
 from PIL import Image
 from reportlab.pdfgen.canvas import Canvas
 
@@ -10,19 +10,19 @@ from snapline.services.reports.pdf.theme import Box
 
 
 def draw_photo_reference(canvas: Canvas, number: int, area: Box) -> None:
-    """Fills `area` with the image that add_photo_resource later adds for `number`."""
+    """Fills `area` with the image that embed_photo later adds for `number`."""
     canvas.saveState()
     canvas.transform(area.width, 0, 0, area.height, area.left, area.bottom)
     canvas.addLiteral(f"{_get_resource_name(number)} Do")
     canvas.restoreState()
 
 
-def create_photo_stream(document: Pdf, jpeg: bytes) -> Stream:
-    """Returns an empty stream whose dictionary describes `jpeg`, an upright RGB JPEG."""
+def embed_photo(document: Pdf, page: Page, number: int, jpeg: bytes) -> None:
+    """`jpeg` is an upright RGB JPEG. It is embedded without decoding."""
     with Image.open(BytesIO(jpeg), formats=["JPEG"]) as image:
         width_px, height_px = image.size
-    return document.make_stream(
-        b"",
+    stream = document.make_stream(
+        jpeg,
         Type=Name.XObject,
         Subtype=Name.Image,
         Width=width_px,
@@ -31,10 +31,7 @@ def create_photo_stream(document: Pdf, jpeg: bytes) -> Stream:
         BitsPerComponent=8,
         Filter=Name.DCTDecode,
     )
-
-
-def add_photo_resource(page: Page, number: int, photo: Stream) -> None:
-    page.Resources.XObject[_get_resource_name(number)] = photo
+    page.add_resource(stream, Name.XObject, Name(_get_resource_name(number)))
 
 
 def _get_resource_name(number: int) -> str:
