@@ -77,7 +77,7 @@ describe("Report Builder", () => {
     await pressButton("Add photos");
     fireEvent.press((await screen.findAllByRole("checkbox", { name: /^Photo by/ }))[0]);
 
-    await pressButton("Select all");
+    fireEvent.press(await findButton("Select all"));
 
     await screen.findByRole("button", { name: "Select all", busy: true });
     expect(screen.getByRole("button", { name: /^Add \d+ photos/ })).toBeDisabled();
