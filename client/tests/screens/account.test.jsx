@@ -27,7 +27,7 @@ test("the Paywall says that purchases are unavailable without a store", async ()
   await renderApp({ user, url: "/paywall", deviceState: { purchaseOutcome: "unavailable" } });
 
   expect(await screen.findByText(/Purchases aren’t available/)).toBeOnTheScreen();
-  expect(screen.getByRole("button", { name: "Subscribe for $29 / month" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Change to $29 / month" })).toBeDisabled();
 });
 
 test("the Paywall sells nothing until the price of the chosen seat count has loaded", async () => {
@@ -41,7 +41,7 @@ test("the Paywall sells nothing until the price of the chosen seat count has loa
   await pressButton("More seats");
   await findButton("Fewer seats");
 
-  expect(screen.getByRole("button", { name: "Subscribe for $29 / month" })).toBeDisabled();
+  expect(screen.getByRole("button", { name: "Change to $29 / month" })).toBeDisabled();
 });
 
 test("a reassigned seat shows its new holder", async () => {
