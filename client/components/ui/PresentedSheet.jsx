@@ -60,7 +60,7 @@ export function PresentedSheet({ isOpen, onClose, title, hasUnsavedInput, childr
         accessibilityRole="none"
         accessibilityLabel={null}
         topInset={insets.top}
-        maxDynamicContentSize={(height - insets.top) * MAX_HEIGHT_RATIO}
+        maxDynamicContentSize={Math.floor((height - insets.top) * MAX_HEIGHT_RATIO)}
         style={{ marginHorizontal: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2) }}
         backgroundStyle={{ backgroundColor: colors.background }}
         backgroundComponent={SheetBackground}
