@@ -17,6 +17,8 @@ const PHONE_LAYOUT_CSS = `
   :where(.flex-1, .shrink) { min-width: 0; }
   /* A covered screen keeps its layout. Otherwise a FlashList measures its rows as empty, and mounts them all. */
   [aria-hidden=true][style*="display: none"] { display: flex !important; visibility: hidden; }
+  /* expo-image's web code sometimes fades out a loaded image that nothing replaces. */
+  [data-expoimage] .cross-dissolve-container:only-child .cross-dissolve-end { opacity: 1; }
 `;
 
 // Skia's LoadSkiaWeb imports Node modules, which breaks the bundle that the same server builds for phones.
