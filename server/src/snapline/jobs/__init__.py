@@ -6,6 +6,7 @@ from celery import Celery
 from celery.schedules import crontab
 
 from snapline.adapters.job_queue import RUN_JOB_TASK_NAME
+from snapline.config.allocator import raise_malloc_thresholds
 from snapline.services import job_outbox, maintenance
 from snapline.services.context import Runtime
 from snapline.services.drives.backfill import BACKFILL_LINKS_JOB
@@ -40,6 +41,7 @@ DISPATCH_INTERVAL_SECONDS = 10
 
 
 def create_worker(runtime: Runtime) -> Celery:
+    raise_malloc_thresholds()
     celery_app = runtime.adapters.job_queue.celery_app
 
     @celery_app.task(name=RUN_JOB_TASK_NAME, shared=False)
