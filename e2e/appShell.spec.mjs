@@ -1,5 +1,6 @@
-import { getButton, getField, getTab, setDeviceState, signIn } from "./support/app.mjs";
+import { getButton, getField, getTab, openProject, setDeviceState, signIn } from "./support/app.mjs";
 import { expect, test } from "./support/fixtures.mjs";
+import { dragFingers } from "./support/gestures.mjs";
 import { createProject, createTestUser, uploadPhoto } from "../dev/testing/apiData.mjs";
 
 test("a sheet that is reopened while it closes opens again", async ({ page }) => {
@@ -45,6 +46,26 @@ test("a sheet that a tap outside has closed opens again", async ({ page }) => {
   await getButton(page, "Join with a code").click();
 
   await expect(page.getByRole("dialog")).toBeInViewport();
+});
+
+test.describe("on a small touch screen", () => {
+  test.use({ hasTouch: true, viewport: { width: 320, height: 568 } });
+
+  test("a sheet that is taller than the screen scrolls to its last button", async ({ page }) => {
+    const user = await createTestUser();
+    const project = await createProject(user);
+    await signIn(page, user);
+    await openProject(page, project.name);
+    await getButton(page, "Project settings").click();
+    await getButton(page, /^Name/).click();
+    await expect(getField(page, "Site centre (optional)")).toBeInViewport();
+
+    // The sheet does not scroll until its animation has ended.
+    await expect(async () => {
+      await dragFingers(page, [{ from: [10, 500], to: [10, 150] }]);
+      await expect(getButton(page, "Save")).toBeInViewport({ ratio: 1, timeout: 1000 });
+    }).toPass();
+  });
 });
 
 test("a photo that failed to download appears when the connection returns", async ({ page }) => {
