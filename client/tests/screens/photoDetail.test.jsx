@@ -128,3 +128,11 @@ test("a photo of another team is reported as unavailable", async () => {
 
   expect(await screen.findByText("No longer available")).toBeOnTheScreen();
 });
+
+test("the history shows that the server received the photo", async () => {
+  await openPhoto();
+
+  await pressButton(/^History/);
+
+  expect(await screen.findByText("Received by Snapline")).toBeOnTheScreen();
+});
