@@ -9,6 +9,7 @@ from typing import BinaryIO
 from uuid import uuid4
 
 from snapline.adapters.object_store import ObjectStore, StorageUnavailableError, StoredObject, convert_errors
+from snapline.adapters.synced_file import create_synced_file
 
 
 class DirectoryObjectStore(ObjectStore):
@@ -16,6 +17,8 @@ class DirectoryObjectStore(ObjectStore):
 
     An absent `root_directory`, as on a volume that is not mounted, is an outage and not an empty store.
     """
+
+    is_remote = False
 
     def __init__(self, root_directory: Path) -> None:
         self._root_directory = root_directory
@@ -37,12 +40,9 @@ class DirectoryObjectStore(ObjectStore):
         temporary_path = path.with_name(f"{path.name}.{uuid4()}.tmp")
         with convert_errors():
             self._create_directory(path.parent)
-            descriptor = os.open(temporary_path, os.O_WRONLY | os.O_CREAT | os.O_EXCL, 0o600)
             try:
-                with os.fdopen(descriptor, "wb") as stream:
+                with create_synced_file(temporary_path) as stream:
                     yield stream
-                    stream.flush()
-                    os.fsync(descriptor)
                 temporary_path.replace(path)
                 _sync_directory(path.parent)
             finally:

@@ -18,6 +18,9 @@ class StoredObject:
 
 
 class ObjectStore(Protocol):
+    # Whether each operation waits for a network request.
+    is_remote: bool
+
     def open_reader(self, key: str) -> AbstractContextManager[BinaryIO]:
         """Raises FileNotFoundError when no object has `key`."""
 

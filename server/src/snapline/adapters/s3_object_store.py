@@ -23,6 +23,8 @@ CLIENT_CONFIG = Config(
 
 
 class S3ObjectStore(ObjectStore):
+    is_remote = True
+
     def __init__(self, settings: StorageSettings) -> None:
         secret_key = settings.s3_secret_access_key
         self._bucket = str(settings.s3_bucket)
