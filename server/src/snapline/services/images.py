@@ -1,6 +1,8 @@
 """JPEG validation and resizing."""
 
 import struct
+from collections.abc import Iterator
+from contextlib import contextmanager
 from functools import lru_cache
 from io import BytesIO
 
@@ -30,27 +32,20 @@ def validate_jpeg(content: bytes) -> tuple[int, int]:
     """Returns the upright width and height of a complete JPEG that is within the limits; raises otherwise."""
     if len(content) > MAX_PHOTO_BYTES:
         raise TooLargeError("file_too_large", f"file too large: size_bytes={len(content)}, limit={MAX_PHOTO_BYTES}")
-    try:
-        with Image.open(BytesIO(content), formats=["JPEG"]) as image:
-            width, height = image.size
-            if width * height > MAX_PHOTO_PIXELS:
-                raise Image.DecompressionBombError
-            # Decoding at one eighth of the size still reads all of the compressed data.
-            image.draft("L", (1, 1))
-            image.load()
-            orientation = _read_orientation(image)
-    except Image.DecompressionBombError as error:
-        raise TooLargeError("image_too_large", f"image has too many pixels: limit={MAX_PHOTO_PIXELS}") from error
-    except UnidentifiedImageError as error:
-        raise InvalidInputError("unsupported_image", "file is not a JPEG image") from error
-    except OSError as error:
-        raise InvalidInputError("corrupt_image", f"JPEG is truncated or corrupt: {error}") from error
+    with _open_jpeg(content) as image:
+        width, height = image.size
+        if width * height > MAX_PHOTO_PIXELS:
+            raise Image.DecompressionBombError
+        # Decoding at one eighth of the size still reads all of the compressed data.
+        image.draft("L", (1, 1))
+        image.load()
+        orientation = _read_orientation(image)
     return (height, width) if orientation in TRANSPOSED_ORIENTATIONS else (width, height)
 
 
 def render_renditions(content: bytes) -> dict[Rendition, bytes]:
     """Returns upright sRGB JPEGs without metadata. An image is never enlarged."""
-    with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+    with _open_jpeg(content) as image:
         preview_size = _fit_size(image.size, PREVIEW_LONG_EDGE_PX)
         image.draft(None, preview_size)
         image.load()
@@ -63,6 +58,20 @@ def apply_orientation(image: Image.Image) -> Image.Image:
     """Returns `image` upright. ImageOps.exif_transpose also rewrites the EXIF, which fails on any malformed tag."""
     transposition = TRANSPOSITIONS_BY_ORIENTATION.get(_read_orientation(image))
     return image if transposition is None else image.transpose(transposition)
+
+
+@contextmanager
+def _open_jpeg(content: bytes) -> Iterator[Image.Image]:
+    """Converts Pillow's errors. Most of them are OSErrors, which a caller would take for a storage outage."""
+    try:
+        with Image.open(BytesIO(content), formats=["JPEG"]) as image:
+            yield image
+    except Image.DecompressionBombError as error:
+        raise TooLargeError("image_too_large", f"image has too many pixels: limit={MAX_PHOTO_PIXELS}") from error
+    except UnidentifiedImageError as error:
+        raise InvalidInputError("unsupported_image", "file is not a JPEG image") from error
+    except OSError as error:
+        raise InvalidInputError("corrupt_image", f"JPEG is truncated or corrupt: {error}") from error
 
 
 def _read_orientation(image: Image.Image) -> int:
