@@ -44,7 +44,9 @@ def build_caption(title: str, description: str, width: float, scale: float = 1, 
 
 def fit_caption(title: str, description: str, width: float, height: float) -> Caption:
     """Omits no text. It tries smaller type, then columns, and finally prints each line break as a pilcrow."""
-    for column_count in range(1, MAX_COLUMN_COUNT + 1):
+    # Columns save height only where line breaks leave lines short.
+    max_column_count = MAX_COLUMN_COUNT if len(description.splitlines()) > 1 else 1
+    for column_count in range(1, max_column_count + 1):
         for scale in LEGIBLE_SCALES:
             caption = build_caption(title, description, width, scale, column_count)
             if caption.height <= height:

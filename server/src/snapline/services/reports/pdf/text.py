@@ -109,13 +109,19 @@ def _wrap_paragraph(paragraph: str, weight: FontWeight, width_em: float) -> list
 
 def _split_segments(paragraph: str, weight: FontWeight, max_width_em: float) -> list[Segment]:
     segments = []
-    for text in SEGMENT_PATTERN.findall(BREAKING_WHITESPACE_PATTERN.sub(" ", paragraph)):
-        segment = _measure_segment(text, weight)
+    for segment in _measure_paragraph(paragraph, weight):
         if segment.visible_width_em <= max_width_em:
             segments.append(segment)
         else:
-            segments.extend(_measure_segment(character, weight) for character in text)
+            segments.extend(_measure_segment(character, weight) for character in segment.text)
     return segments
+
+
+@lru_cache(maxsize=256)
+def _measure_paragraph(paragraph: str, weight: FontWeight) -> tuple[Segment, ...]:
+    """Cached, because a long caption is wrapped at several widths and sizes before it fits."""
+    texts = SEGMENT_PATTERN.findall(BREAKING_WHITESPACE_PATTERN.sub(" ", paragraph))
+    return tuple(_measure_segment(text, weight) for text in texts)
 
 
 @lru_cache(maxsize=4096)
