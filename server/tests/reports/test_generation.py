@@ -45,15 +45,16 @@ def hide_photo_file(settings, photo):
 
 
 def call_during_rendering(monkeypatch, callback):
-    """Calls `callback` after the job has rendered the PDF, and before it stores it."""
-    render_report_pdf = generation.render_report_pdf
+    """Calls `callback` after the next job has written its PDF, and before it stores it."""
+    write_report_pdf = generation.write_report_pdf
 
-    def render_and_call(*arguments):
-        document = render_report_pdf(*arguments)
+    def write_and_call(*arguments):
+        monkeypatch.setattr(generation, "write_report_pdf", write_report_pdf)
+        summary = write_report_pdf(*arguments)
         callback()
-        return document
+        return summary
 
-    monkeypatch.setattr(generation, "render_report_pdf", render_and_call)
+    monkeypatch.setattr(generation, "write_report_pdf", write_and_call)
 
 
 @pytest.fixture
@@ -181,6 +182,32 @@ def test_edit_during_rendering_discards_the_pdf(owner, project, photo, monkeypat
     edited_report = generate_pdf(owner, report)
 
     assert (edited_report["status"], edited_report["pdf"]) == ("draft", None)
+
+
+def test_deletion_during_rendering_leaves_no_file(runtime, settings, owner, project, photo, monkeypatch):
+    report = create_report(owner, project, [photo])
+    call_during_rendering(monkeypatch, lambda: owner.delete(f"/reports/{report['id']}"))
+    post_pdf(owner, report)
+
+    run_jobs(runtime, report["id"])
+
+    assert list_pdf_files(settings, report) == []
+
+
+def test_job_that_outlasts_its_lease_keeps_the_pdf_of_the_next_attempt(runtime, owner, project, photo, monkeypatch):
+    report = create_report(owner, project, [photo])
+    call_during_rendering(monkeypatch, lambda: retry_jobs(runtime, report["id"]))
+
+    pdf = generate_pdf(owner, report)["pdf"]
+
+    assert compute_sha256(download_pdf(owner, report)) == pdf["sha256"]
+
+
+def test_photo_that_cannot_be_decoded_fails_the_report(runtime, settings, owner, project, photo):
+    (path,) = list_media_files(settings, photo["id"])
+    runtime.adapters.media_storage.write_bytes(str(path.relative_to(settings.media_directory)), b"not a JPEG")
+
+    assert generate_report(owner, project, [photo])["status"] == "failed"
 
 
 def test_generating_report_has_its_progress(owner, project, photo, monkeypatch):

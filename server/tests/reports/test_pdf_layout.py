@@ -8,16 +8,15 @@ from PIL import Image
 from pypdfium2 import PdfDocument, PdfImage
 
 from snapline.models.report import PageSize
-from snapline.services.reports.pdf.content import ItemContent, Letterhead, ReportContent
-from snapline.services.reports.pdf.document import render_report_pdf
-from snapline.services.reports.pdf.output import write_pdf
+from snapline.services.reports.pdf.content import Letterhead
+from snapline.services.reports.pdf.document import write_report_pdf
+from snapline.services.reports.pdf.pages import SECTION_GAP
+from snapline.services.reports.snapshot import PAGE_SIZES_PT
 from tests.support.photos import create_jpeg, encode_image
+from tests.support.report_content import LANDSCAPE, PORTRAIT, build_item, build_report_content
 from tests.support.reports import extract_text, parse_pdf
 
-LANDSCAPE = (400, 300)
-PORTRAIT = (300, 400)
 PRINTABLE_MARGIN_PT = 24
-PLAIN_LETTERHEAD = Letterhead("", "", None, "Alder Street Residence", "418 Alder St")
 LOGO_PNG = encode_image(Image.new("RGBA", (600, 200), "navy"), "PNG")
 LONGEST_DESCRIPTIONS = {
     "prose": ("Rebar is tied at twelve inches on center.\n" + "Chairs are in place. " * 50)[:1000],
@@ -28,25 +27,11 @@ LONGEST_DESCRIPTIONS = {
 }
 
 
-def build_item(title="Footing forms", description="Checked for level.", size=LANDSCAPE):
-    metadata = {"Taken": "2026-11-23 09:41 -08:00", "Position": "Location unavailable", "Photographer": "Maria Reyes"}
-    return ItemContent(title, description, size[0] / size[1], metadata, {"SHA-256": "0" * 64})
-
-
-def render_items(items, jpegs=None, **fields):
-    content = ReportContent(
-        title="Foundation inspection",
-        date_range="23 November 2026",
-        author_name="Maria Reyes",
-        letterhead=PLAIN_LETTERHEAD,
-        page_size=PageSize.LETTER,
-        verify_url="https://snapline.example/verify",
-        items=items,
-    )
+def render_items(items, jpegs=None, page_size=PageSize.LETTER, **fields):
+    content = build_report_content(items, page_size_pt=PAGE_SIZES_PT[page_size], **fields)
     jpegs = jpegs or [create_jpeg((round(120 * item.aspect_ratio), 120)) for item in items]
     output = BytesIO()
-    with render_report_pdf(replace(content, **fields), jpegs) as document:
-        write_pdf(document, output)
+    write_report_pdf(content, jpegs, output)
     return output.getvalue()
 
 
@@ -117,10 +102,19 @@ def test_each_page_has_the_letterhead_and_its_number():
     assert "Page 2 of 2" in last_page_text
 
 
-def test_footer_links_to_the_verification_page():
-    (annotation,) = parse_pdf(render_items([build_item()])).pages[0]["/Annots"]
+def test_each_footer_links_to_the_verification_page():
+    pages = parse_pdf(render_items([build_item()] * 3)).pages
 
-    assert annotation.get_object()["/A"]["/URI"] == "https://snapline.example/verify"
+    urls = [annotation.get_object()["/A"]["/URI"] for page in pages for annotation in page["/Annots"]]
+    assert urls == ["https://snapline.example/verify"] * 2
+
+
+def test_large_logo_is_reduced_to_print_resolution():
+    logo_png = encode_image(Image.new("RGBA", (1024, 1024), "navy"), "PNG")
+
+    page = parse_pdf(render_items([build_item()], logo_png=logo_png)).pages[0]
+
+    assert (240, 240) in [image.image.size for image in page.images]
 
 
 def test_each_item_has_a_bookmark_to_its_page():
@@ -128,6 +122,13 @@ def test_each_item_has_a_bookmark_to_its_page():
 
     bookmarks = [(entry.title, pdf.get_destination_page_number(entry)) for entry in pdf.outline]
     assert bookmarks == [("1. Forms", 0), ("Photo 2", 0), ("3. Фундамент 基础", 1)]
+
+
+def test_bookmark_scrolls_to_just_above_its_photo():
+    content = render_items([build_item()] * 2)
+
+    photo_tops = [top for *_, top in list_bounds(content)[:2]]
+    assert [entry.top - SECTION_GAP for entry in parse_pdf(content).outline] == pytest.approx(photo_tops)
 
 
 @pytest.mark.parametrize("size", [LANDSCAPE, PORTRAIT, (1200, 100), (100, 1200)])

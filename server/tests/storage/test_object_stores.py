@@ -21,7 +21,7 @@ from tests.support.exports import download_archive
 from tests.support.photos import create_jpeg, download_rendition, post_photo, upload_photo
 from tests.support.plans import set_plan
 from tests.support.projects import create_project
-from tests.support.reports import download_pdf, extract_text, generate_report
+from tests.support.reports import download_pdf, extract_text, generate_report, parse_pdf
 from tests.support.responses import get_error
 from tests.support.s3_server import run_s3_server
 
@@ -180,6 +180,16 @@ def test_report_pdf_is_stored_and_streamed(owner, project, photo):
     report = generate_report(owner, project, [photo])
 
     assert report["title"] in extract_text(download_pdf(owner, report))
+
+
+def test_report_has_its_photos_in_order(owner, project):
+    set_plan(owner, "pro")
+    sizes = [(100 - index, 40) for index in range(9)]
+    photos = [upload_photo(owner, project, create_jpeg(size)) for size in sizes]
+
+    pdf = parse_pdf(download_pdf(owner, generate_report(owner, project, photos)))
+
+    assert [image.image.size for page in pdf.pages for image in page.images] == sizes
 
 
 def test_export_contains_the_photo(owner, project):

@@ -25,6 +25,14 @@ def normalize_logo(content: bytes) -> bytes:
     return output.getvalue()
 
 
+def resize_logo(logo_png: bytes, max_size_px: tuple[int, int]) -> bytes:
+    output = BytesIO()
+    with Image.open(BytesIO(logo_png), formats=["PNG"]) as logo:
+        logo.thumbnail(max_size_px)
+        logo.save(output, "PNG")
+    return output.getvalue()
+
+
 def _decode_image(content: bytes) -> Image.Image:
     try:
         image = Image.open(BytesIO(content), formats=LOGO_FORMATS)

@@ -8,7 +8,7 @@ from snapline.schemas.reports import ReportBrandingResponse
 from snapline.services.access import require_project_access
 from snapline.services.companies import get_branding
 from snapline.services.context import UserContext
-from snapline.services.reports.images import resize_logo
+from snapline.services.logo_images import resize_logo
 
 LOGO_PREVIEW_SIZE_PX = (144, 144)
 

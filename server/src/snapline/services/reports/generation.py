@@ -6,7 +6,6 @@ from collections.abc import Callable
 from datetime import timedelta
 from uuid import UUID, uuid4
 
-from pikepdf import Pdf
 from sqlalchemy import select
 
 from snapline.models.report import Report, ReportPdf, ReportStatus
@@ -22,13 +21,17 @@ from snapline.services.reports.access import lock_managed_report
 from snapline.services.reports.images import iter_report_images
 from snapline.services.reports.items import require_project_photos
 from snapline.services.reports.listing import get_report
-from snapline.services.reports.pdf.document import render_report_pdf
-from snapline.services.reports.pdf.output import write_pdf
-from snapline.services.reports.snapshot import build_content, load_snapshot
+from snapline.services.reports.pdf.document import PdfSummary, write_report_pdf
+from snapline.services.reports.pdf.file_size import compute_photo_budget_bytes
+from snapline.services.reports.snapshot import ReportSnapshot, build_content, load_snapshot
 
 PROGRESS_INTERVAL_SECONDS = 0.25
 
 logger = logging.getLogger(__name__)
+
+
+class _ReportChangedError(Exception):
+    """Discards the file of a report that was edited, deleted or completed during its rendering."""
 
 
 def request_pdf(context: UserContext, report_id: UUID) -> ReportResponse:
@@ -59,12 +62,9 @@ def render_report(runtime: Runtime, report_id: UUID) -> None:
             return
         snapshot = load_snapshot(context, report)
     try:
-        versions = [item.version for item in snapshot.items]
-        jpegs = iter_report_images(runtime.adapters.media_storage, versions, _create_progress_recorder(runtime, report))
-        content = build_content(runtime, snapshot)
-        with render_report_pdf(content, jpegs) as document, runtime.begin_transaction() as context:
-            if current_report := _lock_unchanged_report(context, report):
-                _store_pdf(context, current_report, document)
+        _store_pdf(runtime, snapshot)
+    except _ReportChangedError:
+        logger.info("report changed during rendering: id=%s", report_id)
     except OUTAGE_ERRORS:
         raise
     except Exception:
@@ -103,22 +103,35 @@ def _create_progress_recorder(runtime: Runtime, report: Report) -> Callable[[int
     return record_progress
 
 
-def _store_pdf(context: Context, report: Report, document: Pdf) -> None:
+def _store_pdf(runtime: Runtime, snapshot: ReportSnapshot) -> None:
+    report, storage = snapshot.report, runtime.adapters.media_storage
+    content = build_content(runtime, snapshot)
+    versions = [item.version for item in snapshot.items]
+    record_progress = _create_progress_recorder(runtime, report)
+    jpegs = iter_report_images(storage, versions, compute_photo_budget_bytes(content), record_progress)
+    # A job that runs again after a crash overwrites the file of its earlier attempt.
+    remote_key = f"reports/{report.id.hex[:2]}/{report.id}.{report.generation_id}"
+    # On exit, the file is stored and then the transaction commits, both under the report's lock.
+    with runtime.begin_transaction() as context, storage.open_writer(remote_key) as stream:
+        summary = write_report_pdf(content, jpegs, stream)
+        current_report = _lock_unchanged_report(context, report)
+        if current_report is None:
+            raise _ReportChangedError
+        _replace_pdf(context, current_report, remote_key, summary)
+
+
+def _replace_pdf(context: Context, report: Report, remote_key: str, summary: PdfSummary) -> None:
     if report.pdf:
         report.pdf.superseded_at = context.now
         schedule_media_deletion(context, [report.pdf.remote_key])
         context.session.flush()
-    # A job that runs again after a crash overwrites the file of its earlier attempt.
-    remote_key = f"reports/{report.id.hex[:2]}/{report.id}.{report.generation_id}"
-    with context.adapters.media_storage.open_writer(remote_key) as stream:
-        digest = write_pdf(document, stream)
     context.session.add(
         ReportPdf(
             report_id=report.id,
             remote_key=remote_key,
-            sha256=digest.sha256,
-            size_bytes=digest.size_bytes,
-            page_count=len(document.pages),
+            sha256=summary.sha256,
+            size_bytes=summary.size_bytes,
+            page_count=summary.page_count,
             created_at=context.now,
         )
     )

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+from reportlab.lib import pagesizes
 from sqlalchemy import select
 from sqlalchemy.orm import joinedload, load_only
 
@@ -10,16 +11,14 @@ from snapline.models.company import Company
 from snapline.models.photo import Photo
 from snapline.models.photo_version import VersionKind
 from snapline.models.project import Project
-from snapline.models.report import Report, ReportItem
+from snapline.models.report import PageSize, Report, ReportItem
 from snapline.services.companies import get_branding
 from snapline.services.context import Context, Runtime
 from snapline.services.photos.formatting import format_date_range, format_photo_metadata
-from snapline.services.reports.images import resize_logo
 from snapline.services.reports.pdf.content import ItemContent, Letterhead, ReportContent
 from snapline.services.sharing.urls import get_verify_url
 
-# Over 400 dpi at the logo's largest printed size.
-MAX_LOGO_SIZE_PX = (660, 240)
+PAGE_SIZES_PT = {PageSize.LETTER: pagesizes.LETTER, PageSize.A4: pagesizes.A4}
 
 
 @dataclass(frozen=True)
@@ -58,7 +57,7 @@ def build_content(runtime: Runtime, snapshot: ReportSnapshot) -> ReportContent:
         date_range=format_date_range(min(days), max(days)),
         author_name=snapshot.author_name,
         letterhead=_build_letterhead(runtime, snapshot.company, snapshot.project),
-        page_size=snapshot.report.page_size,
+        page_size_pt=PAGE_SIZES_PT[snapshot.report.page_size],
         verify_url=get_verify_url(runtime.settings),
         items=list(map(_build_item_content, snapshot.items)),
     )
@@ -69,7 +68,7 @@ def _build_letterhead(runtime: Runtime, company: Company, project: Project) -> L
     return Letterhead(
         company_name=company.name or "",
         contact_line=company.contact_line or "",
-        logo_png=resize_logo(storage.read_bytes(company.logo_key), MAX_LOGO_SIZE_PX) if company.logo_key else None,
+        logo_png=storage.read_bytes(company.logo_key) if company.logo_key else None,
         project_name=project.name,
         project_address=project.address or "",
     )

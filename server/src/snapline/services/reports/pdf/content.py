@@ -1,8 +1,9 @@
 """What a PDF shows, apart from its photos."""
 
 from dataclasses import dataclass
+from math import ceil
 
-from snapline.models.report import PageSize
+ITEMS_PER_PAGE = 2
 
 
 @dataclass(frozen=True)
@@ -29,6 +30,10 @@ class ReportContent:
     date_range: str
     author_name: str
     letterhead: Letterhead
-    page_size: PageSize
+    page_size_pt: tuple[float, float]
     verify_url: str
     items: list[ItemContent]
+
+    @property
+    def page_count(self) -> int:
+        return ceil(len(self.items) / ITEMS_PER_PAGE)

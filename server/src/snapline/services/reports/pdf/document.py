@@ -1,18 +1,30 @@
-"""Combining the typeset pages and the photos."""
+"""Writing a report's PDF: first the photos, then the pages that the typesetter has produced meanwhile."""
 
 from collections.abc import Iterable
-
-from pikepdf import Pdf
+from typing import BinaryIO, NamedTuple
 
 from snapline.services.reports.pdf.content import ReportContent
-from snapline.services.reports.pdf.pages import ITEMS_PER_PAGE, typeset_pages
-from snapline.services.reports.pdf.photos import embed_photo
+from snapline.services.reports.pdf.file_structure import PdfFileWriter
+from snapline.services.reports.pdf.photos import FIRST_PHOTO_OBJECT_NUMBER, serialize_photo
+from snapline.services.reports.pdf.typesetter import Typesetter
+
+typesetter = Typesetter()
 
 
-def render_report_pdf(content: ReportContent, jpegs: Iterable[bytes]) -> Pdf:
-    """`jpegs` has the photo of each of `content.items`. The caller closes the result."""
-    document = Pdf.open(typeset_pages(content))
-    pages = list(document.pages)
-    for index, jpeg in enumerate(jpegs):
-        embed_photo(document, pages[index // ITEMS_PER_PAGE], index + 1, jpeg)
-    return document
+class PdfSummary(NamedTuple):
+    sha256: str
+    size_bytes: int
+    page_count: int
+
+
+def write_report_pdf(content: ReportContent, jpegs: Iterable[bytes], output: BinaryIO) -> PdfSummary:
+    """`jpegs` has the photo of each of `content.items`."""
+    pages_future = typesetter.submit_content(content)
+    writer = PdfFileWriter(output)
+    for object_number, jpeg in enumerate(jpegs, start=FIRST_PHOTO_OBJECT_NUMBER):
+        writer.write_object(object_number, serialize_photo(jpeg))
+    pages = pages_future.result()
+    for object_number, body in pages.objects_by_number.items():
+        writer.write_object(object_number, body)
+    writer.write_trailer(pages.trailer_dictionary)
+    return PdfSummary(writer.sha256.hexdigest(), writer.size_bytes, content.page_count)

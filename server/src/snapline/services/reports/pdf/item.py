@@ -7,7 +7,7 @@ from reportlab.pdfgen.canvas import Canvas
 from snapline.services.reports.pdf.caption import Caption, build_caption, draw_caption, fit_caption
 from snapline.services.reports.pdf.content import ItemContent
 from snapline.services.reports.pdf.metadata_table import MetadataTable, build_metadata_table, draw_metadata_table
-from snapline.services.reports.pdf.photos import draw_photo_reference
+from snapline.services.reports.pdf.photos import get_photo_resource_name
 from snapline.services.reports.pdf.text import TextBlock, draw_text
 from snapline.services.reports.pdf.theme import HASH_STYLE, Box
 
@@ -39,10 +39,18 @@ def draw_item(canvas: Canvas, item: ItemContent, number: int, slot: Box) -> None
     body = replace(slot, height=slot.height - HASH_GAP - hashes.height)
     layout = _build_standard_layout(item, body) or _build_compact_layout(item, body)
 
-    draw_photo_reference(canvas, number, layout.photo)
+    _draw_photo(canvas, number, layout.photo)
     draw_caption(canvas, layout.caption, number, layout.caption_left, slot.top)
     draw_metadata_table(canvas, layout.metadata, layout.metadata_left, layout.metadata_top)
     draw_text(canvas, hashes, slot.left, layout.bottom - HASH_GAP)
+
+
+def _draw_photo(canvas: Canvas, number: int, area: Box) -> None:
+    """Fills `area` with an image resource that serialize_pages adds to the page."""
+    canvas.saveState()
+    canvas.transform(area.width, 0, 0, area.height, area.left, area.bottom)
+    canvas.addLiteral(f"{get_photo_resource_name(number)} Do")
+    canvas.restoreState()
 
 
 def _build_standard_layout(item: ItemContent, body: Box) -> ItemLayout | None:

@@ -3,6 +3,7 @@
 from dataclasses import replace
 from io import BytesIO
 
+from PIL import Image
 from reportlab.lib.utils import ImageReader
 from reportlab.pdfgen.canvas import Canvas
 
@@ -14,6 +15,8 @@ from snapline.services.reports.pdf.theme import Box, draw_rule
 LETTERHEAD_HEIGHT = 46
 LETTERHEAD_PADDING = 8
 MAX_LOGO_WIDTH = 110
+# Over 400 dpi at the logo's largest printed size.
+MAX_LOGO_SIZE_PX = (660, 240)
 LOGO_GAP = 10
 COLUMN_GAP = 20
 MAX_TITLE_HEIGHT = 40
@@ -74,9 +77,10 @@ def _shorten_line(text: str, width: float) -> TextBlock:
 
 def _draw_logo(canvas: Canvas, logo_png: bytes, area: Box) -> float:
     """Returns the width of the logo as drawn."""
-    logo = ImageReader(BytesIO(logo_png))
-    width_px, height_px = logo.getSize()
-    width: float = min(MAX_LOGO_WIDTH, area.height * width_px / height_px)
+    image = Image.open(BytesIO(logo_png), formats=["PNG"])
+    image.thumbnail(MAX_LOGO_SIZE_PX)
+    logo = ImageReader(image)
+    width = min(MAX_LOGO_WIDTH, area.height * image.width / image.height)
     canvas.drawImage(logo, area.left, area.bottom, width, area.height, mask="auto", preserveAspectRatio=True)
     return width
 

@@ -1,23 +1,17 @@
 """Pagination: two items on each page."""
 
-from dataclasses import replace
+from dataclasses import dataclass, replace
 from io import BytesIO
-from math import ceil
-from threading import Lock
 
 from reportlab import rl_config
-from reportlab.lib import pagesizes
 from reportlab.pdfgen.canvas import Canvas
 
-from snapline.models.report import PageSize
 from snapline.services.reports.pdf import page_frame
-from snapline.services.reports.pdf.content import ItemContent, ReportContent
+from snapline.services.reports.pdf.content import ITEMS_PER_PAGE, ReportContent
 from snapline.services.reports.pdf.fonts import FontWeight, load_font
 from snapline.services.reports.pdf.item import draw_item
 from snapline.services.reports.pdf.theme import Box, draw_rule
 
-ITEMS_PER_PAGE = 2
-PAGE_DIMENSIONS = {PageSize.LETTER: pagesizes.LETTER, PageSize.A4: pagesizes.A4}
 HORIZONTAL_MARGIN = 40
 VERTICAL_MARGIN = 28
 SECTION_GAP = 12
@@ -27,39 +21,43 @@ FOOTER_FORM_NAME = "footer"
 
 # ASCII85 would make every stream a quarter larger.
 rl_config.useA85 = 0
-# ReportLab's fonts are process-wide objects that are not thread-safe.
-_render_lock = Lock()
 
 
-def typeset_pages(content: ReportContent) -> BytesIO:
-    """Returns a PDF that has everything but the photos."""
+@dataclass(frozen=True)
+class TypesetPages:
+    # It has no photos, bookmarks or links.
+    pdf_file: BytesIO
+    # The y coordinate to which each item's bookmark scrolls.
+    item_tops: list[float]
+    verify_link_area: Box
+
+
+def typeset_pages(content: ReportContent) -> TypesetPages:
     output = BytesIO()
-    width, height = PAGE_DIMENSIONS[content.page_size]
+    width, height = content.page_size_pt
     page = Box(HORIZONTAL_MARGIN, height - VERTICAL_MARGIN, width - 2 * HORIZONTAL_MARGIN, height - 2 * VERTICAL_MARGIN)
-    page_count = ceil(len(content.items) / ITEMS_PER_PAGE)
-    with _render_lock:
-        canvas = _create_canvas(content, output)
-        canvas.beginForm(LETTERHEAD_FORM_NAME)
-        page_frame.draw_letterhead(canvas, content.letterhead, page)
-        canvas.endForm()
-        canvas.beginForm(FOOTER_FORM_NAME)
-        link_area = page_frame.draw_footer(canvas, content, page)
-        canvas.endForm()
-        for page_index in range(page_count):
-            canvas.doForm(LETTERHEAD_FORM_NAME)
-            _draw_page_body(canvas, content, page, page_index)
-            canvas.doForm(FOOTER_FORM_NAME)
-            canvas.linkURL(content.verify_url, (link_area.left, link_area.bottom, link_area.right, link_area.top))
-            page_frame.draw_page_number(canvas, page, page_index + 1, page_count)
-            canvas.showPage()
-        canvas.save()
-    return output
+    canvas = _create_canvas(content, output)
+    canvas.beginForm(LETTERHEAD_FORM_NAME)
+    page_frame.draw_letterhead(canvas, content.letterhead, page)
+    canvas.endForm()
+    canvas.beginForm(FOOTER_FORM_NAME)
+    verify_link_area = page_frame.draw_footer(canvas, content, page)
+    canvas.endForm()
+    item_tops = []
+    for page_index in range(content.page_count):
+        canvas.doForm(LETTERHEAD_FORM_NAME)
+        item_tops += _draw_page_body(canvas, content, page, page_index)
+        canvas.doForm(FOOTER_FORM_NAME)
+        page_frame.draw_page_number(canvas, page, page_index + 1, content.page_count)
+        canvas.showPage()
+    canvas.save()
+    return TypesetPages(output, item_tops, verify_link_area)
 
 
 def _create_canvas(content: ReportContent, output: BytesIO) -> Canvas:
     canvas = Canvas(
         output,
-        pagesize=PAGE_DIMENSIONS[content.page_size],
+        pagesize=content.page_size_pt,
         # The default, Helvetica, would be listed as a font that is not embedded.
         initialFontName=load_font(FontWeight.REGULAR.value).fontName,  # type: ignore[arg-type]
     )
@@ -67,11 +65,11 @@ def _create_canvas(content: ReportContent, output: BytesIO) -> Canvas:
     canvas.setAuthor(content.author_name)
     canvas.setSubject(content.letterhead.project_name)
     canvas.setCreator("Snapline")
-    canvas.setViewerPreference("DisplayDocTitle", "true")
     return canvas
 
 
-def _draw_page_body(canvas: Canvas, content: ReportContent, page: Box, page_index: int) -> None:
+def _draw_page_body(canvas: Canvas, content: ReportContent, page: Box, page_index: int) -> list[float]:
+    """Returns the y coordinate of the top of each item, including the gap above it."""
     top = page.top - page_frame.LETTERHEAD_HEIGHT - SECTION_GAP
     if page_index == 0:
         top -= page_frame.draw_title_block(canvas, content, replace(page, top=top))
@@ -79,17 +77,12 @@ def _draw_page_body(canvas: Canvas, content: ReportContent, page: Box, page_inde
     bottom = page.bottom + page_frame.FOOTER_HEIGHT + SLOT_GAP / 2
     slot = replace(page, top=top, height=(top - bottom - SLOT_GAP) / ITEMS_PER_PAGE)
 
+    item_tops = []
     first_index = page_index * ITEMS_PER_PAGE
     for slot_index, item in enumerate(content.items[first_index : first_index + ITEMS_PER_PAGE]):
         if slot_index > 0:
             draw_rule(canvas, page.left, page.right, slot.top + SECTION_GAP)
-        number = first_index + slot_index + 1
-        draw_item(canvas, item, number, slot)
-        _add_bookmark(canvas, item, number, slot)
+        draw_item(canvas, item, first_index + slot_index + 1, slot)
+        item_tops.append(slot.top + SECTION_GAP)
         slot = replace(slot, top=slot.bottom - SLOT_GAP)
-
-
-def _add_bookmark(canvas: Canvas, item: ItemContent, number: int, slot: Box) -> None:
-    key = f"item-{number}"
-    canvas.bookmarkPage(key, fit="FitH", top=slot.top + SECTION_GAP)
-    canvas.addOutlineEntry(f"{number}. {item.title}" if item.title else f"Photo {number}", key)
+    return item_tops
