@@ -22,9 +22,8 @@ def write_report_pdf(content: ReportContent, jpegs: Iterable[bytes], output: Bin
     pages_future = typesetter.submit_content(content)
     writer = PdfFileWriter(output)
     for object_number, jpeg in enumerate(jpegs, start=FIRST_PHOTO_OBJECT_NUMBER):
-        writer.write_object(object_number, serialize_photo(jpeg))
+        writer.write_objects({object_number: serialize_photo(jpeg)})
     pages = pages_future.result()
-    for object_number, body in pages.objects_by_number.items():
-        writer.write_object(object_number, body)
+    writer.write_objects(pages.objects_by_number)
     writer.write_trailer(pages.trailer_dictionary)
-    return PdfSummary(writer.sha256.hexdigest(), writer.size_bytes, content.page_count)
+    return PdfSummary(writer.compute_sha256(), writer.size_bytes, content.page_count)
