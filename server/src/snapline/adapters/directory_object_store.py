@@ -1,6 +1,7 @@
 """An object store on a local or network file system."""
 
 import os
+import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from datetime import UTC, datetime
@@ -11,10 +12,14 @@ from uuid import uuid4
 from snapline.adapters.object_store import ObjectStore, StorageUnavailableError, StoredObject, convert_errors
 from snapline.adapters.synced_file import create_synced_file
 
+# A temporary file that has not changed for this long has no writer.
+MAX_WRITER_IDLE_SECONDS = 60 * 60
+
 
 class DirectoryObjectStore(ObjectStore):
     """Stores each object as a file whose path below `root_directory` is its key.
 
+    While it is written, an object is a temporary file directly in `root_directory`.
     An absent `root_directory`, as on a volume that is not mounted, is an outage and not an empty store.
     """
 
@@ -37,7 +42,7 @@ class DirectoryObjectStore(ObjectStore):
     @contextmanager
     def open_writer(self, key: str) -> Iterator[BinaryIO]:
         path = self._root_directory / key
-        temporary_path = path.with_name(f"{path.name}.{uuid4()}.tmp")
+        temporary_path = self._root_directory / f"{path.name}.{uuid4()}.tmp"
         with convert_errors():
             self._create_directory(path.parent)
             try:
@@ -53,8 +58,16 @@ class DirectoryObjectStore(ObjectStore):
         self.check_access()
         path = self._root_directory / key
         with convert_errors():
-            for file_path in [path, *path.parent.glob(f"{path.name}.*.tmp")]:
+            for file_path in [path, *self._root_directory.glob(f"{path.name}.*.tmp")]:
                 file_path.unlink(missing_ok=True)
+
+    def delete_abandoned_writes(self) -> None:
+        with convert_errors():
+            for path in self._root_directory.glob("*.tmp"):
+                # A running writer can rename its file at any time.
+                with suppress(FileNotFoundError):
+                    if time.time() - path.stat().st_mtime > MAX_WRITER_IDLE_SECONDS:
+                        path.unlink()
 
     def list_objects(self) -> Iterator[StoredObject]:
         with convert_errors():

@@ -30,6 +30,9 @@ class ObjectStore(Protocol):
     def delete(self, key: str) -> None:
         """Does nothing when no object has `key`."""
 
+    def delete_abandoned_writes(self) -> None:
+        """Deletes the partial content that killed writers left."""
+
     def list_objects(self) -> Iterator[StoredObject]:
         """The order is unspecified."""
 

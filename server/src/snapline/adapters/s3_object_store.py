@@ -59,6 +59,9 @@ class S3ObjectStore(ObjectStore):
         with convert_errors(S3_ERRORS):
             self._client.delete_object(Bucket=self._bucket, Key=key)
 
+    def delete_abandoned_writes(self) -> None:
+        """Does nothing: the bucket's lifecycle rule aborts incomplete multipart uploads."""
+
     def list_objects(self) -> Iterator[StoredObject]:
         with convert_errors(S3_ERRORS):
             for page in self._client.get_paginator("list_objects_v2").paginate(Bucket=self._bucket):

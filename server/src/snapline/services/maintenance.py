@@ -30,6 +30,8 @@ def run_maintenance(context: Context) -> None:
     is_active = build_active_condition(context.now)
     can_change = Subscription.purchase_token.is_not(None) & (Subscription.will_renew | is_active)
     _enqueue_jobs(context, REFRESH_SUBSCRIPTION_JOB, Subscription.id, can_change)
+    # After the commit, so that a storage outage does not undo the rest.
+    context.commit_callbacks.append(context.adapters.media_storage.object_store.delete_abandoned_writes)
 
 
 def _enqueue_jobs(

@@ -109,7 +109,7 @@ def _store_pdf(runtime: Runtime, snapshot: ReportSnapshot) -> None:
     versions = [item.version for item in snapshot.items]
     record_progress = _create_progress_recorder(runtime, report)
     jpegs = iter_report_images(storage, versions, compute_photo_budget_bytes(content), record_progress)
-    # A job that runs again after a crash overwrites the file of its earlier attempt.
+    # A job that runs again after a crash overwrites any file that its earlier attempt stored.
     remote_key = f"reports/{report.id.hex[:2]}/{report.id}.{report.generation_id}"
     # On exit, the file is stored and then the transaction commits, both under the report's lock.
     with runtime.begin_transaction() as context, storage.open_writer(remote_key) as stream:
