@@ -9,6 +9,8 @@ from sqlalchemy.exc import IntegrityError
 
 from snapline.config.logs import create_formatter
 from snapline.models.user import User
+from snapline.services.reports.pdf.document import typesetter
+from tests.support.report_content import build_item, build_report_content
 
 
 @pytest.fixture
@@ -68,3 +70,13 @@ def test_exception_is_logged_without_the_row_values_in_its_message(runtime, owne
     record = read_log()[-1]
     assert record["exception"]["causes"][0]["type"] == "psycopg.errors.UniqueViolation"
     assert owner.email not in json.dumps(record)
+
+
+def test_typesetting_error_is_logged_with_the_stack_of_the_typesetter_process(read_log):
+    error = typesetter.submit_content(build_report_content([build_item()], logo_png=b"not an image")).exception()
+
+    logging.getLogger("snapline").error("report rendering failed", exc_info=error)
+
+    [cause] = read_log()[0]["exception"]["causes"]
+    assert cause["type"] == "PIL.UnidentifiedImageError"
+    assert "in _draw_logo" in " ".join(cause["stack"])
