@@ -12,6 +12,7 @@ from PIL import ExifTags, Image, ImageCms, UnidentifiedImageError
 from snapline.config.limits import MAX_PHOTO_BYTES, MAX_PHOTO_PIXELS
 from snapline.schemas.photos import Rendition
 from snapline.services.errors import InvalidInputError, TooLargeError
+from snapline.services.image_sizes import fit_size
 
 PREVIEW_LONG_EDGE_PX = 1280
 THUMBNAIL_LONG_EDGE_PX = 480
@@ -46,11 +47,11 @@ def validate_jpeg(content: bytes) -> tuple[int, int]:
 def render_renditions(content: bytes) -> dict[Rendition, bytes]:
     """Returns upright sRGB JPEGs without metadata. An image is never enlarged."""
     with _open_jpeg(content) as image:
-        preview_size = _fit_size(image.size, PREVIEW_LONG_EDGE_PX)
+        preview_size = fit_size(image.size, (PREVIEW_LONG_EDGE_PX, PREVIEW_LONG_EDGE_PX))
         image.draft(None, preview_size)
         image.load()
     preview = convert_to_srgb(apply_orientation(_resize_image(image, preview_size)))
-    thumbnail = _resize_image(preview, _fit_size(preview.size, THUMBNAIL_LONG_EDGE_PX))
+    thumbnail = _resize_image(preview, fit_size(preview.size, (THUMBNAIL_LONG_EDGE_PX, THUMBNAIL_LONG_EDGE_PX)))
     return {Rendition.PREVIEW: _encode_jpeg(preview), Rendition.THUMBNAIL: _encode_jpeg(thumbnail)}
 
 
@@ -81,11 +82,6 @@ def _read_orientation(image: Image.Image) -> int:
     except (IndexError, SyntaxError, struct.error):
         return 1
     return orientation
-
-
-def _fit_size(size: tuple[int, int], long_edge_px: int) -> tuple[int, int]:
-    scale = min(1, long_edge_px / max(size))
-    return max(1, round(size[0] * scale)), max(1, round(size[1] * scale))
 
 
 def _resize_image(image: Image.Image, size: tuple[int, int]) -> Image.Image:

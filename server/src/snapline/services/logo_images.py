@@ -6,6 +6,7 @@ from PIL import Image, UnidentifiedImageError
 
 from snapline.config.limits import MAX_LOGO_BYTES, MAX_PHOTO_PIXELS
 from snapline.services.errors import InvalidInputError, TooLargeError
+from snapline.services.image_sizes import shrink_image
 from snapline.services.images import apply_orientation, convert_to_srgb
 
 LOGO_FORMATS = ["PNG", "JPEG", "WEBP", "GIF", "BMP"]
@@ -17,8 +18,7 @@ def normalize_logo(content: bytes) -> bytes:
     """Returns an upright 8-bit sRGB PNG with an alpha channel and without metadata."""
     if len(content) > MAX_LOGO_BYTES:
         raise TooLargeError("file_too_large", f"logo too large: size_bytes={len(content)}, limit={MAX_LOGO_BYTES}")
-    logo = _convert_to_rgba(_decode_image(content))
-    logo.thumbnail(MAX_LOGO_SIZE_PX, Image.Resampling.LANCZOS)
+    logo = shrink_image(_convert_to_rgba(_decode_image(content)), MAX_LOGO_SIZE_PX, Image.Resampling.LANCZOS)
     logo.info.clear()
     output = BytesIO()
     logo.save(output, "PNG")
@@ -28,8 +28,7 @@ def normalize_logo(content: bytes) -> bytes:
 def resize_logo(logo_png: bytes, max_size_px: tuple[int, int]) -> bytes:
     output = BytesIO()
     with Image.open(BytesIO(logo_png), formats=["PNG"]) as logo:
-        logo.thumbnail(max_size_px)
-        logo.save(output, "PNG")
+        shrink_image(logo, max_size_px).save(output, "PNG")
     return output.getvalue()
 
 

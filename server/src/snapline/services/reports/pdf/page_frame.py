@@ -7,6 +7,7 @@ from PIL import Image
 from reportlab.lib.utils import ImageReader
 from reportlab.pdfgen.canvas import Canvas
 
+from snapline.services.image_sizes import shrink_image
 from snapline.services.reports.pdf import theme
 from snapline.services.reports.pdf.content import Letterhead, ReportContent
 from snapline.services.reports.pdf.text import SHRINK_FACTOR, TextBlock, draw_text, fit_text, measure_width, wrap_text
@@ -77,8 +78,7 @@ def _shorten_line(text: str, width: float) -> TextBlock:
 
 def _draw_logo(canvas: Canvas, logo_png: bytes, area: Box) -> float:
     """Returns the width of the logo as drawn."""
-    image = Image.open(BytesIO(logo_png), formats=["PNG"])
-    image.thumbnail(MAX_LOGO_SIZE_PX)
+    image = shrink_image(Image.open(BytesIO(logo_png), formats=["PNG"]), MAX_LOGO_SIZE_PX)
     logo = ImageReader(image)
     width = min(MAX_LOGO_WIDTH, area.height * image.width / image.height)
     canvas.drawImage(logo, area.left, area.bottom, width, area.height, mask="auto", preserveAspectRatio=True)
