@@ -1,9 +1,15 @@
+from threading import Barrier
 from uuid import uuid4
 
 from snapline.models.photo_version import PhotoVersion
 from snapline.schemas.photos import Rendition
 from snapline.services.photos.renditions import get_rendition_key
-from snapline.services.reports.images import IMAGES_PER_BATCH, THREAD_COUNT, iter_report_images, limit_total_size
+from snapline.services.reports.images import (
+    CONCURRENT_IMAGE_COUNT,
+    IMAGES_PER_BATCH,
+    iter_report_images,
+    limit_total_size,
+)
 from tests.support.photos import create_jpeg
 
 
@@ -31,6 +37,37 @@ def test_batch_can_use_the_bytes_that_earlier_batches_left(runtime):
     assert read_report_images(runtime, previews, sum(map(len, previews))) == previews
 
 
+def test_batch_can_use_the_bytes_that_later_batches_do_not_need(runtime):
+    previews = [create_jpeg((400, 300)), *[create_jpeg() for _ in range(2 * IMAGES_PER_BATCH)]]
+
+    assert read_report_images(runtime, previews, sum(map(len, previews))) == previews
+
+
+def test_batch_keeps_its_equal_share_when_later_previews_are_larger(runtime):
+    previews = [create_jpeg()] * IMAGES_PER_BATCH + [create_jpeg((80, 60))] * IMAGES_PER_BATCH
+    first_batch_bytes = len(previews[0]) * IMAGES_PER_BATCH
+
+    images = read_report_images(runtime, previews, max_total_bytes=2 * (first_batch_bytes - 1))
+
+    assert images.count(previews[0]) == IMAGES_PER_BATCH - CONCURRENT_IMAGE_COUNT
+
+
+def test_previews_in_a_remote_store_are_read_concurrently(runtime, monkeypatch):
+    storage = runtime.adapters.media_storage
+    read_bytes = storage.read_bytes
+    barrier = Barrier(CONCURRENT_IMAGE_COUNT, timeout=30)
+
+    def read_after_barrier(key):
+        barrier.wait()
+        return read_bytes(key)
+
+    monkeypatch.setattr(storage, "read_bytes", read_after_barrier)
+    monkeypatch.setattr(storage.object_store, "is_remote", True)
+    previews = [create_jpeg() for _ in range(CONCURRENT_IMAGE_COUNT)]
+
+    assert read_report_images(runtime, previews, sum(map(len, previews))) == previews
+
+
 def test_images_within_the_size_limit_are_unchanged():
     original_images = [create_jpeg(), create_jpeg()]
     images = list(original_images)
@@ -42,7 +79,7 @@ def test_images_within_the_size_limit_are_unchanged():
 
 def test_only_the_largest_images_are_recompressed_for_a_small_excess():
     small_image = create_jpeg()
-    original_images = [small_image, *[create_jpeg((400, 300))] * THREAD_COUNT]
+    original_images = [small_image, *[create_jpeg((400, 300))] * CONCURRENT_IMAGE_COUNT]
     images = list(original_images)
 
     limit_total_size(images, sum(map(len, images)) - 1)

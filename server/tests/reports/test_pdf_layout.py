@@ -95,6 +95,15 @@ def test_document_properties_have_the_title_and_the_author():
     assert (metadata.title, metadata.author) == ("Фундамент (1)", "Maria Reyes")
 
 
+def test_viewers_show_the_title_instead_of_the_file_name():
+    assert parse_pdf(render_items([build_item()])).viewer_preferences["/DisplayDocTitle"].value is True
+
+
+def test_missing_photo_raises_an_error():
+    with pytest.raises(ValueError, match="shorter"):
+        render_items([build_item()] * 2, [create_jpeg()])
+
+
 def test_each_page_has_the_letterhead_and_its_number():
     last_page_text = parse_pdf(render_items([build_item()] * 3)).pages[-1].extract_text()
 
@@ -164,6 +173,12 @@ def test_line_breaks_are_kept():
     page = parse_pdf(render_items([build_item(description="North wall\nSouth wall")])).pages[0]
 
     assert "North wall\nSouth wall" in page.extract_text()
+
+
+def test_long_list_keeps_its_line_breaks_in_columns():
+    page = parse_pdf(render_items([build_item(description=LONGEST_DESCRIPTIONS["list"])])).pages[0]
+
+    assert "- Fix item 68\n- Fix item 69" in page.extract_text()
 
 
 def test_every_font_is_embedded():

@@ -21,7 +21,8 @@ def write_report_pdf(content: ReportContent, jpegs: Iterable[bytes], output: Bin
     """`jpegs` has the photo of each of `content.items`."""
     pages_future = typesetter.submit_content(content)
     writer = PdfFileWriter(output)
-    for object_number, jpeg in enumerate(jpegs, start=FIRST_PHOTO_OBJECT_NUMBER):
+    object_numbers = range(FIRST_PHOTO_OBJECT_NUMBER, FIRST_PHOTO_OBJECT_NUMBER + len(content.items))
+    for object_number, jpeg in zip(object_numbers, jpegs, strict=True):
         writer.write_objects({object_number: serialize_photo(jpeg)})
     pages = pages_future.result()
     writer.write_objects(pages.objects_by_number)

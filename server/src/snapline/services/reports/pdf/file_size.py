@@ -3,12 +3,13 @@
 from snapline.services.reports.pdf.content import ReportContent
 
 MAX_PDF_BYTES = 45_000_000
-# Upper estimates, after compression. The first is for the logo, the metadata and the structure of 100 pages.
-FIXED_BYTES = 1_000_000
+# Upper estimates, after compression. DOCUMENT_OVERHEAD_BYTES covers the logo and 100 pages without their captions.
+DOCUMENT_OVERHEAD_BYTES = 1_000_000
 BYTES_PER_CHARACTER = 5
 BYTES_PER_GLYPH = 200
 
 
 def compute_photo_budget_bytes(content: ReportContent) -> int:
     text = "".join(item.title + item.description for item in content.items)
-    return MAX_PDF_BYTES - FIXED_BYTES - BYTES_PER_CHARACTER * len(text) - BYTES_PER_GLYPH * len(set(text))
+    text_bytes = BYTES_PER_CHARACTER * len(text) + BYTES_PER_GLYPH * len(set(text))
+    return MAX_PDF_BYTES - DOCUMENT_OVERHEAD_BYTES - text_bytes

@@ -25,7 +25,7 @@ rl_config.useA85 = 0
 
 @dataclass(frozen=True)
 class TypesetPages:
-    # It has no photos, bookmarks or links.
+    # A PDF without photos, bookmarks or links.
     pdf_file: BytesIO
     # The y coordinate to which each item's bookmark scrolls.
     item_tops: list[float]
