@@ -3,6 +3,7 @@ import random
 import pytest
 from PIL import Image
 
+from snapline.services.reports import images
 from snapline.services.reports.pdf import file_size
 from snapline.services.reports.pdf.document import typesetter
 from snapline.services.reports.pdf.file_size import MAX_PDF_BYTES, compute_photo_budget_bytes
@@ -31,8 +32,9 @@ def test_photo_budget_leaves_space_for_text_that_compresses_poorly(code_points):
     assert measure_pages_bytes(content) + compute_photo_budget_bytes(content) < MAX_PDF_BYTES
 
 
-def test_pdf_of_large_photos_is_within_the_size_limit(owner, project, monkeypatch):
+def test_pdf_of_several_batches_of_large_photos_is_within_the_size_limit(owner, project, monkeypatch):
     monkeypatch.setattr(file_size, "MAX_PDF_BYTES", 2_000_000)
+    monkeypatch.setattr(images, "IMAGES_PER_BATCH", 1)
     photos = [upload_photo(owner, project, create_jpeg((1280, 1280))) for _ in range(3)]
 
     assert generate_report(owner, project, photos)["pdf"]["sizeBytes"] < 2_000_000

@@ -12,6 +12,8 @@ from snapline.services.reports.images import (
 )
 from tests.support.photos import create_jpeg
 
+ENCRYPTION_OVERHEAD_BYTES = 56
+
 
 def read_report_images(runtime, previews, max_total_bytes):
     storage = runtime.adapters.media_storage
@@ -39,8 +41,9 @@ def test_batch_can_use_the_bytes_that_earlier_batches_left(runtime):
 
 def test_batch_can_use_the_bytes_that_later_batches_do_not_need(runtime):
     previews = [create_jpeg((400, 300)), *[create_jpeg() for _ in range(2 * IMAGES_PER_BATCH)]]
+    max_total_bytes = sum(len(preview) + ENCRYPTION_OVERHEAD_BYTES for preview in previews)
 
-    assert read_report_images(runtime, previews, sum(map(len, previews))) == previews
+    assert read_report_images(runtime, previews, max_total_bytes) == previews
 
 
 def test_batch_keeps_its_equal_share_when_later_previews_are_larger(runtime):

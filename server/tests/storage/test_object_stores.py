@@ -144,6 +144,23 @@ def test_delete_of_an_absent_key_keeps_keys_that_start_with_it(storage, key):
     assert list_keys(storage, key) == [f"{key}.preview"]
 
 
+def test_size_is_the_length_of_the_stored_object(storage, key):
+    with storage.object_store.open_writer(key) as stream:
+        stream.write(bytes(1234))
+
+    assert storage.object_store.get_size_bytes(key) == 1234
+
+
+def test_size_of_an_absent_object_raises_file_not_found(storage, key):
+    with pytest.raises(FileNotFoundError):
+        storage.object_store.get_size_bytes(key)
+
+
+def test_size_in_an_unavailable_store_raises_storage_unavailable(unavailable_settings, key):
+    with pytest.raises(StorageUnavailableError):
+        create_adapters(unavailable_settings).media_storage.object_store.get_size_bytes(key)
+
+
 def test_listing_has_the_modification_time(storage, key):
     storage.write_bytes(key, b"content")
 

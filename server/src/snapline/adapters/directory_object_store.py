@@ -53,6 +53,11 @@ class DirectoryObjectStore(ObjectStore):
             finally:
                 temporary_path.unlink(missing_ok=True)
 
+    def get_size_bytes(self, key: str) -> int:
+        self.check_access()
+        with convert_errors():
+            return (self._root_directory / key).stat().st_size
+
     def delete(self, key: str) -> None:
         """Also deletes what a killed writer of `key` left."""
         self.check_access()

@@ -27,6 +27,9 @@ class ObjectStore(Protocol):
     def open_writer(self, key: str) -> AbstractContextManager[BinaryIO]:
         """On exit, replaces the object atomically and durably. On an exception, stores nothing."""
 
+    def get_size_bytes(self, key: str) -> int:
+        """Raises FileNotFoundError when no object has `key`."""
+
     def delete(self, key: str) -> None:
         """Does nothing when no object has `key`."""
 

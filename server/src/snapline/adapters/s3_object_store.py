@@ -55,6 +55,16 @@ class S3ObjectStore(ObjectStore):
             buffer.seek(0)
             self._client.upload_fileobj(buffer, self._bucket, key)
 
+    def get_size_bytes(self, key: str) -> int:
+        with convert_errors(S3_ERRORS):
+            try:
+                return int(self._client.head_object(Bucket=self._bucket, Key=key)["ContentLength"])
+            except ClientError as error:
+                # A response to HEAD has no body, so boto3 does not raise NoSuchKey.
+                if error.response["Error"]["Code"] == "404":
+                    raise FileNotFoundError(f"object not found: key={key}") from error
+                raise
+
     def delete(self, key: str) -> None:
         with convert_errors(S3_ERRORS):
             self._client.delete_object(Bucket=self._bucket, Key=key)

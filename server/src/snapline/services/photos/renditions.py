@@ -33,6 +33,14 @@ def read_rendition(storage: MediaStorage, version: StoredVersion, rendition: Ren
         return _store_renditions(storage, version)[rendition]
 
 
+def get_rendition_size_bytes(storage: MediaStorage, version: StoredVersion, rendition: Rendition) -> int:
+    """Returns an upper bound, which can include the 56 bytes that encryption adds. Creates absent renditions."""
+    try:
+        return storage.object_store.get_size_bytes(get_rendition_key(version, rendition))
+    except FileNotFoundError:
+        return len(_store_renditions(storage, version)[rendition])
+
+
 def create_renditions(runtime: Runtime, version_id: UUID) -> None:
     with runtime.begin_transaction() as context:
         version = context.session.get(PhotoVersion, version_id)

@@ -4,6 +4,7 @@ from collections.abc import Callable, Iterator, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
 from io import BytesIO
+from typing import TypeVar
 
 from PIL import Image
 
@@ -11,7 +12,9 @@ from snapline.adapters.media_storage import MediaStorage
 from snapline.models.photo_version import PhotoVersion
 from snapline.schemas.photos import Rendition
 from snapline.services.image_sizes import shrink_image
-from snapline.services.photos.renditions import read_rendition
+from snapline.services.photos.renditions import get_rendition_size_bytes, read_rendition
+
+ResultT = TypeVar("ResultT")
 
 # The long edge in pixels and the JPEG quality of each round. The first keeps the size of a preview.
 COMPRESSION_LEVELS = [(1280, 50), (900, 45), (640, 35)]
@@ -28,16 +31,16 @@ def iter_report_images(
     """Holds one batch at a time, to limit memory. `on_progress` receives the number of images that have been read."""
     remaining_bytes = max_total_bytes
     preview_sizes: list[int] = []
-    image_count = 0
-    for images in _iter_preview_batches(storage, versions):
-        equal_share_bytes = remaining_bytes * len(images) // (len(versions) - image_count)
-        image_count += len(images)
+    for start_index in range(0, len(versions), IMAGES_PER_BATCH):
+        images = _map_previews(read_rendition, storage, versions[start_index : start_index + IMAGES_PER_BATCH])
+        end_index = start_index + len(images)
+        equal_share_bytes = remaining_bytes * len(images) // (len(versions) - start_index)
         if sum(map(len, images)) > equal_share_bytes:
-            # The batch can also use what the later previews do not need. No row has their sizes, so all are read.
-            preview_sizes = preview_sizes or _read_preview_sizes(storage, versions)
-            limit_total_size(images, max(equal_share_bytes, remaining_bytes - sum(preview_sizes[image_count:])))
+            # The batch can also use the bytes that the later previews do not need.
+            preview_sizes = preview_sizes or _map_previews(get_rendition_size_bytes, storage, versions)
+            limit_total_size(images, max(equal_share_bytes, remaining_bytes - sum(preview_sizes[end_index:])))
         remaining_bytes -= sum(map(len, images))
-        on_progress(image_count)
+        on_progress(end_index)
         yield from images
 
 
@@ -53,19 +56,15 @@ def limit_total_size(images: list[bytes], max_total_bytes: int) -> None:
                 images[index] = image
 
 
-def _iter_preview_batches(storage: MediaStorage, versions: Sequence[PhotoVersion]) -> Iterator[list[bytes]]:
-    read_preview = partial(read_rendition, storage, rendition=Rendition.PREVIEW)
-    for start_index in range(0, len(versions), IMAGES_PER_BATCH):
-        batch = versions[start_index : start_index + IMAGES_PER_BATCH]
-        if storage.object_store.is_remote:
-            yield list(_executor.map(read_preview, batch))
-        else:
-            # With no requests to wait for, threads would only compete for the GIL.
-            yield list(map(read_preview, batch))
-
-
-def _read_preview_sizes(storage: MediaStorage, versions: Sequence[PhotoVersion]) -> list[int]:
-    return [len(image) for images in _iter_preview_batches(storage, versions) for image in images]
+def _map_previews(
+    function: Callable[[MediaStorage, PhotoVersion, Rendition], ResultT],
+    storage: MediaStorage,
+    versions: Sequence[PhotoVersion],
+) -> list[ResultT]:
+    if storage.object_store.is_remote:
+        return list(_executor.map(lambda version: function(storage, version, Rendition.PREVIEW), versions))
+    # With no requests to wait for, threads would only compete for the GIL.
+    return [function(storage, version, Rendition.PREVIEW) for version in versions]
 
 
 def _recompress_jpeg(content: bytes, long_edge_px: int, quality: int) -> bytes:
